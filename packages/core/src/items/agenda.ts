@@ -1,0 +1,88 @@
+import type { CalendarDate } from '../calendar';
+import type { Direction } from '../contracts';
+import { sumByCurrency, type CurrencyCode, type Money } from '../money';
+import { getReminderState, type ReminderContext, type ReminderState } from '../reminders';
+import { getRemainingMoney } from './balance';
+import { getUnhandledLinkResponses, isOpen, type Item } from './item';
+
+export const AGENDA_SECTIONS = ['unhandledLinkResponses', 'due', 'upcoming', 'noReminder'] as const;
+export type AgendaSection = (typeof AGENDA_SECTIONS)[number];
+
+export const AGENDA_FILTERS = ['all', 'money', 'items', 'other', 'due'] as const;
+export type AgendaFilter = (typeof AGENDA_FILTERS)[number];
+
+/** An open item with the values that are derived from it. */
+export interface AgendaEntry {
+  item: Item;
+  section: AgendaSection;
+  reminderState: ReminderState;
+  remainingMoney: Money | null;
+  /** Orders the entries of a section. */
+  sortKey: string;
+}
+
+const entryCache = new WeakMap<Item, { context: ReminderContext; entry: AgendaEntry }>();
+
+function getSection(item: Item, reminderState: ReminderState): AgendaSection {
+  if (getUnhandledLinkResponses(item).length > 0) return 'unhandledLinkResponses';
+  if (reminderState.isDue) return 'due';
+  return reminderState.nextReminderDate === null ? 'noReminder' : 'upcoming';
+}
+
+/** Returns the same entry for the same `item` and `context` objects. */
+export function getAgendaEntry(item: Item, context: ReminderContext): AgendaEntry {
+  const cached = entryCache.get(item);
+  if (cached?.context === context) return cached.entry;
+
+  const reminderState = getReminderState(item, context);
+  const section = getSection(item, reminderState);
+  const reminderDate: CalendarDate | null =
+    section === 'upcoming' ? reminderState.nextReminderDate : null;
+  const sortKey = `${reminderDate ?? ''}${item.startedAt}${item.createdAt}${item.id}`;
+  const entry = { item, section, reminderState, remainingMoney: getRemainingMoney(item), sortKey };
+  entryCache.set(item, { context, entry });
+  return entry;
+}
+
+/** The open items: upcoming ones by next reminder, and the other sections oldest first. */
+export function buildAgenda(items: Iterable<Item>, context: ReminderContext): AgendaEntry[] {
+  const entries: AgendaEntry[] = [];
+  for (const item of items) {
+    if (isOpen(item)) entries.push(getAgendaEntry(item, context));
+  }
+  return AGENDA_SECTIONS.flatMap((section) =>
+    entries
+      .filter((entry) => entry.section === section)
+      .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1)),
+  );
+}
+
+export function matchesAgendaFilter(entry: AgendaEntry, filter: AgendaFilter): boolean {
+  switch (filter) {
+    case 'all':
+      return true;
+    case 'money':
+      return entry.remainingMoney !== null;
+    case 'items':
+      return entry.item.kind === 'item';
+    case 'other':
+      return entry.remainingMoney === null && entry.item.kind !== 'item';
+    case 'due':
+      return entry.reminderState.isDue;
+  }
+}
+
+/** The remaining amounts per direction and currency, with `firstCurrency` first. */
+export function getAgendaTotals(
+  entries: readonly AgendaEntry[],
+  firstCurrency: CurrencyCode,
+): Record<Direction, Money[]> {
+  const amounts: Record<Direction, Money[]> = { receivable: [], payable: [] };
+  for (const { item, remainingMoney } of entries) {
+    if (remainingMoney) amounts[item.direction].push(remainingMoney);
+  }
+  return {
+    receivable: sumByCurrency(amounts.receivable, firstCurrency),
+    payable: sumByCurrency(amounts.payable, firstCurrency),
+  };
+}

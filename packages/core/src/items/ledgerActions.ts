@@ -1,0 +1,73 @@
+import type { CalendarDate } from '../calendar';
+import type { AmountIncrease, Mutation, Payment } from '../contracts';
+import type { Money } from '../money';
+import type { Item } from './item';
+import { buildEventInsert, type ActionContext } from './mutationBuilders';
+import { resumeReminders } from './statusActions';
+
+export interface LedgerInput extends Money {
+  date: CalendarDate;
+  note: string | null;
+}
+
+export function addPayment(item: Item, input: LedgerInput, context: ActionContext): Mutation[] {
+  const payment: Payment = {
+    id: context.createId(),
+    itemId: item.id,
+    amountMinorUnits: input.amountMinorUnits,
+    currency: input.currency,
+    note: input.note,
+    voidedAt: null,
+    paidAt: input.date,
+    source: 'owner',
+  };
+  return [
+    { type: 'putPayment', payment },
+    buildEventInsert(item.id, { type: 'payment', payload: { paymentId: payment.id } }, context),
+    ...resumeReminders(item, context),
+  ];
+}
+
+/** Also voids the payment's event, so that it no longer counts as the owner's latest activity. */
+export function voidPayment(item: Item, payment: Payment, context: ActionContext): Mutation[] {
+  const voidedAt = context.now;
+  const eventVoids = item.events
+    .filter((event) => event.type === 'payment' && event.payload.paymentId === payment.id)
+    .map((event): Mutation => ({ type: 'putEvent', event: { ...event, voidedAt } }));
+  const payload = { paymentId: payment.id };
+  return [
+    { type: 'putPayment', payment: { ...payment, voidedAt } },
+    ...eventVoids,
+    buildEventInsert(item.id, { type: 'payment_voided', payload }, context),
+  ];
+}
+
+export function addAmountIncrease(
+  item: Item,
+  input: LedgerInput,
+  context: ActionContext,
+): Mutation[] {
+  const amountIncrease: AmountIncrease = {
+    id: context.createId(),
+    itemId: item.id,
+    amountMinorUnits: input.amountMinorUnits,
+    currency: input.currency,
+    note: input.note,
+    voidedAt: null,
+    increasedAt: input.date,
+  };
+  const payload = { amountIncreaseId: amountIncrease.id };
+  return [
+    { type: 'putAmountIncrease', amountIncrease },
+    buildEventInsert(item.id, { type: 'amount_increased', payload }, context),
+  ];
+}
+
+export function voidAmountIncrease(
+  amountIncrease: AmountIncrease,
+  context: ActionContext,
+): Mutation[] {
+  return [
+    { type: 'putAmountIncrease', amountIncrease: { ...amountIncrease, voidedAt: context.now } },
+  ];
+}

@@ -1,0 +1,22 @@
+import { normalizeText } from '../text';
+import type { Item } from './item';
+
+const searchTextCache = new WeakMap<Item, string>();
+
+function getSearchText(item: Item): string {
+  let searchText = searchTextCache.get(item);
+  if (searchText === undefined) {
+    searchText = normalizeText(`${item.personName} ${item.title} ${item.notes ?? ''}`);
+    searchTextCache.set(item, searchText);
+  }
+  return searchText;
+}
+
+/** Keeps the items whose person, title or notes contain every word of `query`. */
+export function searchItems(items: readonly Item[], query: string): Item[] {
+  let matches = [...items];
+  for (const word of normalizeText(query).split(' ')) {
+    matches = matches.filter((item) => getSearchText(item).includes(word));
+  }
+  return matches;
+}

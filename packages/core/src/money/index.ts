@@ -1,0 +1,4 @@
+export * from './currencies';
+export * from './formatMoney';
+export * from './money';
+export * from './parseAmount';

@@ -1,0 +1,2 @@
+export * from './reminderDates';
+export * from './reminderState';

@@ -66,7 +66,10 @@ export function compareEvents(first: ItemEvent, second: ItemEvent): number {
   return first.at - second.at || (first.id < second.id ? -1 : 1);
 }
 
-const LINK_RESPONSE_TYPES = ['link_done', 'link_more_time', 'link_reply'] as const;
+export function isLinkResponse(event: ItemEvent): event is LinkResponse {
+  const { type } = event;
+  return type === 'link_done' || type === 'link_more_time' || type === 'link_reply';
+}
 
 /** The link responses that no `link_response_handled` event names, oldest first. */
 export function getUnhandledLinkResponses(item: Item): LinkResponse[] {
@@ -75,7 +78,7 @@ export function getUnhandledLinkResponses(item: Item): LinkResponse[] {
   for (const event of item.events) {
     if (event.voidedAt !== null) continue;
     if (event.type === 'link_response_handled') handledEventIds.push(event.payload.eventId);
-    else if (hasEventType(event, LINK_RESPONSE_TYPES)) responses.push(event);
+    else if (isLinkResponse(event)) responses.push(event);
   }
   return responses.filter(({ id }) => !handledEventIds.includes(id)).sort(compareEvents);
 }

@@ -41,7 +41,7 @@ export function buildEventInsert(
   itemId: string,
   content: EventContent,
   context: ActionContext,
-  eventId: string = context.createId(),
+  eventId = context.createId(),
 ): Mutation {
   return {
     type: 'putEvent',

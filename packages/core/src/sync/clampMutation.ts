@@ -3,7 +3,7 @@ import type { ItemRecord, Mutation } from '../contracts';
 
 function clampItem(item: ItemRecord, now: Timestamp): ItemRecord {
   const groupUpdatedAt = Object.fromEntries(
-    Object.entries(item.groupUpdatedAt).map(([group, time = now]) => [group, Math.min(time, now)]),
+    Object.entries(item.groupUpdatedAt).map(([group, time]) => [group, Math.min(time, now)]),
   );
   return { ...item, createdAt: Math.min(item.createdAt, now), groupUpdatedAt };
 }

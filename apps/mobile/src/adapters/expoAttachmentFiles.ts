@@ -1,0 +1,5 @@
+import type { AttachmentFiles } from '../services/attachmentFiles';
+
+export function createExpoAttachmentFiles(): AttachmentFiles {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ContactPicker } from '../services/contactPicker';
+
+export function createExpoContactPicker(): ContactPicker {
+  return {};
+}

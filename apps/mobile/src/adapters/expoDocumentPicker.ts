@@ -1,0 +1,5 @@
+import type { DocumentPicker } from '../services/documentPicker';
+
+export function createExpoDocumentPicker(): DocumentPicker {
+  return {};
+}

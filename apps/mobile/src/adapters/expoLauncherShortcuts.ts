@@ -1,0 +1,5 @@
+import type { LauncherShortcuts } from '../services/launcherShortcuts';
+
+export function createExpoLauncherShortcuts(): LauncherShortcuts {
+  return {};
+}

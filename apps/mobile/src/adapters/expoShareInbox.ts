@@ -1,0 +1,5 @@
+import type { ShareInbox } from '../services/shareInbox';
+
+export function createExpoShareInbox(): ShareInbox {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SpeechRecognizer } from '../services/speechRecognizer';
+
+export function createExpoSpeechRecognizer(): SpeechRecognizer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TextRecognizer } from '../services/textRecognizer';
+
+export function createMlKitTextRecognizer(): TextRecognizer {
+  return {};
+}

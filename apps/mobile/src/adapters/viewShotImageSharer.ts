@@ -1,0 +1,5 @@
+import type { ImageSharer } from '../services/imageSharer';
+
+export function createViewShotImageSharer(): ImageSharer {
+  return {};
+}

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, idSchema } from '@iou/core';
+import type { RequestHandler, Response } from 'express';
+import jwt from 'jsonwebtoken';
+import * as v from 'valibot';
+import { HttpError } from '../http/httpError';
+import type { Services } from '../services/services';
+
+const SESSION_LIFETIME_MS = 365 * DAY_MS;
+const SESSION_AUDIENCE = 'iou-session';
+
+export interface Session {
+  userId: string;
+  sessionId: string;
+}
+
+const claimsSchema = v.object({ sub: idSchema, jti: idSchema, exp: v.number() });
+
+/** Returns the session token. The row makes the token revocable. */
+export async function createSession(services: Services, userId: string): Promise<string> {
+  const id = randomUUID();
+  const createdAt = services.clock.getTime();
+  await services.database.kysely.insertInto('sessions').values({ userId, id, createdAt }).execute();
+  return jwt.sign({ iat: Math.floor(createdAt / 1000) }, services.settings.sessionKey, {
+    algorithm: 'HS256',
+    subject: userId,
+    jwtid: id,
+    audience: SESSION_AUDIENCE,
+    expiresIn: SESSION_LIFETIME_MS / 1000,
+  });
+}
+
+export function buildSessionError(): HttpError {
+  return new HttpError(401, 'invalid_session', 'The session token is missing, expired or revoked');
+}
+
+function verifySessionToken({ settings, clock }: Services, token: string): Session {
+  try {
+    const payload = jwt.verify(token, settings.sessionKey, {
+      algorithms: ['HS256'],
+      audience: SESSION_AUDIENCE,
+      clockTimestamp: clock.getTime() / 1000,
+    });
+    const claims = v.parse(claimsSchema, payload);
+    return { userId: claims.sub, sessionId: claims.jti };
+  } catch {
+    throw buildSessionError();
+  }
+}
+
+/** Responds with 401 unless the request has a valid session. Place it before the body parser. */
+export function requireSession(services: Services): RequestHandler {
+  return async (request, response, next) => {
+    const token = request.get('Authorization')?.replace(/^Bearer /, '') ?? '';
+    const session = verifySessionToken(services, token);
+    const row = await services.database.kysely
+      .selectFrom('sessions')
+      .select('id')
+      .where('userId', '=', session.userId)
+      .where('id', '=', session.sessionId)
+      .executeTakeFirst();
+    if (!row) throw buildSessionError();
+    response.locals.session = session;
+    next();
+  };
+}
+
+export function getSession(response: Response): Session {
+  const session = response.locals.session as Session | undefined;
+  if (!session) throw new Error('getSession requires the requireSession middleware on the route');
+  return session;
+}

@@ -1,0 +1,42 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './tables';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** The connection pool or a transaction. */
+export type QueryExecutor = Kysely<Tables>;
+
+export interface Database {
+  url: string;
+  pool: pg.Pool;
+  kysely: Kysely<Tables>;
+}
+
+/** Connects on first use. `kysely.destroy()` closes the pool. */
+export function connectDatabase(url: string, logger: Logger): Database {
+  const types = new pg.TypeOverrides();
+  // Every bigint column (timestamps, versions, amounts) is below 2^53.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.DATE, String);
+
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  });
+  // Without these listeners, a lost connection is an uncaught exception.
+  const logConnectionError = (error: Error): void => {
+    logger.warn({ err: error }, 'database connection lost');
+  };
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  const kysely = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { url, pool, kysely };
+}

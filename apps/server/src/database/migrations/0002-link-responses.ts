@@ -1,0 +1,3 @@
+export type LinkResponseTables = object;
+
+export const linkResponsesSql = 'select 1';

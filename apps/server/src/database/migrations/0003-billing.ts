@@ -1,0 +1,3 @@
+export type BillingTables = object;
+
+export const billingSql = 'select 1';

@@ -1,0 +1,3 @@
+export type SignInCodeTables = object;
+
+export const signInCodesSql = 'select 1';

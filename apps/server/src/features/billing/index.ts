@@ -1,0 +1,7 @@
+import { Router } from 'express';
+import type { Feature } from '../../http/feature';
+import type { Services } from '../../services/services';
+
+export function createBillingFeature(_services: Services): Feature {
+  return { router: Router() };
+}

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { addPayment, createItem, DAY_MS, deleteItem, editItem, toItemRecord } from '@iou/core';
+import { buildItemDraft, TODAY } from '@iou/core/test';
+import { expect, test } from 'vitest';
+import { startTestServer } from '../../../test/testServer';
+import { createTestUser } from '../../../test/testUser';
+
+const server = await startTestServer();
+const PAYMENT = { amountMinorUnits: 40_00, currency: 'USD', date: TODAY, note: null };
+
+test('returns every field of a pushed item unchanged', async () => {
+  const user = await createTestUser(server);
+  const draft = buildItemDraft({
+    amountMinorUnits: 10 ** 14,
+    notes: 'مرحبا "👋" \\',
+    promisedDate: '2027-02-28',
+  });
+
+  const item = await user.addItem(draft);
+
+  expect(toItemRecord(item)).toMatchObject(draft);
+});
+
+test('applies the valid mutations of a batch that holds an invalid one', async () => {
+  const user = await createTestUser(server);
+  const invalid = createItem(
+    randomUUID(),
+    buildItemDraft({ startedAt: '2027-02-31' }),
+    user.getContext(),
+  );
+  const valid = createItem(randomUUID(), buildItemDraft(), user.getContext());
+
+  const { results } = await user.push([invalid[0], valid[0]]);
+
+  expect(results.map((result) => result.rejectionReason)).toEqual(['invalid_mutation', null]);
+});
+
+test('returns the stored result for a repeated mutation id', async () => {
+  const user = await createTestUser(server);
+  const item = await user.addItem({ currency: 'EUR' });
+  const [mutation] = addPayment(item, PAYMENT, user.getContext());
+  const body = { checkpoint: null, mutations: [{ id: randomUUID(), mutation }] };
+  await user.request.post('/sync/push').send(body);
+  await user.push(editItem(item, { currency: 'USD' }, user.getContext()));
+
+  const response = await user.request.post('/sync/push').send(body);
+
+  expect(response.body.results[0].rejectionReason).toBe('currency_mismatch');
+});
+
+test('clamps a timestamp from a fast clock, so that a later edit wins', async () => {
+  const user = await createTestUser(server);
+  const item = await user.addItem();
+  await user.push(
+    editItem(item, { title: 'First' }, { ...user.getContext(), serverOffsetMs: DAY_MS }),
+  );
+
+  await user.push(editItem(item, { title: 'Second' }, user.getContext()));
+
+  expect((await user.getItem(item.id)).title).toBe('Second');
+});
+
+test('leaves only a tombstone of a deleted item', async () => {
+  const user = await createTestUser(server);
+  const { version } = await user.pull();
+  const item = await user.addItem();
+
+  await user.push([...addPayment(item, PAYMENT, user.getContext()), ...deleteItem(item)]);
+
+  expect((await user.pull(version)).changes.map(({ type }) => type)).toEqual(['tombstone']);
+});
+
+test('refuses a batch of more than 500 mutations', async () => {
+  const user = await createTestUser(server);
+  const mutations = Array.from({ length: 501 }, () => ({ id: randomUUID(), mutation: {} }));
+
+  const response = await user.request.post('/sync/push').send({ checkpoint: null, mutations });
+
+  expect(response.status).toBe(400);
+});
+
+test('refuses a checkpoint that the database does not hold', async () => {
+  const user = await createTestUser(server);
+
+  const response = await user.request
+    .post('/sync/push')
+    .send({ checkpoint: `2.${randomUUID()}`, mutations: [] });
+
+  expect(response.body.error.code).toBe('unknown_checkpoint');
+});

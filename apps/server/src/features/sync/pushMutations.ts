@@ -1,0 +1,82 @@
+import {
+  applyMutation,
+  clampMutation,
+  getMutationTargetId,
+  mutationSchema,
+  type Change,
+  type Mutation,
+  type MutationResult,
+  type PushRequest,
+  type PushResponse,
+  type RejectionReason,
+  type Timestamp,
+} from '@iou/core';
+import * as v from 'valibot';
+import { formatCheckpoint, verifyCheckpoint } from '../../database/checkpoints';
+import type { QueryExecutor } from '../../database/connect';
+import { loadDataset } from '../../database/readRecords';
+import { writeUserRecords, type UserWrite } from '../../database/writeUserRecords';
+import type { Services } from '../../services/services';
+import { loadMutationResults, saveMutationResults } from './mutationResults';
+
+interface ParsedMutation {
+  id: string;
+  /** `null` when the mutation fails validation. */
+  mutation: Mutation | null;
+}
+
+function parseMutations(request: PushRequest): ParsedMutation[] {
+  return request.mutations.map(({ id, mutation }) => {
+    const result = v.safeParse(mutationSchema, mutation, { abortEarly: true });
+    return { id, mutation: result.success ? result.output : null };
+  });
+}
+
+async function applyBatch(
+  transaction: QueryExecutor,
+  userId: string,
+  batch: ParsedMutation[],
+  now: Timestamp,
+): Promise<UserWrite<MutationResult[]>> {
+  const mutationIds = batch.map(({ id }) => id);
+  const targetIds = batch.flatMap(({ mutation }) =>
+    mutation ? [getMutationTargetId(mutation, userId)] : [],
+  );
+  const knownResults = await loadMutationResults(transaction, userId, mutationIds);
+  const dataset = await loadDataset(transaction, userId, targetIds);
+  const changes: Change[] = [];
+
+  function applyOrReject(mutation: Mutation | null): RejectionReason | null {
+    if (!mutation) return 'invalid_mutation';
+    const outcome = applyMutation(dataset, clampMutation(mutation, now));
+    if (!outcome.isAccepted) return outcome.reason;
+    changes.push(...outcome.changes);
+    return null;
+  }
+
+  const results = batch.map(({ id, mutation }) => {
+    const result = knownResults.get(id) ?? { id, rejectionReason: applyOrReject(mutation) };
+    knownResults.set(id, result);
+    return result;
+  });
+  await saveMutationResults(transaction, userId, results);
+  return { changes, result: results };
+}
+
+/** Applies the mutations in order, in one transaction. A repeated id gets its stored result. */
+export async function pushMutations(
+  services: Services,
+  userId: string,
+  request: PushRequest,
+): Promise<PushResponse> {
+  const batch = parseMutations(request);
+  const write = await writeUserRecords(services, userId, async (transaction, latest) => {
+    await verifyCheckpoint(transaction, userId, latest, request.checkpoint);
+    return applyBatch(transaction, userId, batch, services.clock.getTime());
+  });
+  return {
+    results: write.result,
+    checkpoint: formatCheckpoint(write.checkpoint),
+    serverTime: services.clock.getTime(),
+  };
+}

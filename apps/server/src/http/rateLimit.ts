@@ -1,0 +1,36 @@
+import { createHash } from 'node:crypto';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Database } from '../database/connect';
+import { HttpError } from './httpError';
+
+export interface RateLimitRule {
+  name: string;
+  maxRequestCount: number;
+  windowSeconds: number;
+}
+
+/** Counts one request for `key`, and throws a 429 error above the limit. */
+export type RateLimit = (key: string) => Promise<void>;
+
+/** The counters are in PostgreSQL, shared by all server processes, under a hash of the key. */
+export function createRateLimit(database: Database, rule: RateLimitRule): RateLimit {
+  const limiter = new RateLimiterPostgres({
+    storeClient: database.pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    keyPrefix: rule.name,
+    points: rule.maxRequestCount,
+    duration: rule.windowSeconds,
+  });
+  return async (key) => {
+    try {
+      await limiter.consume(createHash('sha256').update(key).digest('base64url'));
+    } catch (rejection) {
+      if (!(rejection instanceof RateLimiterRes)) throw rejection;
+      const message = `The limit is ${rule.maxRequestCount} requests in ${rule.windowSeconds} s`;
+      const retryAfterSeconds = String(Math.ceil(rejection.msBeforeNext / 1000));
+      throw new HttpError(429, 'rate_limited', message, { 'Retry-After': retryAfterSeconds });
+    }
+  };
+}

@@ -1,0 +1,5 @@
+import type { Timestamp } from '@iou/core';
+
+export interface Clock {
+  getTime: () => Timestamp;
+}

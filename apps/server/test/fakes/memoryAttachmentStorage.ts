@@ -1,0 +1,5 @@
+import type { AttachmentStorage } from '../../src/services/attachmentStorage';
+
+export function createMemoryAttachmentStorage(): AttachmentStorage {
+  return {};
+}

@@ -1,1 +1,1 @@
-export {};
+export { buildItemsCsv } from './buildItemsCsv';

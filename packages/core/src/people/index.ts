@@ -1,1 +1,4 @@
-export {};
+export { compareItemsByStart } from './itemOrder';
+export * from './person';
+export * from './personActions';
+export { getKnownPersonNames, getPersonKey } from './personNames';

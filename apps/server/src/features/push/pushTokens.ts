@@ -1,0 +1,37 @@
+import type { Session } from '../../accounts/sessions';
+import type { Database, QueryExecutor } from '../../database/connect';
+
+/** Not scoped by user: a token identifies a device, which may have changed accounts. */
+export async function removePushToken(executor: QueryExecutor, pushToken: string): Promise<void> {
+  await executor
+    .updateTable('sessions')
+    .set({ pushToken: null })
+    .where('pushToken', '=', pushToken)
+    .execute();
+}
+
+/** Takes the token from the device's earlier session, whose sign-out may have been offline. */
+export async function savePushToken(
+  database: Database,
+  session: Session,
+  pushToken: string,
+): Promise<void> {
+  await database.kysely.transaction().execute(async (transaction) => {
+    await removePushToken(transaction, pushToken);
+    await transaction
+      .updateTable('sessions')
+      .set({ pushToken })
+      .where('userId', '=', session.userId)
+      .where('id', '=', session.sessionId)
+      .execute();
+  });
+}
+
+export async function listPushTokens(executor: QueryExecutor, userId: string): Promise<string[]> {
+  const sessions = await executor
+    .selectFrom('sessions')
+    .select('pushToken')
+    .where('userId', '=', userId)
+    .execute();
+  return sessions.flatMap(({ pushToken }) => pushToken ?? []);
+}

@@ -1,1 +1,5 @@
-export {};
+export * from './buildInsights';
+export * from './calendarMonth';
+export * from './monthlyRecaps';
+export * from './outstandingByAge';
+export * from './promiseOutcomes';

@@ -1,0 +1,34 @@
+export interface ChatMessage {
+  sender: string;
+  body: string;
+  /** Without a timestamp, "Name: text" can also be the owner's own note. */
+  hasTimestamp: boolean;
+}
+
+const SENDER = String.raw`~?\s?([^:\n]{1,80}):`;
+const BRACKETED_TIMESTAMP = String.raw`\[[^\]\n]{0,30}\p{Nd}[:./]\p{Nd}[^\]\n]{0,30}\]`;
+const DASHED_TIMESTAMP = String.raw`\p{Nd}[\p{Nd}/.-]{2,9}[,،]?\s\p{Nd}{1,2}[:.]\p{Nd}{2}[^\n-]{0,12}-`;
+/** The line headers of WhatsApp on iOS and Android, and of Telegram. */
+const HEADER_PATTERN = new RegExp(
+  String.raw`^(?:${BRACKETED_TIMESTAMP}|${DASHED_TIMESTAMP})\s?${SENDER}|^([^\n,]{1,80}),\s${BRACKETED_TIMESTAMP}:?`,
+  'gmu',
+);
+const LABEL_PATTERN = /^(\p{L}[\p{L}\p{M}.' -]{0,40}):\s/u;
+
+/** Returns the last sender of pasted chat lines with all their messages, or `null` for other text. */
+export function parseChatMessage(text: string): ChatMessage | null {
+  const headers = [...text.matchAll(HEADER_PATTERN)];
+  const messages = headers.map((header, index) => ({
+    sender: (header[1] ?? header[2] ?? '').trim(),
+    body: text.slice(header.index + header[0].length, headers[index + 1]?.index),
+  }));
+  const sender = messages.at(-1)?.sender;
+  if (sender) {
+    const bodies = messages.filter((message) => message.sender === sender).map(({ body }) => body);
+    return { sender, body: bodies.join('\n'), hasTimestamp: true };
+  }
+
+  const [label, labelSender] = LABEL_PATTERN.exec(text) ?? [];
+  if (!label || !labelSender) return null;
+  return { sender: labelSender.trim(), body: text.slice(label.length), hasTimestamp: false };
+}

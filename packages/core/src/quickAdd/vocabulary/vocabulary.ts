@@ -1,0 +1,110 @@
+import type { ItemKind } from '../../contracts';
+
+/**
+ * Comma-separated phrases in any case or accentuation. Braces list alternatives, which may be
+ * empty: `{i|we} {still|} owe` stands for four phrases.
+ */
+export type PhraseList = string;
+
+type DateTag =
+  | 'next'
+  | 'previous'
+  | 'current'
+  | 'final' // "end of", "last"
+  | 'initial' // "start of"
+  | 'middle'
+  | 'ago'
+  | 'beforeDuration' // "in" 3 days
+  | 'afterDuration' // 3 days "later"
+  | 'beforeDay' // "on the" 15
+  | 'afterDay' // 15 "तारीख"
+  | 'dateFiller' // may stand between the parts of a date
+  | 'deadline' // marks the adjacent date as promised
+  | 'since' // marks the adjacent date as the start
+  | 'timeOfDay'
+  | 'beforeTime' // "at" 5
+  | 'afterTime' // 5 "pm"
+  | 'tenseDependent' // a day offset that counts backwards in the past tense
+  | 'past'
+  | 'future';
+
+type AmountTag =
+  | 'and' // joins number words, and ends a clause
+  | 'one' // an article that counts as 1 before a unit, scale or currency
+  | 'half'
+  | 'needsCount' // a scale that is not a number by itself: "grand"
+  | 'subunit' // "cents"
+  | 'beforeSubunit' // 25 euros "con" 50
+  | 'identifier' // the next number is a reference, as in "invoice" 42
+  | 'model' // the next number is a model number, as in "iPhone" 13
+  | 'measure' // the previous number is a quantity, as in 5 "kg"
+  | 'remainder'; // the adjacent amount is what is still owed
+
+type KindTag =
+  | Exclude<ItemKind, 'item' | 'other'>
+  | 'debt' // owing, paying: money unless an object is named
+  | 'loan' // lending, returning: an item unless money is named
+  | 'possession' // "has": an item unless another kind is named
+  | 'transit' // "arrives": a delivery unless another kind is named
+  | 'task'; // "will fix": a promise unless another kind is named
+
+type DirectionTag =
+  | 'payable' // the writer owes, whatever the rest of the sentence says
+  | 'receivable'
+  | 'subjectOwes' // a verb whose subject is the debtor
+  | 'subjectIsOwed'
+  | 'sourceIsOwed' // a verb of borrowing whose form does not identify its subject
+  | 'oblique' // the adjacent person is not the subject
+  | 'self' // the writer as a subject
+  | 'addressee' // "you", which identifies a chat message
+  | 'demand'; // in a chat message, the sender asks for what is owed
+
+type PersonTag =
+  | 'beforePerson'
+  | 'afterPerson'
+  | 'maybeBeforePerson'
+  | 'maybeAfterPerson'
+  | 'determiner' // the next word is a thing
+  | 'afterTopic' // the previous word is a thing: "के लिए"
+  | 'possessive'
+  | 'name'
+  | 'alsoName' // a term that can be a name, such as "April"
+  | 'role' // "mom", "landlord"
+  | 'namePrefix' // "Dr", "أبو"
+  | 'nameSuffix' // "Ltd", "जी"
+  | 'nameParticle'; // María "del" Carmen
+
+type WordTag =
+  | 'object' // a thing that can be lent or counted
+  | 'noun' // any other content word: kept in the title, never a name
+  | 'connector' // kept in the title only between content words
+  | 'adverb'; // transparent between a person and a cue
+
+export type Tag = DateTag | AmountTag | KindTag | DirectionTag | PersonTag | WordTag;
+
+export type ValueType =
+  | 'number'
+  | 'ordinal'
+  | 'scale' // multiplies the previous number
+  | 'fraction' // is added to the next number: "साढ़े" is 0.5
+  | 'weekday' // 0 is Sunday
+  | 'month' // 1 is January
+  | 'dayOffset' // days from today
+  | 'unit' // length in days, where 30 is a calendar month and 365 a calendar year
+  | 'duration'; // a unit with its count, in days: "أسبوعين" is 14
+
+export type Script = 'latin' | 'devanagari' | 'arabic';
+
+export interface Vocabulary {
+  /** The app languages whose users are the most likely to write it. */
+  locales: readonly string[];
+  script: Script;
+  /** Verbs end their clause, and case markers follow their noun. */
+  isVerbFinal: boolean;
+  /** Particles that are written attached to the next word. */
+  clitics?: { prefixes: readonly string[]; article: string; dative: string };
+  values: Partial<Record<ValueType, Record<number, PhraseList>>>;
+  /** Keyed by the space-separated codes that share a name, the most common one first. */
+  currencies: Record<string, PhraseList>;
+  phrases: readonly (readonly [tags: readonly Tag[], phrases: PhraseList])[];
+}

@@ -1,3 +1,33 @@
-export type BillingTables = object;
+import type { PurchaseState, Receipt, Timestamp } from '@iou/core';
 
-export const billingSql = 'select 1';
+/** The row is also the receipt with which the purchase is verified again. */
+export interface PurchaseRow extends Receipt {
+  id: string;
+  userId: string;
+  state: PurchaseState;
+  activeUntil: Timestamp | null;
+  /** The time of the next verification. `null` when the purchase can no longer change. */
+  verifyAt: Timestamp | null;
+}
+
+export interface BillingTables {
+  purchases: PurchaseRow;
+}
+
+export const billingSql = `
+  -- The primary key omits user_id, so that one purchase belongs to one account.
+  create table purchases (
+    store text not null,
+    id text not null,
+    user_id uuid not null references users on delete cascade,
+    product text not null,
+    token text not null,
+    state text not null,
+    active_until bigint,
+    verify_at bigint,
+    primary key (store, id)
+  );
+
+  create index on purchases (user_id);
+  create index on purchases (verify_at);
+`;

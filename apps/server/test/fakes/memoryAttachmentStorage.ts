@@ -1,5 +1,18 @@
-import type { AttachmentStorage } from '../../src/services/attachmentStorage';
+import type { AttachmentKey, AttachmentStorage } from '../../src/services/attachmentStorage';
 
 export function createMemoryAttachmentStorage(): AttachmentStorage {
-  return {};
+  const files = new Map<string, Buffer>();
+  const getName = ({ userId, attachmentId }: AttachmentKey) => `${userId}/${attachmentId}`;
+  return {
+    async writeFile(key, content) {
+      files.set(getName(key), content);
+      return 'written';
+    },
+    async readFile(key) {
+      return files.get(getName(key)) ?? null;
+    },
+    async deleteFile(key) {
+      files.delete(getName(key));
+    },
+  };
 }

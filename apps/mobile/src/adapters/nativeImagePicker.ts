@@ -1,5 +1,37 @@
+import {
+  launchCamera,
+  launchImageLibrary,
+  type ErrorCode,
+  type OptionsCommon,
+} from 'react-native-image-picker';
 import type { ImagePicker } from '../services/imagePicker';
 
+/** Keeps the text of a receipt or a screenshot legible, in a JPEG of about 1 MB. */
+const MAX_SIDE_PIXELS = 2400;
+
+const OPTIONS: OptionsCommon = {
+  mediaType: 'photo',
+  maxWidth: MAX_SIDE_PIXELS,
+  maxHeight: MAX_SIDE_PIXELS,
+  quality: 0.8,
+  // Converts HEIC to JPEG.
+  assetRepresentationMode: 'compatible',
+};
+
+const ERROR_STATUSES = {
+  camera_unavailable: 'camera_unavailable',
+  permission: 'permission_denied',
+  others: 'failed',
+} as const satisfies Record<ErrorCode, string>;
+
 export function createNativeImagePicker(): ImagePicker {
-  return {};
+  return {
+    async pickImage(source) {
+      const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
+      const { didCancel, errorCode = 'others', assets } = await launchPicker(OPTIONS);
+      if (didCancel) return { status: 'cancelled' };
+      const uri = assets?.[0]?.uri;
+      return uri ? { status: 'picked', uri } : { status: ERROR_STATUSES[errorCode] };
+    },
+  };
 }

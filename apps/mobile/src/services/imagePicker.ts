@@ -1,1 +1,10 @@
-export type ImagePicker = object;
+export type ImageSource = 'camera' | 'library';
+
+export type PickImageResult =
+  /** `uri` names a temporary file. */
+  | { status: 'picked'; uri: string }
+  | { status: 'cancelled' | 'permission_denied' | 'camera_unavailable' | 'failed' };
+
+export interface ImagePicker {
+  pickImage: (source: ImageSource) => Promise<PickImageResult>;
+}

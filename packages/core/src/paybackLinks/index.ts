@@ -1,1 +1,4 @@
-export {};
+export * from './contracts';
+export * from './linkResponses';
+export * from './ownerDecisions';
+export * from './paymentOptions';

@@ -1,3 +1,17 @@
-export type LinkResponseTables = object;
+import type { Timestamp } from '@iou/core';
 
-export const linkResponsesSql = 'select 1';
+export interface LinkResponseTables {
+  /** One row per response that counts toward its link's daily limit. */
+  linkResponses: { userId: string; linkId: string; receivedAt: Timestamp };
+}
+
+export const linkResponsesSql = `
+  create table link_responses (
+    user_id uuid not null,
+    link_id uuid not null,
+    received_at bigint not null,
+    foreign key (user_id, link_id) references payback_links on delete cascade
+  );
+
+  create index on link_responses (user_id, link_id);
+`;

@@ -1,0 +1,53 @@
+import type { PageMessages } from './pageMessages';
+
+export const ARABIC_MESSAGES: PageMessages = {
+  namedOwner: {
+    pageTitle: 'تذكير من {name}',
+    introduction: 'تذكير من {name} بخصوص',
+    privacyNote: 'لا حاجة إلى حساب. يصل ردّك إلى {name} فقط.',
+    deliveryNote: 'أُرسل ردّك إلى {name}.',
+  },
+  unnamedOwner: {
+    pageTitle: 'وصلك تذكير',
+    introduction: 'تذكير بخصوص',
+    privacyNote: 'لا حاجة إلى حساب. يصل ردّك إلى من أرسل الرابط فقط.',
+    deliveryNote: 'أُرسل ردّك.',
+  },
+  previewDescription: 'الردّ بلمسة واحدة، دون تطبيق أو حساب.',
+  language: 'اللغة',
+  amountCaption: 'المبلغ المتبقي',
+  fullyPaid: 'لم يتبقَّ شيء للدفع',
+  paymentMethods: 'طرق الدفع',
+  bankTransfer: 'تحويل بنكي',
+  pay: 'دفع',
+  copy: 'نسخ',
+  copied: 'تم النسخ',
+  done: 'تمّ',
+  moreTime: 'أحتاج وقتًا أطول',
+  dateLabel: 'ما الموعد الذي يناسبك؟',
+  dateHint: 'أي يوم خلال سنة من الآن.',
+  dateError: 'يُرجى اختيار تاريخ بين {minDate} و{maxDate}.',
+  sendDate: 'إرسال الموعد',
+  reply: 'ردّ',
+  replyLabel: 'رسالتك',
+  replyHint: 'حتى {maxLength} حرف.',
+  replyError: 'يُرجى كتابة رسالة لا تتجاوز {maxLength} حرف.',
+  sendReply: 'إرسال الردّ',
+  thanks: 'شكرًا لك',
+  newDate: 'الموعد الجديد هو {date}.',
+  back: 'العودة إلى الطلب',
+  retry: 'إعادة المحاولة',
+  unsentMessage: 'لم تُرسَل رسالتك',
+  closed: {
+    title: 'هذا الطلب مغلق.',
+    body: 'إن أردت الردّ، يمكنك طلب رابط جديد ممّن أرسله.',
+  },
+  dailyLimit: {
+    title: 'هذا كل شيء لليوم',
+    body: 'بلغ هذا الرابط الحدّ اليومي للردود. يُرجى المحاولة غدًا.',
+  },
+  failure: {
+    title: 'حدث خطأ ما',
+    body: 'تعذّر إتمام العملية. يُرجى المحاولة بعد قليل.',
+  },
+};

@@ -1,0 +1,53 @@
+import type { PageMessages } from './pageMessages';
+
+export const ENGLISH_MESSAGES: PageMessages = {
+  namedOwner: {
+    pageTitle: 'A reminder from {name}',
+    introduction: '{name} is waiting on',
+    privacyNote: 'No account needed. Only {name} sees your answer.',
+    deliveryNote: 'Your answer was sent to {name}.',
+  },
+  unnamedOwner: {
+    pageTitle: 'A reminder for you',
+    introduction: 'A reminder about',
+    privacyNote: 'No account needed. Only the sender sees your answer.',
+    deliveryNote: 'Your answer was sent.',
+  },
+  previewDescription: 'Answer in one tap. No app or account needed.',
+  language: 'Language',
+  amountCaption: 'still open',
+  fullyPaid: 'nothing left to pay',
+  paymentMethods: 'How to pay',
+  bankTransfer: 'Bank transfer',
+  pay: 'Pay',
+  copy: 'Copy',
+  copied: 'Copied',
+  done: 'Done',
+  moreTime: 'Need more time',
+  dateLabel: 'When can you do it by?',
+  dateHint: 'Any day within the next year.',
+  dateError: 'Pick a date between {minDate} and {maxDate}.',
+  sendDate: 'Send date',
+  reply: 'Reply',
+  replyLabel: 'Your message',
+  replyHint: 'Up to {maxLength} characters.',
+  replyError: 'Write a message of up to {maxLength} characters.',
+  sendReply: 'Send reply',
+  thanks: 'Thank you',
+  newDate: 'The new date is {date}.',
+  back: 'Back to the request',
+  retry: 'Try again',
+  unsentMessage: 'Your message wasn’t sent',
+  closed: {
+    title: 'This request is closed.',
+    body: 'If you still need to answer, ask the sender for a new link.',
+  },
+  dailyLimit: {
+    title: 'That’s all for today',
+    body: 'This link has reached its daily limit of answers. Try again tomorrow.',
+  },
+  failure: {
+    title: 'Something went wrong',
+    body: 'That didn’t go through. Please try again in a moment.',
+  },
+};

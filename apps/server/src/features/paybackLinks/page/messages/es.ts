@@ -1,0 +1,53 @@
+import type { PageMessages } from './pageMessages';
+
+export const SPANISH_MESSAGES: PageMessages = {
+  namedOwner: {
+    pageTitle: 'Un recordatorio de {name}',
+    introduction: '{name} está esperando',
+    privacyNote: 'No necesitas cuenta. Solo {name} verá tu respuesta.',
+    deliveryNote: 'Le enviamos tu respuesta a {name}.',
+  },
+  unnamedOwner: {
+    pageTitle: 'Tienes un recordatorio',
+    introduction: 'Un recordatorio sobre',
+    privacyNote: 'No necesitas cuenta. Solo quien te envió el enlace verá tu respuesta.',
+    deliveryNote: 'Enviamos tu respuesta.',
+  },
+  previewDescription: 'Responde con un toque. No necesitas app ni cuenta.',
+  language: 'Idioma',
+  amountCaption: 'por pagar',
+  fullyPaid: 'no queda nada por pagar',
+  paymentMethods: 'Cómo pagar',
+  bankTransfer: 'Transferencia bancaria',
+  pay: 'Pagar',
+  copy: 'Copiar',
+  copied: 'Copiado',
+  done: 'Listo',
+  moreTime: 'Necesito más tiempo',
+  dateLabel: '¿Para cuándo podrías?',
+  dateHint: 'Cualquier día de aquí a un año.',
+  dateError: 'Elige una fecha entre el {minDate} y el {maxDate}.',
+  sendDate: 'Enviar fecha',
+  reply: 'Responder',
+  replyLabel: 'Tu mensaje',
+  replyHint: 'Hasta {maxLength} caracteres.',
+  replyError: 'Escribe un mensaje de hasta {maxLength} caracteres.',
+  sendReply: 'Enviar respuesta',
+  thanks: 'Gracias',
+  newDate: 'La nueva fecha es el {date}.',
+  back: 'Volver a la solicitud',
+  retry: 'Reintentar',
+  unsentMessage: 'Tu mensaje no se envió',
+  closed: {
+    title: 'Esta solicitud está cerrada.',
+    body: 'Si aún necesitas responder, pide un enlace nuevo a quien te lo envió.',
+  },
+  dailyLimit: {
+    title: 'Es todo por hoy',
+    body: 'Este enlace llegó a su límite diario de respuestas. Inténtalo de nuevo mañana.',
+  },
+  failure: {
+    title: 'Algo salió mal',
+    body: 'No se pudo completar. Inténtalo de nuevo en un momento.',
+  },
+};

@@ -1,0 +1,53 @@
+import type { PageMessages } from './pageMessages';
+
+export const HINDI_MESSAGES: PageMessages = {
+  namedOwner: {
+    pageTitle: '{name} की ओर से रिमाइंडर',
+    introduction: '{name} को इसका इंतज़ार है',
+    privacyNote: 'खाते की ज़रूरत नहीं। आपका जवाब सिर्फ़ {name} को दिखेगा।',
+    deliveryNote: 'आपका जवाब {name} को भेज दिया गया है।',
+  },
+  unnamedOwner: {
+    pageTitle: 'आपके लिए एक रिमाइंडर',
+    introduction: 'इस बारे में रिमाइंडर',
+    privacyNote: 'खाते की ज़रूरत नहीं। आपका जवाब सिर्फ़ लिंक भेजने वाले को दिखेगा।',
+    deliveryNote: 'आपका जवाब भेज दिया गया है।',
+  },
+  previewDescription: 'एक टैप में जवाब दें। ऐप या खाते की ज़रूरत नहीं।',
+  language: 'भाषा',
+  amountCaption: 'अभी बाकी',
+  fullyPaid: 'अब कुछ बाकी नहीं',
+  paymentMethods: 'भुगतान कैसे करें',
+  bankTransfer: 'बैंक ट्रांसफ़र',
+  pay: 'पे करें',
+  copy: 'कॉपी',
+  copied: 'कॉपी हो गया',
+  done: 'हो गया',
+  moreTime: 'और समय चाहिए',
+  dateLabel: 'कब तक हो पाएगा?',
+  dateHint: 'अगले एक साल में कोई भी दिन।',
+  dateError: '{minDate} से {maxDate} के बीच की तारीख़ चुनें।',
+  sendDate: 'तारीख़ भेजें',
+  reply: 'जवाब दें',
+  replyLabel: 'आपका संदेश',
+  replyHint: 'ज़्यादा से ज़्यादा {maxLength} अक्षर।',
+  replyError: 'ज़्यादा से ज़्यादा {maxLength} अक्षरों का संदेश लिखें।',
+  sendReply: 'जवाब भेजें',
+  thanks: 'धन्यवाद',
+  newDate: 'नई तारीख़ {date} है।',
+  back: 'अनुरोध पर वापस जाएँ',
+  retry: 'फिर से कोशिश करें',
+  unsentMessage: 'आपका संदेश नहीं भेजा गया',
+  closed: {
+    title: 'यह अनुरोध बंद हो चुका है।',
+    body: 'अगर अब भी जवाब देना है, तो भेजने वाले से नया लिंक माँगें।',
+  },
+  dailyLimit: {
+    title: 'आज के लिए इतना ही',
+    body: 'इस लिंक पर एक दिन के जवाबों की सीमा पूरी हो गई है। कल फिर कोशिश करें।',
+  },
+  failure: {
+    title: 'कुछ गड़बड़ हो गई',
+    body: 'यह पूरा नहीं हो सका। थोड़ी देर में फिर कोशिश करें।',
+  },
+};

@@ -1,0 +1,53 @@
+import type { PageMessages } from './pageMessages';
+
+export const URDU_MESSAGES: PageMessages = {
+  namedOwner: {
+    pageTitle: '{name} کی طرف سے یاد دہانی',
+    introduction: '{name} کو اس کا انتظار ہے',
+    privacyNote: 'اکاؤنٹ کی ضرورت نہیں۔ آپ کا جواب صرف {name} کو نظر آئے گا۔',
+    deliveryNote: 'آپ کا جواب {name} کو بھیج دیا گیا ہے۔',
+  },
+  unnamedOwner: {
+    pageTitle: 'آپ کے لیے ایک یاد دہانی',
+    introduction: 'اس بارے میں یاد دہانی',
+    privacyNote: 'اکاؤنٹ کی ضرورت نہیں۔ آپ کا جواب صرف لنک بھیجنے والے کو نظر آئے گا۔',
+    deliveryNote: 'آپ کا جواب بھیج دیا گیا ہے۔',
+  },
+  previewDescription: 'ایک ٹیپ میں جواب دیں۔ ایپ یا اکاؤنٹ کی ضرورت نہیں۔',
+  language: 'زبان',
+  amountCaption: 'ابھی باقی',
+  fullyPaid: 'اب کچھ باقی نہیں',
+  paymentMethods: 'ادائیگی کا طریقہ',
+  bankTransfer: 'بینک ٹرانسفر',
+  pay: 'ادا کریں',
+  copy: 'کاپی',
+  copied: 'کاپی ہو گیا',
+  done: 'ہو گیا',
+  moreTime: 'مزید وقت چاہیے',
+  dateLabel: 'کب تک ہو سکے گا؟',
+  dateHint: 'اگلے ایک سال میں کوئی بھی دن۔',
+  dateError: '{minDate} سے {maxDate} کے درمیان کی تاریخ چنیں۔',
+  sendDate: 'تاریخ بھیجیں',
+  reply: 'جواب دیں',
+  replyLabel: 'آپ کا پیغام',
+  replyHint: 'زیادہ سے زیادہ {maxLength} حروف۔',
+  replyError: 'زیادہ سے زیادہ {maxLength} حروف کا پیغام لکھیں۔',
+  sendReply: 'جواب بھیجیں',
+  thanks: 'شکریہ',
+  newDate: 'نئی تاریخ {date} ہے۔',
+  back: 'درخواست پر واپس جائیں',
+  retry: 'دوبارہ کوشش کریں',
+  unsentMessage: 'آپ کا پیغام نہیں بھیجا گیا',
+  closed: {
+    title: 'یہ درخواست بند ہو چکی ہے۔',
+    body: 'اگر اب بھی جواب دینا ہے تو بھیجنے والے سے نیا لنک مانگیں۔',
+  },
+  dailyLimit: {
+    title: 'آج کے لیے اتنا ہی',
+    body: 'اس لنک پر ایک دن کے جوابات کی حد پوری ہو گئی ہے۔ کل دوبارہ کوشش کریں۔',
+  },
+  failure: {
+    title: 'کچھ گڑبڑ ہو گئی',
+    body: 'یہ مکمل نہیں ہو سکا۔ تھوڑی دیر میں دوبارہ کوشش کریں۔',
+  },
+};

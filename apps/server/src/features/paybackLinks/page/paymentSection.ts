@@ -1,6 +1,7 @@
 import { PAYMENT_PROVIDER_NAMES, type PaymentOption } from '@iou/core';
 import { html, raw } from 'hono/html';
 import { COPY_SCRIPT } from './copyScript';
+import { renderIcon } from './icons';
 import type { Html } from './markup';
 import type { PageMessages } from './messages';
 
@@ -16,8 +17,14 @@ function renderPaymentOption(messages: PageMessages, option: PaymentOption): Htm
       <b id="${method}">${name}</b>
       <p class="verbatim" dir="${method === 'bankDetails' ? 'auto' : 'ltr'}">${identifier}</p>
     </div>
-    <button class="chip" data-copied="${messages.copied}" aria-describedby="${method}" hidden>
-      ${messages.copy}
+    <button
+      class="chip copy"
+      aria-label="${messages.copy}"
+      data-copied-label="${messages.copied}"
+      aria-describedby="${method}"
+      hidden
+    >
+      ${renderIcon('copy')}${renderIcon('check')}
     </button>
     ${payLink}
   </div>`;

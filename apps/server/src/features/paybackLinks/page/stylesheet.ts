@@ -67,9 +67,10 @@ const CARD_RULES = `
   .methods { margin-bottom: 12px; padding-bottom: 4px; gap: 0 }
   .method { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; padding: 12px 0 }
   .method + .method { border-top: 1px solid var(--border) }
-  .method div { flex: 1 1 7rem }
-  .method p { width: fit-content }`;
+  .method div { flex: 1 1 6rem }
+  .method p { width: fit-content; font-size: .9375rem }`;
 
+/** Done loses its emphasis while another form is open, so that it is not taken for its submit button. */
 const CONTROL_RULES = `
   button, input, textarea { border: 0; color: inherit; font: inherit }
   .button, .chip {
@@ -84,6 +85,9 @@ const CONTROL_RULES = `
   .chip { min-height: 44px; padding: 0 16px; border-radius: 22px; background: var(--muted) }
   a.chip { background: var(--primary-muted); color: var(--primary) }
   .primary { background: var(--primary); color: var(--on-primary) }
+  main:has([open]) > form .primary { background: var(--surface); color: var(--text) }
+  .copy { width: 44px; padding: 0 }
+  .copy:not(.copied) .icon-check, .copied .icon-copy { display: none }
   .button:active, .chip:active { opacity: .7 }
   :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px }
   [hidden], summary::-webkit-details-marker { display: none }
@@ -94,7 +98,7 @@ const CONTROL_RULES = `
     border-radius: 12px; background: var(--background); appearance: none;
   }
   textarea { resize: vertical }
-  [aria-invalid=true] { border: 2px solid var(--danger) }
+  [aria-invalid=true] { border-color: var(--danger); outline: 1px solid var(--danger); outline-offset: 0 }
   .hint { font-size: .875rem }
   .error { color: var(--danger); font-weight: 700 }`;
 

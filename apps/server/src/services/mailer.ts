@@ -1,1 +1,11 @@
-export type Mailer = object;
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  /** Resolves once the mail server has accepted `mail`. An error holds none of its content. */
+  sendMail: (mail: Mail) => Promise<void>;
+}

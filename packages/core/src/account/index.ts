@@ -1,1 +1,4 @@
 export * from './accountActions';
+export * from './accountExport';
+export * from './emailSignIn';
+export * from './paymentIdentifiers';

@@ -1,7 +1,17 @@
 import { Router } from 'express';
+import { getSession, requireSession } from '../../accounts/sessions';
 import type { Feature } from '../../http/feature';
 import type { Services } from '../../services/services';
+import { APPLE_REVOCATION_TASK, createAppleRevocationTask } from './appleRevocation';
+import { deleteAccount } from './deleteAccount';
 
-export function createAccountFeature(_services: Services): Feature {
-  return { router: Router() };
+export function createAccountFeature(services: Services): Feature {
+  const router = Router();
+
+  router.delete('/account', requireSession(services), async (_request, response) => {
+    await deleteAccount(services, getSession(response).userId);
+    response.status(204).end();
+  });
+
+  return { router, tasks: { [APPLE_REVOCATION_TASK]: createAppleRevocationTask(services) } };
 }

@@ -1,1 +1,5 @@
 export { buildItemsCsv } from './buildItemsCsv';
+export * from './createImportedItem';
+export * from './importResult';
+export * from './parseImportFile';
+export * from './removeDuplicateItems';

@@ -1,7 +1,14 @@
 import { Router } from 'express';
 import type { Feature } from '../../http/feature';
-import type { Services } from '../../services/services';
+import { selectLocale } from '../../http/selectLocale';
+import { DOCUMENT_NAMES, renderLegalPage } from './legalPage';
 
-export function createLegalFeature(_services: Services): Feature {
-  return { router: Router() };
+export function createLegalFeature(): Feature {
+  const router = Router();
+  for (const name of DOCUMENT_NAMES) {
+    router.get(`/${name}`, async (request, response) => {
+      response.type('html').send(await renderLegalPage(name, selectLocale(request)));
+    });
+  }
+  return { router };
 }

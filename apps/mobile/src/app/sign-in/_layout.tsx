@@ -1,0 +1,1 @@
+export { SignInNavigator as default } from '../../features/navigation/SignInNavigator';

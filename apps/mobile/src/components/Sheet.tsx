@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLanguage } from '../i18n/language';
+import { useServices } from '../services/useServices';
+import { SCREEN_MARGIN, SPACING } from '../theme/metrics';
+import { goBack } from './goBack';
+import { CloseHeader, type HeaderProps } from './Header';
+
+interface SheetProps extends HeaderProps {
+  children: ReactNode;
+}
+
+/** The root of a route in `(sheets)`: a header, then a `ScrollBody` or a list. */
+export function Sheet({ children, ...headerProps }: SheetProps): ReactNode {
+  const { sheetPresenter, layoutDirection } = useServices();
+  return (
+    <sheetPresenter.SheetFrame size="full">
+      <layoutDirection.DirectionView direction={useLanguage().direction} isFullSize>
+        <CloseHeader {...headerProps} onClose={goBack} />
+        {children}
+      </layoutDirection.DirectionView>
+    </sheetPresenter.SheetFrame>
+  );
+}
+
+/** The root of a route in `(menus)`: a few choices without a text input, as tall as they need. */
+export function MenuSheet({ children, ...headerProps }: SheetProps): ReactNode {
+  const { sheetPresenter, layoutDirection } = useServices();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <sheetPresenter.SheetFrame size="fitted">
+      <layoutDirection.DirectionView direction={useLanguage().direction}>
+        <CloseHeader {...headerProps} onClose={goBack} />
+        <View style={[styles.menuContent, { paddingBottom: bottom + SPACING.lg }]}>{children}</View>
+      </layoutDirection.DirectionView>
+    </sheetPresenter.SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  menuContent: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+import { COLORS } from '../theme/colors';
+import { useColors } from '../theme/useTheme';
+import { Row, type RowProps } from './Row';
+
+interface SwitchRowProps extends Pick<RowProps, 'label' | 'description' | 'icon' | 'leading'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Row
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.label}
+          value={isOn}
+          onValueChange={onChange}
+          trackColor={{ true: colors.primary, false: colors.border }}
+          thumbColor={COLORS.light.surface}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import {
+  countDaysBetween,
+  formatMoney,
+  getDateParts,
+  isolateText,
+  type CalendarDate,
+  type Money,
+  type TextDirection,
+  type TimeOfDay,
+} from '@iou/core';
+import type { I18n } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+const RTL_LETTER = /[\u0590-\u08ff]/;
+
+const DATE_STYLES = {
+  day: { month: 'short', day: 'numeric' },
+  dayWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
+  dayWithWeekday: { weekday: 'short', month: 'short', day: 'numeric' },
+  weekday: { weekday: 'long' },
+  shortMonth: { month: 'short' },
+  month: { month: 'long' },
+  monthWithYear: { month: 'long', year: 'numeric' },
+  time: { hour: 'numeric', minute: '2-digit' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+type DateStyle = keyof typeof DATE_STYLES;
+
+export interface Formatter {
+  /** Protects a name or title inside a sentence from bidirectional reordering. */
+  isolateText: (text: string) => string;
+  formatMoney: (money: Money) => string;
+  formatNumber: (value: number) => string;
+  formatTime: (time: TimeOfDay) => string;
+  formatDateAs: (date: CalendarDate, style: Exclude<DateStyle, 'time'>) => string;
+  /** "Jan 15", with the year when it is not the year of `today`. */
+  formatDate: (date: CalendarDate, today: CalendarDate) => string;
+  /** A stand-alone value: "Today", "Tomorrow", "Yesterday" or "Fri, Jan 15". */
+  formatRelativeDate: (date: CalendarDate, today: CalendarDate) => string;
+}
+
+export function createFormatter(
+  i18n: I18n,
+  languageTag: string,
+  direction: TextDirection,
+): Formatter {
+  const numberFormat = new Intl.NumberFormat(languageTag);
+  const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
+
+  /** Calendar dates and wall-clock times have no zone, so both are formatted as UTC. */
+  function formatUtc(isoText: string, style: DateStyle): string {
+    let dateFormat = dateFormats.get(style);
+    if (!dateFormat) {
+      const options = { ...DATE_STYLES[style], timeZone: 'UTC', calendar: 'gregory' };
+      dateFormat = new Intl.DateTimeFormat(languageTag, options);
+      dateFormats.set(style, dateFormat);
+    }
+    return dateFormat.format(new Date(isoText));
+  }
+
+  function isolateIfNeeded(text: string): string {
+    return direction === 'rtl' || RTL_LETTER.test(text) ? isolateText(text) : text;
+  }
+
+  function formatWithYearIfNeeded(
+    date: CalendarDate,
+    today: CalendarDate,
+    style: DateStyle,
+  ): string {
+    const isSameYear = getDateParts(date).year === getDateParts(today).year;
+    return formatUtc(date, isSameYear ? style : 'dayWithYear');
+  }
+
+  return {
+    isolateText: isolateIfNeeded,
+    formatMoney: (money) => isolateIfNeeded(formatMoney(money, languageTag)),
+    formatNumber: (value) => numberFormat.format(value),
+    formatTime: (time) => formatUtc(`2000-01-01T${time}:00Z`, 'time'),
+    formatDateAs: formatUtc,
+    formatDate: (date, today) => formatWithYearIfNeeded(date, today, 'day'),
+    formatRelativeDate(date, today) {
+      const dayCount = countDaysBetween(today, date);
+      if (dayCount === 0) return i18n._(msg`Today`);
+      if (dayCount === 1) return i18n._(msg`Tomorrow`);
+      if (dayCount === -1) return i18n._(msg`Yesterday`);
+      return formatWithYearIfNeeded(date, today, 'dayWithWeekday');
+    },
+  };
+}

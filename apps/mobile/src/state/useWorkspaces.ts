@@ -1,0 +1,30 @@
+import { useLingui } from '@lingui/react/macro';
+import { useShallow } from 'zustand/react/shallow';
+import { useAccount } from './contexts';
+import { usePreferences } from './preferences';
+import { useLocalState } from './useLocalState';
+
+export interface WorkspaceOption {
+  /** The workspace id. */
+  value: string;
+  label: string;
+}
+
+/** Personal first, under its translated name, then the others in order of creation. */
+export function useWorkspaceOptions(): WorkspaceOption[] {
+  const { t } = useLingui();
+  const { userId } = useAccount();
+  const workspaces = useLocalState(useShallow((state) => [...state.dataset.workspaces.values()]));
+  const otherOptions = workspaces
+    .filter((workspace) => !workspace.isPersonal)
+    .sort((first, second) => first.createdAt - second.createdAt)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  return [{ value: userId, label: t`Personal` }, ...otherOptions];
+}
+
+/** `null` means all workspaces, which also replaces a selection that has been deleted. */
+export function useSelectedWorkspaceId(): string | null {
+  const { selectedWorkspaceId } = usePreferences();
+  const isKnown = useLocalState((state) => state.dataset.workspaces.has(selectedWorkspaceId ?? ''));
+  return isKnown ? selectedWorkspaceId : null;
+}

@@ -1,0 +1,5 @@
+import '@shopify/flash-list/jestSetup';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);

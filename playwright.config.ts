@@ -18,7 +18,6 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     actionTimeout: 30_000,
-    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath },
   },
   projects: [

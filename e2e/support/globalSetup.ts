@@ -11,7 +11,16 @@ async function exportPreview(): Promise<string> {
   // A development bundle keeps React's warnings, on which the tests fail.
   execFileSync(
     'npx',
-    ['expo', 'export', '--platform', 'web', '--dev', '--output-dir', outputDirectory],
+    [
+      'expo',
+      'export',
+      '--platform',
+      'web',
+      '--dev',
+      '--no-minify',
+      '--output-dir',
+      outputDirectory,
+    ],
     {
       cwd: 'dev/mobile',
       env: { ...process.env, EXPO_OFFLINE: '1' },

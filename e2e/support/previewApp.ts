@@ -10,6 +10,8 @@ export interface AccountOptions {
 }
 
 export async function openPreview(page: Page, path = '/') {
+  // A development bundle connects to Metro's sockets, which the static server lacks.
+  await page.routeWebSocket(/\/(?:hot|message)$/, () => undefined);
   await page.addInitScript(
     (apiUrl) => localStorage.setItem('development/api-url', apiUrl),
     process.env.E2E_API_URL!,

@@ -1,0 +1,31 @@
+import { normalizeText, type ItemRecord } from '@iou/core';
+
+export interface TitleRedaction {
+  /** The title with a token such as `[[1]]` in place of each personal value. */
+  title: string;
+  /** Replaces the tokens in `text` with their values. */
+  restoreValues: (text: string) => string;
+}
+
+const TOKEN_PATTERN = /\[\[(\d+)\]\]/g;
+
+/** Text that looks like a token, an email address, a phone number, or else one word. */
+const SEGMENT_PATTERN =
+  /(\[\[\d+\]\]|\S+@\S+|\+?\p{Nd}[\p{Nd} ().-]{5,}\p{Nd})|[\p{L}\p{M}\p{N}]+/gu;
+
+/** A title such as "Sam's rent" would otherwise pass the person's name or contact to the writer. */
+export function redactTitle({ title, personName, contact }: ItemRecord): TitleRedaction {
+  const personalWords = new Set(
+    normalizeText(`${personName} ${contact ?? ''}`).match(SEGMENT_PATTERN),
+  );
+  const values: string[] = [];
+  return {
+    title: title.replace(SEGMENT_PATTERN, (segment, identifier: string | undefined) => {
+      if (identifier === undefined && !personalWords.has(normalizeText(segment))) return segment;
+      values.push(segment);
+      return `[[${values.length}]]`;
+    }),
+    restoreValues: (text) =>
+      text.replace(TOKEN_PATTERN, (_token, position: string) => values[Number(position) - 1] ?? ''),
+  };
+}

@@ -1,7 +1,6 @@
 import {
   canHavePaybackLink,
   getRequestableDateRange,
-  type CalendarDate,
   type Dataset,
   type Item,
   type PaybackLink,
@@ -9,6 +8,7 @@ import {
   type RequestableDateRange,
   type Timestamp,
 } from '@iou/core';
+import { getDateInTimeZone } from '../../accounts/getDateInTimeZone';
 import type { QueryExecutor } from '../../database/connect';
 import { loadDataset } from '../../database/readRecords';
 import { HttpError } from '../../http/httpError';
@@ -26,17 +26,6 @@ export interface OpenLink {
 /** The same for an unknown, expired, revoked or resolved link, so that it reveals nothing. */
 export function buildClosedLinkError(): HttpError {
   return new HttpError(404, 'link_closed', 'This request is closed.');
-}
-
-/** Uses UTC when the device reported a `timeZone` that this runtime does not know. */
-function getDateInTimeZone(timestamp: Timestamp, timeZone: string): CalendarDate {
-  try {
-    // The Swedish date format is YYYY-MM-DD.
-    return new Date(timestamp).toLocaleDateString('sv', { timeZone });
-  } catch (error) {
-    if (!(error instanceof RangeError)) throw error;
-    return getDateInTimeZone(timestamp, 'UTC');
-  }
 }
 
 /** Throws the closed-link error unless `token` names an open link. */

@@ -1,12 +1,20 @@
 import type { ItemKind } from '../contracts';
-import { containsTag, type Token } from './tokens/token';
+import { containsTag, hasTag, type Token } from './tokens/token';
 import type { Tag } from './vocabulary';
+
+/** "Amazon will return my 40" is a refund, although "Sam will return my 40" is not. */
+function isMoneyReturned(tokens: readonly Token[], hasAmount: boolean): boolean {
+  const loanCues = tokens.filter((token) => hasTag(token, 'loan'));
+  const isReturn = loanCues.length > 0 && !loanCues.some((token) => hasTag(token, 'past'));
+  const isMoney = hasAmount || containsTag(tokens, 'money');
+  return isReturn && isMoney && tokens.some((token) => hasTag(token, 'refundable'));
+}
 
 /** The first rule that applies wins, from the most specific cue to the least. */
 export function classifyKind(tokens: readonly Token[], hasAmount: boolean): ItemKind {
   const contains = (tag: Tag): boolean => containsTag(tokens, tag);
 
-  if (contains('refund')) return 'refund';
+  if (contains('refund') || isMoneyReturned(tokens, hasAmount)) return 'refund';
   // "Sam owes me 20 for the delivery" is about the money.
   if (hasAmount && (contains('debt') || contains('loan')) && !contains('approval')) return 'money';
   if (contains('approval')) return 'approval';
@@ -19,7 +27,11 @@ export function classifyKind(tokens: readonly Token[], hasAmount: boolean): Item
   if (contains('loan') && (contains('object') || !contains('debt'))) return 'item';
   if (contains('promise')) return 'promise';
   if (contains('debt')) return contains('object') ? 'item' : 'money';
-  if (contains('transit')) return 'delivery';
+  const isFromCompany = tokens.some(
+    (token) => token.field === 'person' && hasTag(token, 'refundable'),
+  );
+  if (contains('transit') || (isFromCompany && contains('object') && !contains('possession')))
+    return 'delivery';
   if (contains('possession')) return 'item';
   if (contains('task')) return 'promise';
   return contains('object') ? 'item' : 'other';

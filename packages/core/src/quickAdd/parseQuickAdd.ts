@@ -67,7 +67,7 @@ export function parseQuickAdd(text: string, context: QuickAddContext): ParsedQui
 
   return {
     kind,
-    direction: sender === null ? classifyDirection(sentence, person) : chatDirection,
+    direction: sender === null ? classifyDirection(sentence, person, kind) : chatDirection,
     personName: personName && truncateText(personName, MAX_LENGTHS.personName).trim(),
     amountMinorUnits: money?.amountMinorUnits ?? null,
     currency: money?.currency ?? null,

@@ -14,7 +14,8 @@ import {
 import type { Tag } from '../vocabulary';
 
 export interface AmountCandidate extends TokenRange {
-  numberToken: Token;
+  /** Absent in an amount of subunits alone: "99 cents". */
+  numberToken: Token | undefined;
   currencyToken: Token | undefined;
   /** The "45 cents" of "13 dollars and 45 cents". */
   subunitCount: number;
@@ -55,6 +56,7 @@ function isSuffixCurrency(tokens: readonly Token[], index: number): boolean {
 function readSubunits(
   tokens: readonly Token[],
   start: number,
+  isUnitOptional: boolean,
 ): { subunitCount: number; end: number } | null {
   const index = hasAnyTag(tokens[start], ['and', 'beforeSubunit']) ? start + 1 : start;
   const subunitCount = isFreeNumber(tokens[index]) ? getValue(tokens[index], 'number') : undefined;
@@ -63,7 +65,7 @@ function readSubunits(
   if (hasTag(nextToken, 'subunit')) return { subunitCount, end: index + 2 };
   const isCount =
     isUnknownWord(nextToken) || isCurrency(nextToken) || hasAnyTag(nextToken, ['object', 'noun']);
-  return subunitCount >= 10 && subunitCount < 100 && !isCount
+  return isUnitOptional && subunitCount >= 10 && subunitCount < 100 && !isCount
     ? { subunitCount, end: index + 1 }
     : null;
 }
@@ -74,12 +76,18 @@ function readWithCurrency(
   numberToken: Token,
 ): AmountCandidate | null {
   let start = index;
-  while (start > index - 2 && isFreeCurrency(tokens[start - 1])) start--;
+  while (
+    start > index - 2 &&
+    isFreeCurrency(tokens[start - 1]) &&
+    !hasTag(tokens[start - 1], 'alsoName')
+  )
+    start--;
   // "2 millones de pesos"
   const hasLinkingWord = numberToken.type === 'word' && hasTag(tokens[index + 1], 'dateFiller');
   const suffixIndex = hasLinkingWord ? index + 2 : index + 1;
   const hasSuffix = isSuffixCurrency(tokens, suffixIndex);
-  if (start === index && !hasSuffix) return null;
+  // The Arabic dual "ريالين" is both the number and the currency.
+  if (start === index && !hasSuffix && !isCurrency(numberToken)) return null;
 
   let end = hasSuffix ? suffixIndex + 1 : index + 1;
   if (hasSuffix && isSuffixCurrency(tokens, end)) end++;
@@ -91,8 +99,14 @@ function readWithCurrency(
       (first, second) =>
         (first.term?.currencies.length ?? 0) - (second.term?.currencies.length ?? 0),
     );
-  const subunits = hasSuffix ? readSubunits(tokens, end) : null;
+  const subunits = readSubunits(tokens, end, hasSuffix);
   return { numberToken, currencyToken, start, end, subunitCount: 0, ...subunits };
+}
+
+/** "पैसे" after a number is not read as paisa, because it also means money. */
+function readSubunitsAlone(tokens: readonly Token[], start: number): AmountCandidate | null {
+  const subunits = hasTag(tokens[start + 1], 'money') ? null : readSubunits(tokens, start, false);
+  return subunits && { numberToken: undefined, currencyToken: undefined, start, ...subunits };
 }
 
 /** "my Fujifilm 100": a possessive and a product name precede the number. */
@@ -127,8 +141,7 @@ function isQuantity(tokens: readonly Token[], index: number, isAboutMoney: boole
   const isSmall = (getValue(tokens[index], 'number') ?? 0) <= MAX_IMPLICIT_QUANTITY;
   if (isSmall && tokens[index]?.type === 'word' && !isAboutMoney) return true;
   if (nextToken?.field !== null) return false;
-  if (hasAnyTag(nextToken, ['measure', 'afterDay', 'subunit']) || hasValue(nextToken, 'unit'))
-    return true;
+  if (hasAnyTag(nextToken, ['measure', 'afterDay']) || hasValue(nextToken, 'unit')) return true;
   if (hasTag(nextToken, 'object')) return isSmall || !hasTag(tokens[index + 2], 'maybeAfterPerson');
   const isNoun =
     hasTag(nextToken, 'noun') || (isUnknownWord(nextToken) && !isCapitalized(nextToken));
@@ -151,7 +164,8 @@ export function findAmountCandidates(tokens: readonly Token[]): AmountCandidate[
     const isTaken = index < (candidates.at(-1)?.end ?? 0);
     if (isTaken || !(isFreeNumber(numberToken) || isArticle)) return;
 
-    const candidate = readWithCurrency(tokens, index, numberToken);
+    const candidate =
+      readWithCurrency(tokens, index, numberToken) ?? readSubunitsAlone(tokens, index);
     if (candidate) candidates.push(candidate);
     if (candidate || needsCurrency || !isFreeNumber(numberToken)) return;
     if (isReference(tokens, index, numberToken) || isQuantity(tokens, index, isAboutMoney)) return;

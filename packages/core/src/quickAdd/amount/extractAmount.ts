@@ -25,6 +25,7 @@ function getMinorUnits(
   currency: CurrencyCode,
   context: QuickAddContext,
 ): number | null {
+  if (!numberToken) return 0;
   if (numberToken.type === 'digits')
     return parseAmount(numberToken.text, { currency, locale: context.locale });
   return Math.round((getValue(numberToken, 'number') ?? 1) * 10 ** getCurrencyExponent(currency));
@@ -51,7 +52,8 @@ export function extractAmount(tokens: readonly Token[], context: QuickAddContext
   const minorUnits = getMinorUnits(candidate, currency, context);
   if (minorUnits === null) return null;
   const amountMinorUnits = minorUnits + candidate.subunitCount;
-  if (amountMinorUnits <= 0 || amountMinorUnits > MAX_AMOUNT_MINOR_UNITS) return null;
+  const isInRange = amountMinorUnits > 0 && amountMinorUnits <= MAX_AMOUNT_MINOR_UNITS;
+  if (!isInRange) return null;
 
   consumeTokens(tokens, candidate, 'amount');
   return { amountMinorUnits, currency };

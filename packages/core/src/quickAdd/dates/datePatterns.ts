@@ -1,8 +1,9 @@
-import { hasTag, type Token } from '../tokens/token';
+import { hasAnyTag, hasTag, hasValue, type Token } from '../tokens/token';
 import {
   afterDay,
   afterDuration,
-  ago,
+  agoAfter,
+  agoBefore,
   bareDay,
   beforeDay,
   beforeDuration,
@@ -10,13 +11,13 @@ import {
   day,
   dayOffset,
   dayWord,
-  deadline,
   duration,
+  holiday,
   month,
+  numericOccurrence,
   occurrence,
   position,
   shift,
-  spelledDay,
   unit,
   weekday,
   year,
@@ -51,41 +52,53 @@ function combineInBothOrders(
   return [...combinePatterns(firsts, seconds), ...combinePatterns(seconds, firsts)];
 }
 
-const DAYS = [[day], [day, afterDay]];
+/** Adds a copy of each pattern with `prefix` in front. */
+function allowPrefix(prefix: DateSymbol, patterns: readonly DatePattern[]): DatePattern[] {
+  return [...patterns, ...combinePatterns([[prefix]], patterns)];
+}
+
 const MARKED_DAYS = [
-  [day, afterDay],
-  [beforeDay, day, afterDay],
-  [beforeDay, day, afterDay, dayWord],
+  ...allowPrefix(beforeDay, [
+    [day, afterDay],
+    [day, afterDay, dayWord],
+  ]),
   [beforeDay, bareDay],
 ];
+const DAYS_IN_MONTHS = allowPrefix(
+  beforeDay,
+  combineInBothOrders([[day], [day, afterDay]], [[month]]),
+);
 const SHIFTED_UNITS = combineInBothOrders([[shift]], [[unit]]);
-const DAYS_IN_MONTHS = [
-  ...combineInBothOrders(DAYS, [[month]]),
-  ...combinePatterns([[beforeDay]], combinePatterns(DAYS, [[month]])),
-];
-const NTH_WEEKDAYS = combineInBothOrders([[occurrence]], [[weekday]]);
+const NTH_WEEKDAYS = allowPrefix(beforeDay, [
+  [occurrence, weekday],
+  [numericOccurrence, afterDay, weekday],
+  [weekday, occurrence],
+]);
+const MONTHS = [[month], [month, year], [unit], ...SHIFTED_UNITS];
 const LENGTHS = [[count, unit], [duration]];
 
 /** The patterns hold for every language, because each has both word orders. */
 const DATE_PATTERNS: readonly DatePattern[] = [
-  ...DAYS_IN_MONTHS,
-  ...combinePatterns(DAYS_IN_MONTHS, [[year]]),
+  ...allowPrefix(weekday, [...DAYS_IN_MONTHS, ...combinePatterns(DAYS_IN_MONTHS, [[year]])]),
+  ...allowPrefix(weekday, MARKED_DAYS),
   [year, month, day],
   ...SHIFTED_UNITS,
-  ...combineInBothOrders([...MARKED_DAYS, [spelledDay], [weekday]], SHIFTED_UNITS),
-  ...combineInBothOrders([[position], ...NTH_WEEKDAYS], [[month], [unit], ...SHIFTED_UNITS]),
-  ...MARKED_DAYS,
-  ...combinePatterns([[weekday]], [...MARKED_DAYS, [spelledDay]]),
+  ...combineInBothOrders([...MARKED_DAYS, [weekday]], SHIFTED_UNITS),
+  ...combineInBothOrders([[position], ...NTH_WEEKDAYS], MONTHS),
   ...combineInBothOrders([[shift]], [[weekday]]),
   [weekday],
   [dayOffset],
+  [holiday],
 ];
 const FUTURE_DURATION_PATTERNS = [
-  ...combinePatterns([[beforeDuration], [deadline]], LENGTHS),
+  ...combinePatterns([[beforeDuration]], LENGTHS),
   ...combinePatterns(LENGTHS, [[afterDuration]]),
   [beforeDuration, count, unit, afterDuration],
 ];
-const PAST_DURATION_PATTERNS = combineInBothOrders([[ago]], LENGTHS);
+const PAST_DURATION_PATTERNS = [
+  ...combinePatterns([[agoBefore]], LENGTHS),
+  ...combinePatterns(LENGTHS, [[agoAfter]]),
+];
 
 /** A node of the prefix tree of all patterns, so that a token is tested once per first symbol. */
 interface PatternNode {
@@ -119,7 +132,10 @@ function isFiller(tokens: readonly Token[], index: number, parts: DateParts): bo
   const token = tokens[index];
   if (token?.key === ',') return parts.month !== undefined && parts.day !== undefined;
   if (token?.key === '.' || token?.key === '/') return (parts.day ?? parts.month) !== undefined;
-  return hasTag(token, 'dateFiller');
+  // "20 in March" and "20 on March 5" start with an amount.
+  const isPreposition = hasAnyTag(token, ['beforeDay', 'beforeDuration']);
+  const isAfterBareNumber = parts.day !== undefined && hasValue(tokens[index - 1], 'number');
+  return hasTag(token, 'dateFiller') && !(isPreposition && isAfterBareNumber);
 }
 
 /** Returns the longest match that continues `partialMatch` from `node`. */

@@ -5,6 +5,7 @@ import {
   hasTag,
   hasValue,
   isCurrency,
+  isUnknownWord,
   type Token,
 } from '../tokens/token';
 import type { Tag, ValueType } from '../vocabulary';
@@ -59,12 +60,17 @@ export const day: DateSymbol = (tokens, index) => {
 /** A day that nothing but a preposition marks, so no noun may follow: "on 15", not "on 15 chairs". */
 export const bareDay: DateSymbol = (tokens, index) => {
   const nextToken = tokens[index + 1];
-  const isCount = hasAnyTag(nextToken, ['object', 'noun']) || hasValue(nextToken, 'unit');
+  const isPlural = isUnknownWord(nextToken) && /^[a-z]+s$/.test(nextToken?.text ?? '');
+  const isCount =
+    isPlural || hasAnyTag(nextToken, ['object', 'noun']) || hasValue(nextToken, 'unit');
   return isCount ? null : day(tokens, index);
 };
 
-export const spelledDay: DateSymbol = (tokens, index) =>
-  tokens[index]?.type === 'word' ? bareDay(tokens, index) : null;
+/** The "3" of "3rd Tuesday". */
+export const numericOccurrence: DateSymbol = (tokens, index) => {
+  const value = getInteger(tokens, index, 1, 4);
+  return value === null ? null : { occurrence: value };
+};
 
 export const year: DateSymbol = (tokens, index) => {
   const value = tokens[index]?.text.length === 4 ? getInteger(tokens, index, 2001, 2099) : null;
@@ -90,13 +96,29 @@ export const afterDay: DateSymbol = (tokens, index) => {
 export const dayWord: DateSymbol = (tokens, index) =>
   getValue(tokens[index], 'unit') === 1 ? {} : null;
 
+export const holiday = matchValue('holiday', (value) => ({
+  month: Math.floor(value / 100),
+  day: value % 100,
+}));
 export const month = matchValue('month', (value) => ({ month: value }));
 export const weekday = matchValue('weekday', (value) => ({ weekday: value }));
 export const unit = matchValue('unit', (value) => ({ unit: value }));
 export const dayOffset = matchValue('dayOffset', (value) => ({ unit: 1, count: value }));
+
+/** "يوم" is one day in "قبل يوم", but only a label in "قبل يوم الخميس" and "قبل يوم 20". */
+const singleUnit: DateSymbol = (tokens, index) => {
+  const nextToken = tokens[index + 1];
+  const isLabel =
+    hasValue(nextToken, 'weekday') ||
+    hasValue(nextToken, 'month') ||
+    (hasTag(tokens[index], 'beforeDay') && day(tokens, index + 1) !== null);
+  const parts = isLabel ? null : unit(tokens, index);
+  return parts && { ...parts, count: 1 };
+};
+
 export const duration = matchAny(
   matchValue('duration', (value) => ({ unit: value, count: 1 })),
-  matchValue('unit', (value) => ({ unit: value, count: 1 })),
+  singleUnit,
 );
 export const occurrence = matchAny(
   matchValue('ordinal', (value) => ({ occurrence: value })),
@@ -112,8 +134,8 @@ export const shift = matchAny(
   matchTag('previous', { count: -1 }),
   matchTag('current', { count: 0 }),
 );
-export const ago = matchTag('ago');
+export const agoBefore = matchTag('agoBefore');
+export const agoAfter = matchTag('agoAfter');
 export const beforeDay = matchTag('beforeDay');
 export const beforeDuration = matchTag('beforeDuration');
 export const afterDuration = matchTag('afterDuration');
-export const deadline = matchTag('deadline');

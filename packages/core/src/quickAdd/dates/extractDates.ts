@@ -1,4 +1,4 @@
-import { isCalendarDate, type CalendarDate } from '../../calendar';
+import { getWeekday, isCalendarDate, type CalendarDate } from '../../calendar';
 import type { QuickAddContext } from '../quickAddContext';
 import {
   consumeTokens,
@@ -10,6 +10,7 @@ import {
 } from '../tokens/token';
 import type { Sentence } from '../tokens/tokenize';
 import { matchDate, type DateMatch } from './datePatterns';
+import { bareDay } from './dateSymbols';
 import { resolveDate, type DateParts } from './resolveDate';
 import { findTense, hasDeadlineMarker } from './tense';
 
@@ -23,20 +24,24 @@ interface DateExpression extends DateMatch {
   offset?: DateParts;
 }
 
-/** "Domingo me debe" names a person, and "el domingo me paga" a day. */
+/** "Domingo me debe" and "lent April 20" name a person, and "el domingo me paga" a day. */
 function isPersonName(tokens: readonly Token[], { start, end }: DateMatch): boolean {
-  if (end - start > 1 || !hasTag(tokens[start], 'alsoName')) return false;
-  if (start === 0) return hasTag(tokens[end], 'afterPerson');
-  return (
-    hasTag(tokens[start - 1], 'beforePerson') &&
-    (isCapitalized(tokens[start]) || hasTag(tokens[start - 1], 'possession'))
-  );
+  const [previousToken, token, nextToken] = [tokens[start - 1], tokens[start], tokens[start + 1]];
+  if (!hasTag(token, 'alsoName')) return false;
+  if (hasTag(previousToken, 'beforePerson') && hasTag(previousToken, 'loan') && hasTag(previousToken, 'past')) return true;
+  if (end - start > 1) return false;
+  if (hasTag(nextToken, 'nameSuffix')) return true;
+  if (start === 0) return hasTag(nextToken, 'afterPerson');
+  return hasTag(previousToken, 'beforePerson') && (isCapitalized(token) || hasTag(previousToken, 'possession'));
 }
 
 /** In "owes 20 March 5" the day follows the month, and in "owes me 20 March 500" it precedes it. */
 function isAmountBeforeDate(tokens: readonly Token[], match: DateMatch, region: string): boolean {
   const isDayThenMonth =
-    match.end - match.start === 2 && hasValue(tokens[match.start + 1], 'month');
+    match.end - match.start === 2 &&
+    hasValue(tokens[match.start], 'number') &&
+    hasValue(tokens[match.start + 1], 'month') &&
+    !hasTag(tokens[match.start - 1], 'deadline');
   return isDayThenMonth && matchDate(tokens, match.start + 1, region) !== null;
 }
 
@@ -64,10 +69,27 @@ function joinMatches(
   return isWeekdayThenDay ? { ...second, ...range } : null;
 }
 
-function findExpressions(tokens: readonly Token[], region: string): DateExpression[] {
+/** The number in "Friday 18" is a day only if the next 18th is a Friday; otherwise it is an amount. */
+function addDayToWeekday(
+  tokens: readonly Token[],
+  match: DateMatch,
+  today: CalendarDate,
+): DateMatch {
+  const dayIndex = hasTag(tokens[match.end], 'dateFiller') ? match.end + 1 : match.end;
+const dayParts = hasValue(tokens[match.end - 1], 'weekday') ? bareDay(tokens, dayIndex) : null;
+  const date = dayParts && resolveDate(dayParts, today, 1);
+  if (!date || getWeekday(date) !== match.parts.weekday) return match;
+  return { ...match, parts: dayParts, end: dayIndex + 1 };
+}
+
+function findExpressions(
+  tokens: readonly Token[],
+  { region, referenceDate }: QuickAddContext,
+): DateExpression[] {
   const expressions: DateExpression[] = [];
   for (let index = 0; index < tokens.length; index++) {
-    const match = matchDate(tokens, index, region);
+    const patternMatch = matchDate(tokens, index, region);
+    const match = patternMatch && addDayToWeekday(tokens, patternMatch, referenceDate);
     if (!match || isPersonName(tokens, match) || isAmountBeforeDate(tokens, match, region))
       continue;
     const previousExpression = expressions.at(-1);
@@ -119,7 +141,7 @@ function consumeTimes(tokens: readonly Token[]): void {
 /** Consumes every date expression. The first date of each field wins. */
 export function extractDates(sentence: Sentence, context: QuickAddContext): Dates {
   const dates: Dates = { promisedDate: null, startedAt: null };
-  for (const expression of findExpressions(sentence.tokens, context.region)) {
+  for (const expression of findExpressions(sentence.tokens, context)) {
     const resolvedDates = resolveExpression(sentence, expression, context.referenceDate);
     consumeTokens(sentence.tokens, expression, 'date');
     dates.promisedDate ??= resolvedDates?.promisedDate ?? null;

@@ -29,7 +29,9 @@ export function hasDeadlineMarker({ tokens, isVerbFinal }: Sentence, range: Toke
     ? range.start - 2
     : range.start - 1;
   const indexes = isVerbFinal ? [range.start, markerIndex, range.end] : [range.start, markerIndex];
-  return indexes.some((index) => hasTag(tokens[index], 'deadline'));
+  // "قبل" is a deadline before a date, and "ago" before a duration.
+  const isAgo = hasTag(tokens[range.start], 'agoBefore');
+  return !isAgo && indexes.some((index) => hasTag(tokens[index], 'deadline'));
 }
 
 /** The tense of the verb that governs the date in `range`. Without a verb, a date is in the future. */

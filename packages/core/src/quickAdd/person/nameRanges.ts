@@ -4,6 +4,7 @@ import {
   hasAnyTag,
   hasTag,
   isCapitalized,
+  isNumberSuffix,
   isUnknownWord,
   type Token,
   type TokenRange,
@@ -11,6 +12,9 @@ import {
 import type { Tag } from '../vocabulary';
 
 const NAME_TAGS: Tag[] = ['name', 'role', 'namePrefix'];
+const FUNCTION_WORD_TAGS: Tag[] = ['connector', 'adverb', 'self', 'addressee', 'money'];
+const DEBTOR_CUE_TAGS: Tag[] = ['afterPerson', 'receivable', 'debt'];
+const MAX_CUE_DISTANCE = 6;
 const MAX_NAME_WORD_COUNT = 5;
 const MAX_UNMARKED_NAME_WORD_COUNT = 3;
 
@@ -19,23 +23,34 @@ export function isListedName(token: Token | undefined): boolean {
   return token !== undefined && (token.knownName !== null || hasAnyTag(token, NAME_TAGS));
 }
 
-/** The nearest token from `index` in the direction of `step` that is not an adverb. */
-export function findNeighbor(
-  tokens: readonly Token[],
-  index: number,
-  step: 1 | -1,
-): Token | undefined {
-  return [0, 1, 2]
-    .map((distance) => tokens[index + step * distance])
-    .find((token) => !hasTag(token, 'adverb'));
+/** The first token from `index` on that is neither an adverb nor part of a date. */
+export function findNextCue(tokens: readonly Token[], index: number): Token | undefined {
+  return tokens
+    .slice(index, index + MAX_CUE_DISTANCE)
+    .find((token) => token.field !== 'date' && !hasTag(token, 'adverb'));
 }
 
 function canBeInName(tokens: readonly Token[], index: number): boolean {
   const token = tokens[index];
   if (token?.field !== null) return false;
   const isModelName = tokens[index + 1]?.type === 'digits' && areAttached(token, tokens[index + 1]);
-  const isUnit = tokens[index - 1]?.type === 'digits' && areAttached(tokens[index - 1], token);
-  return isListedName(token) || (isUnknownWord(token) && !isModelName && !isUnit);
+
+  return (
+    isListedName(token) || (isUnknownWord(token) && !isModelName && !isNumberSuffix(tokens, index))
+  );
+}
+
+/** "Chase owes me" and "le presté a Luz": the position makes a name of an ordinary word. */
+function isTermUsedAsName(tokens: readonly Token[], index: number): boolean {
+  const token = tokens[index];
+  if (token?.field !== null || token.type !== 'word') return false;
+  if (hasTag(token, 'alsoName')) return true;
+  if (token.key.includes(' ') || hasAnyTag(token, FUNCTION_WORD_TAGS)) return false;
+
+  const nextToken = tokens[index + 1];
+  if (index === 0)
+    return isCapitalized(token) && DEBTOR_CUE_TAGS.every((tag) => hasTag(nextToken, tag));
+  return isCapitalized(token) && hasTag(token, 'noun') && hasTag(tokens[index - 1], 'oblique');
 }
 
 /** Whether `tokens[index]` extends the name that ends before it. */
@@ -44,17 +59,32 @@ function continuesName(tokens: readonly Token[], index: number, hasCase: boolean
   if (!previousToken || token?.field !== null || getScript(token) !== getScript(previousToken))
     return false;
   if (hasTag(token, 'nameSuffix')) return true;
+  if (hasTag(token, 'role') && !isCapitalized(token)) return false;
+  // "my neighbour Tom" is Tom.
+  if (hasTag(previousToken, 'role') && !hasTag(previousToken, 'namePrefix')) return false;
   if (hasTag(previousToken, 'namePrefix'))
-    return canBeInName(tokens, index) || hasAnyTag(token, ['alsoName', 'noun']);
-  if (hasTag(token, 'alsoName') && hasTag(tokens[index + 1], 'afterPerson'))
-    return isListedName(previousToken) || isCapitalized(token);
+    return (
+      canBeInName(tokens, index) ||
+      (hasTag(token, 'nameParticle') && isCapitalized(tokens[index + 1])) ||
+      hasAnyTag(token, ['alsoName', 'noun'])
+    );
+  const isAtNameEnd =
+    hasTag(tokens[index + 1], 'afterPerson') || tokens[index + 1]?.field === 'amount';
+  if (hasTag(token, 'alsoName') && isAtNameEnd) {
+    return (
+      hasCase &&
+      (isCapitalized(previousToken)
+        ? isCapitalized(token)
+        : hasTag(previousToken, 'name') && !hasTag(token, 'future'))
+    );
+  }
   if (!hasCase) return canBeInName(tokens, index);
 
   if (hasTag(token, 'nameParticle'))
     return (
       isCapitalized(previousToken) &&
       isCapitalized(tokens[index + 1]) &&
-      canBeInName(tokens, index + 1)
+      (canBeInName(tokens, index + 1) || hasTag(tokens[index + 1], 'nameSuffix'))
     );
   if (hasTag(previousToken, 'nameParticle')) return true;
   if (isCapitalized(token) && isCapitalized(previousToken)) {
@@ -79,12 +109,18 @@ function narrowRun(tokens: readonly Token[], run: TokenRange): TokenRange {
   const isAfterDeterminer =
     hasTag(previousToken, 'determiner') ||
     (previousToken?.type === 'digits' && previousToken.field === null);
-  const isMarkedAtEnd = hasAnyTag(findNeighbor(tokens, run.end, 1), [
+  const isMarkedAtEnd = hasAnyTag(findNextCue(tokens, run.end), [
     'afterPerson',
     'maybeAfterPerson',
   ]);
 
-  if (listedOffset > 0 && !hasAnyTag(tokens[start + listedOffset], ['nameSuffix', 'role']))
+  const isMarkedAtStart =
+    hasTag(previousToken, 'beforePerson') || (isMarkedAtEnd && !isAfterDeterminer);
+  if (
+    listedOffset > 0 &&
+    !isMarkedAtStart &&
+    !hasAnyTag(tokens[start + listedOffset], ['nameSuffix', 'role'])
+  )
     start += listedOffset;
   else if (listedOffset === -1 && isAfterDeterminer && isMarkedAtEnd) start = run.end - 1;
 
@@ -110,12 +146,12 @@ function narrowRun(tokens: readonly Token[], run: TokenRange): TokenRange {
 export function findNameRanges(tokens: readonly Token[], hasCase: boolean): TokenRange[] {
   const ranges: TokenRange[] = [];
   for (let start = 0; start < tokens.length; start++) {
-    const isAmbiguousName = tokens[start]?.field === null && hasTag(tokens[start], 'alsoName');
-    if (!canBeInName(tokens, start) && !isAmbiguousName) continue;
+    const isAmbiguousName = !canBeInName(tokens, start);
+    if (isAmbiguousName && !isTermUsedAsName(tokens, start)) continue;
 
     const isCapitalizedName = hasCase && isCapitalized(tokens[start]);
     let end = start + 1;
-    const canContinue = !isAmbiguousName || isCapitalizedName;
+    const canContinue = !isAmbiguousName || isCapitalizedName || hasTag(tokens[end], 'nameSuffix');
     while (canContinue && end - start < MAX_NAME_WORD_COUNT && continuesName(tokens, end, hasCase))
       end++;
     const range = isCapitalizedName ? { start, end } : narrowRun(tokens, { start, end });

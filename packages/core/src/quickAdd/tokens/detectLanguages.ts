@@ -1,7 +1,7 @@
 import { ENGLISH, INTERNATIONAL, VOCABULARIES, type Script, type Vocabulary } from '../vocabulary';
 import { getLexicon } from './lexicon';
 import { findLongestPhrase } from './phraseIndex';
-import type { Token } from './token';
+import { isNumberSuffix, type Token } from './token';
 
 /** Less than one word, so that the app's language only breaks a tie. */
 const LOCALE_BONUS = 0.4;
@@ -18,7 +18,7 @@ function scoreVocabulary(vocabulary: Vocabulary, tokens: readonly Token[]): numb
   let score = 0;
   for (let index = 0; index < tokens.length;) {
     const match = findLongestPhrase(lexicon, tokens, index);
-    if (match) {
+    if (match && !isNumberSuffix(tokens, index)) {
       const { tags } = match.entry;
       const isContentWord =
         tags.size === 0 || tags.has('noun') || tags.has('object') || tags.has('name');

@@ -1,7 +1,8 @@
 import { parseAmount } from '../../money';
 import { EMPTY_TERM } from './lexicon';
 import {
-  areAttached,
+  isNumberSuffix,
+  isUnknownWord,
   getValue,
   hasAnyTag,
   hasTag,
@@ -74,14 +75,21 @@ function readGroup(tokens: readonly Token[], start: number): NumberMatch | null 
     value += addend;
     end = index + 1;
   }
+  const decimalDigit = hasTag(tokens[end], 'decimalPoint')
+    ? getValue(tokens[end + 1], 'number')
+    : undefined;
+  if (decimalDigit !== undefined)
+    return { value: Number(`${value}.${decimalDigit}`), end: end + 2 };
   return { value: value + (fraction ?? 0), end };
 }
 
-/** In romanised Urdu, "3k" is 3,000 but "3 k" is "of 3". */
+/** "1.5m" is a million and a half, but "5m rope" is a length. */
 function getScale(tokens: readonly Token[], index: number): number | undefined {
-  const isConnector =
-    hasTag(tokens[index], 'connector') && !areAttached(tokens[index - 1], tokens[index]);
-  return isConnector ? undefined : getValue(tokens[index], 'scale');
+  const nextToken = tokens[index + 1];
+  const isBeforeNoun = isUnknownWord(nextToken) || hasAnyTag(nextToken, ['object', 'noun']);
+  const isMeasure =
+    hasTag(tokens[index], 'measure') && (isBeforeNoun || !isNumberSuffix(tokens, index));
+  return isMeasure ? undefined : getValue(tokens[index], 'scale');
 }
 
 function readHalf(tokens: readonly Token[], index: number): boolean {

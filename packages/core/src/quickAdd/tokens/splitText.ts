@@ -1,8 +1,8 @@
 import { normalizeDigits, normalizeText } from '../../text';
 import type { Token, TokenType } from './token';
 
-const DIGIT_GROUPS = String.raw`\d+(?:[/:-]\d+)+|\d{1,2}\.\d{1,2}\.\d{2}(?:\d\d)?(?![\d.,]\d|\d)`;
-const DIGITS = String.raw`\d+(?:[.,٫٬']\d+)*`;
+const DIGIT_GROUPS = String.raw`\d+(?:[/:-]\d+)+|(?:\d{4}\.\d\d?\.\d\d?|\d\d?\.\d\d?\.\d\d(?:\d\d)?)(?![.,]?\d)`;
+const DIGITS = String.raw`\d+(?:[.,٫٬']\d+)*|(?<![\p{L}\p{M}.])\.\d\d?(?!\d)`;
 const LATIN_LETTERS = String.raw`[\u0300-\u036fa-zA-ZÀ-ÖØ-öø-ɏ]+`;
 /** An apostrophe is part of a word ("O'Brien", "he'll"), except in the possessive "'s". */
 const LATIN_WORD = String.raw`['’][sS]\b|${LATIN_LETTERS}(?:['’](?![sS]\b)${LATIN_LETTERS})*`;
@@ -24,7 +24,8 @@ const KEY_VARIANTS: Record<string, string> = {
 const KEY_VARIANT_PATTERN = /’|ھ|ँ|،|\u200c|\u200d/g;
 
 export function toKey(text: string): string {
-  return normalizeText(text).replace(
+  // "على" (on) and "علي" (Ali) differ only in a letter that `normalizeText` folds.
+  return normalizeText(text.replaceAll('على', 'علىى')).replace(
     KEY_VARIANT_PATTERN,
     (variant) => KEY_VARIANTS[variant] ?? variant,
   );

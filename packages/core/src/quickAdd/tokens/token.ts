@@ -66,6 +66,11 @@ export function areAttached(first: Token | undefined, second: Token | undefined)
   return first !== undefined && first.end === second?.start;
 }
 
+/** Whether the token at `index` is attached to digits, like the "k" of "5k". */
+export function isNumberSuffix(tokens: readonly Token[], index: number): boolean {
+  return tokens[index - 1]?.type === 'digits' && areAttached(tokens[index - 1], tokens[index]);
+}
+
 /** `end` is exclusive. */
 export interface TokenRange {
   start: number;

@@ -1,7 +1,7 @@
 import { isCurrencyCode } from '../../money';
 import { getKnownNameIndex } from '../person/knownNames';
 import type { QuickAddContext } from '../quickAddContext';
-import type { Tag } from '../vocabulary';
+import { INTERNATIONAL, type Tag } from '../vocabulary';
 import { detectLanguages } from './detectLanguages';
 import { EMPTY_TERM, getLexicon, type Lexicon } from './lexicon';
 import { mergeNumbers } from './mergeNumbers';
@@ -13,6 +13,7 @@ import {
   hasAnyTag,
   hasValue,
   isCurrency,
+  isNumberSuffix,
   mergeTokens,
   type Term,
   type Token,
@@ -24,8 +25,9 @@ export interface Sentence {
   isVerbFinal: boolean;
 }
 
-/** ISO 4217 codes that are also words or names in upper-case text. */
-const WORD_LIKE_CODES = new Set(['ALL', 'AMD', 'BAM', 'BOB', 'CUP', 'MOP', 'RON', 'SOS', 'TOP']);
+/** ISO 4217 codes that are also words or names. */
+const WORD_LIKE_CODES = /^(?:all|amd|bam|bob|cup|mop|ron|sos|top)$/i;
+const WORD_LIKE_LOWER_CASE_CODES = /^(?:cop|gel|mad|pen|rub|try|ves)$/;
 const ABBREVIATION_TAGS: Tag[] = ['namePrefix', 'identifier'];
 const MAX_ABBREVIATION_LENGTH = 4;
 
@@ -43,9 +45,18 @@ function findTerm(
   return bestMatch;
 }
 
+/** The "k" of "5k" is a thousand, although romanised Urdu has a word "k". */
+function findNumberSuffix(tokens: readonly Token[], index: number): PhraseMatch<Term> | null {
+  return isNumberSuffix(tokens, index)
+    ? findLongestPhrase(getLexicon(INTERNATIONAL), tokens, index)
+    : null;
+}
+
 function getCurrencyCodeTerm({ text }: Token, defaultCurrency: string): Term | null {
-  const isCode = isCurrencyCode(text) && (text === defaultCurrency || !WORD_LIKE_CODES.has(text));
-  return isCode ? { ...EMPTY_TERM, currencies: [text] } : null;
+  const code = text === text.toLowerCase() ? text.toUpperCase() : text;
+  if (!isCurrencyCode(code)) return null;
+  const isWord = WORD_LIKE_CODES.test(text) || WORD_LIKE_LOWER_CASE_CODES.test(text);
+  return isWord && code !== defaultCurrency ? null : { ...EMPTY_TERM, currencies: [code] };
 }
 
 function isAbbreviation(token: Token | undefined): boolean {
@@ -68,7 +79,7 @@ function lookUpPhrases(
   const tokens: Token[] = [];
   const matchedNames = new Set<string>();
   for (let start = 0; start < words.length;) {
-    const termMatch = findTerm(lexicons, words, start);
+    const termMatch = findNumberSuffix(words, start) ?? findTerm(lexicons, words, start);
     const nameMatch = findLongestPhrase(knownNames, words, start);
     const isName =
       nameMatch !== null &&

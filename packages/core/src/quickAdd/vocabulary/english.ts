@@ -1,3 +1,4 @@
+import { CURRENCIES } from '../../money';
 import {
   DINARS,
   DIRHAMS,
@@ -16,6 +17,13 @@ const I_MUST = "{i have to|i need to|we have to|we need to|i'm going to|i'm gonn
 const PAY = '{pay|repay|venmo|zelle|reimburse|transfer|settle}';
 const GIVE = '{return|give|send|bring}';
 const ME = '{me|us}';
+
+/** Only names with a country, such as "Norwegian Krone", because others are also plain words. */
+const ISO_CURRENCY_NAMES = Object.fromEntries(
+  CURRENCIES.filter(({ englishName }) => /^\w+( \w+){1,3}$/.test(englishName)).map(
+    ({ code, englishName }) => [code, `${englishName}{s|r|}`],
+  ),
+);
 
 export const ENGLISH: Vocabulary = {
   locales: ['en'],
@@ -55,6 +63,13 @@ export const ENGLISH: Vocabulary = {
       6: 'june, jun', 7: 'july, jul', 8: 'august, aug', 9: 'september, sep, sept',
       10: 'october, oct', 11: 'november, nov', 12: 'december, dec',
     },
+    holiday: {
+      101: "new year 's {day|}",
+      1031: 'halloween',
+      1224: 'christmas eve',
+      1225: '{christmas|xmas} {day|}',
+      1231: "new year 's eve",
+    },
     dayOffset: {
       [-2]: '{the|} day before yesterday',
       [-1]: 'yesterday, yday, last night, the day before',
@@ -71,6 +86,7 @@ export const ENGLISH: Vocabulary = {
     },
   },
   currencies: {
+    ...ISO_CURRENCY_NAMES,
     [DOLLARS]: 'dollar, dollars, buck, bucks',
     [PESOS]: 'peso, pesos',
     [RUPEES]: 'rupee, rupees',
@@ -130,7 +146,7 @@ export const ENGLISH: Vocabulary = {
     [['final'], 'end, last, last day'],
     [['initial'], 'start, beginning'],
     [['middle'], 'mid, middle'],
-    [['ago'], 'ago, back, earlier'],
+    [['agoAfter'], 'ago, back, earlier'],
     [['beforeDuration', 'connector'], 'in, within, after, in {about|around|another}'],
     [['afterDuration', 'connector'], 'later, from {now|}, after, time'],
     [['beforeDay', 'connector'], 'on, {on|by|due|before|until} the'],
@@ -147,14 +163,15 @@ export const ENGLISH: Vocabulary = {
     [['and', 'connector'], 'and'],
     [['one'], 'a, an'],
     [['needsCount'], 'grand, mn, bn, cr, lac, million, millions'],
+    [['decimalPoint', 'noun'], 'point'],
     [['half'], '{a|} half {a|}'],
-    [['subunit'], 'cent, cents, pence, p, paisa, paise, fils'],
+    [['subunit'], 'cent, cents, pence, p, c, paisa, paise, fils'],
     [['remainder'], 'left, remaining, balance, outstanding, still owes {me|us|}'],
     [['measure'], 'pound, pounds'],
     [
       ['measure', 'noun'],
       `ft, foot, feet, inch, inches, lb, lbs, kilo, kilos, litre, litres, liter, liters, gallon,
-      gallons, metre, metres, meter, meters, mile, miles, hour, hours, hr, hrs, minute, minutes,
+      gallons, metre, metres, meter, meters, mile, miles, hour, hours, hrs, minute, minutes,
       mins, percent, times, x, pcs, pieces, pair, pairs, pack, people, person, nights, dozen, copies,
       pages, units, items, sessions, lessons, seater, watt, volt`,
     ],
@@ -181,7 +198,10 @@ export const ENGLISH: Vocabulary = {
       ['payable', 'past', 'afterPerson'],
       `covered {for|} ${ME}, {paid for|covered} my, paid for ${ME}`,
     ],
-    [['payable', 'promise', 'future', 'beforePerson'], '{i|we} {promised|told}'],
+    [
+      ['payable', 'promise', 'future', 'beforePerson'],
+      '{i|we} {promised|told}, {i|we} {said|swore} {i|we} would',
+    ],
     [['payable', 'possession'], "{i|we} {still|} have, i've {still|} got"],
     [['payable', 'afterPerson'], '{is|} waiting {for|on} {me|my}, is owed'],
     [
@@ -225,7 +245,7 @@ export const ENGLISH: Vocabulary = {
     ],
     [
       ['subjectOwes', 'loan', 'future', 'afterPerson'],
-      'return, returns, returning, {give|giving|bring|bringing|brings|gives|drop} {it|them|} back',
+      'return, returns, returning, {give|giving|bring|bringing|brings|gives} {it|them|} back, drop {it|them} {off|back}',
     ],
     [
       ['subjectOwes', 'future', 'afterPerson', 'beforePerson'],
@@ -250,7 +270,14 @@ export const ENGLISH: Vocabulary = {
       'covered, spotted, fronted, advanced, paid, paid for, sent, transferred, bought, sold',
     ],
     [['loan'], 'borrow, back, returned, give back'],
+    [['beforePerson', 'task'], 'told, tell'],
+    [['possession', 'subjectOwes', 'maybeBeforePerson'], 'have'],
+    [
+      ['payable', 'reply', 'beforePerson'],
+      '{need to|have to|must|gotta|i need to|i have to} {reply|respond|get back} to',
+    ],
     [['possession', 'afterPerson'], 'has, keeps'],
+    [['possession', 'addressee', 'possessive', 'determiner'], '{have|got} your'],
     [['possession', 'beforePerson'], '{is|are|still} {with|at}'],
     [
       ['task', 'future', 'afterPerson'],
@@ -260,7 +287,7 @@ export const ENGLISH: Vocabulary = {
       ['future'],
       "he'll, she'll, they'll, he'd, she'd, they'd, it'll, {need|have|got} to, gotta, back",
     ],
-    [['self', 'future'], `${I_WILL}, ${I_MUST}`],
+    [['self', 'future', 'task'], `${I_WILL}, ${I_MUST}`],
     [['self'], "i, we, i'm, im, i've"],
     [['addressee'], "you, u, ya, your, ur, you're"],
     [
@@ -276,6 +303,7 @@ export const ENGLISH: Vocabulary = {
       ['money', 'noun'],
       'money, cash, rent, salary, wages, payment, invoice, debt, fee, fees, dues, installment, instalment, emi, share, bill, deposit, bonus, commission, paycheck',
     ],
+    [['refundable'], 'deposit, returned, cancelled, canceled, overcharged, airline'],
     [['noun', 'debt'], 'loan, iou, unpaid'],
     [
       ['refund', 'noun', 'maybeAfterPerson'],
@@ -307,7 +335,7 @@ export const ENGLISH: Vocabulary = {
       ['approval', 'future', 'afterPerson'],
       'approve, approves, approving, sign, signs, signed {off|}, authorize, authorise, to ok',
     ],
-    [['approval', 'beforePerson'], 'approved {by|}'],
+    [['approval', 'beforePerson'], 'approved {by|}, {a|the} {yes|ok|okay} from'],
     [
       ['reply', 'noun', 'maybeAfterPerson'],
       'reply, response, answer, callback, feedback, rsvp, confirmation',
@@ -333,9 +361,9 @@ export const ENGLISH: Vocabulary = {
     [['determiner', 'possessive', 'connector'], 'my, our'],
     [
       ['alsoName'],
-      'april, may, june, august, jan, will, bill, sun, mon, sterling, rand, ring, case',
+      'april, may, june, august, jan, will, bill, sun, mon, sterling, rand, ring, case, won, lira, lei',
     ],
-    [['namePrefix'], 'mr, mrs, ms, miss, dr, prof, uncle, aunt, auntie, aunty, coach, cousin'],
+    [['namePrefix'], 'mr, mrs, ms, miss, dr, prof, van, uncle, aunt, auntie, aunty, coach, cousin'],
     [
       ['nameSuffix'],
       'inc, ltd, llc, corp, co, company, group, studio, studios, media, bank, agency, airlines, airways, motors, store, jr, sons, design, insurance, energy, gym, hotel',
@@ -346,7 +374,7 @@ export const ENGLISH: Vocabulary = {
       `mom, mum, mother, dad, father, brother, sister, sis, son, daughter, wife, husband, grandma,
       grandpa, nan, friend, roommate, flatmate, housemate, neighbor, neighbour, landlord, landlady,
       tenant, boss, manager, client, customer, colleague, coworker, plumber, electrician, mechanic,
-      contractor, builder, accountant, lawyer, recruiter, dentist, doctor, tailor, airline, bank`,
+      contractor, builder, cleaner, nanny, babysitter, nephew, niece, girlfriend, boyfriend, partner, buddy, teacher, supervisor, agent, seller, buyer, supplier, vendor, painter, carpenter, photographer, accountant, lawyer, recruiter, dentist, doctor, tailor, airline, bank`,
     ],
     [
       ['adverb'],
@@ -356,7 +384,7 @@ export const ENGLISH: Vocabulary = {
       ['connector'],
       `me, us, he, she, they, him, them, it, its, is, are, were, be, been, being, have, had, do, does,
       did, but, or, so, if, as, when, what, who, which, can, could, no, up, out, over, there, then,
-      than, pending, waiting, need, want, please, pls, ok, okay, hey, hi, hello, sorry, thanks, lol,
+      than, pending, waiting, need, want, please, pls, ok, let 's, okay, hey, hi, hello, sorry, thanks, lol,
       mate, bro, dude, btw, fyi, note, reminder, remember, don't, dont, forget, asap, soon, around,
       approx, total, worth, each, per, all, rest, more, another, any, again, yes, yeah, sure, use`,
     ],
@@ -373,7 +401,7 @@ export const ENGLISH: Vocabulary = {
       {washer|dryer|dishwasher|heater|fan|cord}{s|},
       {dress|watch|box|dish|lens|couch|mattress|glass}{|es}, headphones, earbuds, earphones, notes,
       sunglasses, jeans, clothes, tupperware, power bank, powerbank, furniture, passport, batteries,
-      toolbox, pressure washer, sleeping bag, hard drive, air fryer, washing machine, machine`,
+      toolbox, pressure washer, scarf, hat, cap, gloves, mat, microwave, oven, freezer, refrigerator, wardrobe, bookshelf, curtains, rug, tires, tyres, parts, router, mouse, treadmill, contacts, cake, sleeping bag, hard drive, air fryer, washing machine, machine`,
     ],
     [
       ['noun'],
@@ -384,8 +412,8 @@ export const ENGLISH: Vocabulary = {
       expense, expenses, visa, permit, building, planning, mortgage, leave, pto, tax, taxes, security,
       interview, offer, email, message, text, call, letter, documents, document, papers, photos,
       files, slides, draft, timesheet, tuition, school, office, house, home, kitchen, door, new, old,
-      spare, extra, grocery, medical, travel, credit, purchase, subscription, membership, meeting,
-      fix, help, clean, finish, review, check, buy, take, make, paint, pick, drop, cook, go, look`,
+      spare, extra, grocery, sushi, tacos, burgers, wine, snacks, takeout, takeaway, tip, bet, poker, golf, gig, show, festival, train, bus, toll, haircut, vet, tutoring, babysitting, cleaning, consulting, freelance, half, portion, split, advance, final, monthly, annual, late, insurance, warranty, job offer, scholarship, licence, license, vacation days, sick, overtime, results, test, lab, exam, wedding photos, prescription, mail, stuff, things, business, council, city, college, university, bathroom, sink, roof, fence, garden, lawn, laundry, medical, travel, credit, purchase, subscription, membership, meeting,
+      fix, help, clean, finish, put, picked, grabbed, booked, split, lost, found, called, chip, chipped, signed up, helped, met, saw, keep, kept, made, built, wrote, submitted, applied, filed, requested, contacted, dropped, mow, wash, drive, babysit, install, replace, write, upload, move, teach, introduce, print, build, edit, review, check, buy, take, make, paint, pick, drop, cook, go, look`,
     ],
   ],
 };

@@ -6,7 +6,7 @@ export const INTERNATIONAL: Vocabulary = {
   locales: [],
   script: 'latin',
   isVerbFinal: false,
-  values: { scale: { 1000: 'k' } },
+  values: { scale: { 1e3: 'k', 1e5: 'l', 1e6: 'm' } },
   currencies: {
     [`${DOLLARS} ${PESOS}`]: '$',
     [RUPEES]: 'rs, ₨',
@@ -68,7 +68,8 @@ export const INTERNATIONAL: Vocabulary = {
     AFN: '؋',
   },
   phrases: [
-    [['needsCount'], 'k'],
+    [['needsCount'], 'k, l, m'],
+    [['measure'], 'l, m'],
     [['identifier', 'noun'], '#, №'],
     [['measure', 'noun'], '%, kg, kgs, gm, mg, ml, ltr, km, cm, mm, gb, tb, mah, hp, cc, oz'],
     [['nameParticle', 'connector'], '&'],
@@ -79,14 +80,14 @@ export const INTERNATIONAL: Vocabulary = {
       civic, activa, pulsar`,
     ],
     [
-      ['name'],
+      ['name', 'refundable'],
       `amazon, ebay, etsy, apple, google, microsoft, walmart, target, costco, ikea, wayfair, asos,
       zara, shein, temu, aliexpress, nike, adidas, uber, uber eats, lyft, airbnb, expedia, booking,
       best buy, home depot, paypal, fedex, ups, usps, dhl, dpd, evri, royal mail, ryanair, easyjet,
       iberia, vueling, renfe, correos, seur, mercado libre, mercadolibre, liverpool, coppel, rappi,
       el corte inglés, estafeta, flipkart, myntra, meesho, ajio, nykaa, swiggy, zomato, irctc,
       indigo, makemytrip, blinkit, daraz, foodpanda, careem, tcs, leopards, pia, noon, jumia,
-      talabat, aramex, namshi, emirates, irs, hmrc, dmv, hr`,
+      talabat, aramex, namshi, emirates, irs, dell, samsung, sony, lenovo, delta, united, southwest, comcast, verizon, vodafone, airtel, jio, netflix, spotify, ticketmaster, chewy, zappos, nordstrom, argos, currys, tesco, volaris, avianca, latam, aeroméxico, falabella, movistar, telcel, decathlon, mediamarkt, hmrc, dmv, hr`,
     ],
   ],
 };

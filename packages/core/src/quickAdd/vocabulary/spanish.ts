@@ -47,12 +47,13 @@ export const SPANISH: Vocabulary = {
       6: 'junio, jun', 7: 'julio, jul', 8: 'agosto, ago', 9: 'septiembre, setiembre, sep, sept',
       10: 'octubre, oct', 11: 'noviembre, nov', 12: 'diciembre, dic',
     },
+    holiday: { 101: 'año nuevo', 1224: 'nochebuena', 1225: 'navidad', 1231: 'nochevieja' },
     dayOffset: {
       [-2]: 'anteayer, antier, antes de ayer, anteanoche',
       [-1]: 'ayer, anoche',
       0: 'hoy, esta {mañana|tarde|noche}',
       1: 'mañana, mñn, mñna, {el|al} día siguiente',
-      2: 'pasado mañana',
+      2: 'pasado mañana, {el|} día después de mañana',
     },
     unit: {
       1: 'día, días {hábiles|laborables|}',
@@ -89,7 +90,9 @@ export const SPANISH: Vocabulary = {
     VES: 'bolívares',
     PYG: 'guaraníes',
     BRL: 'reales',
-    JPY: 'yenes',
+    JPY: 'yen, yenes',
+    RUB: 'rublo, rublos',
+    AUD: 'dólares australianos',
     CNY: 'yuanes',
   },
   phrases: [
@@ -99,14 +102,15 @@ export const SPANISH: Vocabulary = {
     [['final'], '{a|} {fin|final|finales|fines}, último {día|}'],
     [['initial'], '{a|} {principio|principios|inicio|inicios|primeros|comienzos}'],
     [['middle'], '{a|} mediados'],
-    [['ago'], 'hace, atrás'],
+    [['agoBefore'], 'hace {como|unos|unas|}'],
+    [['agoAfter'], 'atrás'],
     [['beforeDuration', 'connector'], 'en {unos|unas|}, dentro de {unos|unas|}'],
     [['afterDuration'], 'después {de|}, a partir de {ahora|}'],
     [
       ['beforeDay', 'connector'],
       'el, día, el día, {para|hasta|antes del} {el|} día, {para|hasta} el, antes del',
     ],
-    [['afterDay'], 'ro, ero, º, °'],
+    [['afterDay'], 'ro, ero, er, do, to, vo, º, °'],
     [['dateFiller', 'connector'], 'de, del, el, la, en'],
     [
       ['deadline', 'connector'],
@@ -118,6 +122,7 @@ export const SPANISH: Vocabulary = {
     [['and', 'connector'], 'y'],
     [['one'], 'un, una'],
     [['needsCount'], 'luca, lucas, palo, palos, millones'],
+    [['decimalPoint', 'noun'], 'punto, coma'],
     [['half'], 'medio, media'],
     [['subunit'], 'centavo, centavos, céntimo, céntimos'],
     [['beforeSubunit'], 'con'],
@@ -134,7 +139,7 @@ export const SPANISH: Vocabulary = {
 
     [
       ['payable', 'debt', 'beforePerson'],
-      `{le|les|se|} ${IT} {debo|devo|debemos|debía|adeudo}, {le|} quedé {debiendo|a deber}, sigo debiendo, deuda con`,
+      `{le|les|se|} ${IT} {debo|devo|debemos|debía|adeudo}, {le|} quedé {debiendo|a deber}, sigo debiendo, deuda con, no le he pagado`,
     ],
     [
       ['payable', 'debt', 'future', 'beforePerson'],
@@ -142,7 +147,7 @@ export const SPANISH: Vocabulary = {
     ],
     [
       ['payable', 'loan', 'future', 'beforePerson'],
-      `{devolver|regresar}{le|les|selo|sela}, {le|les|te|se} ${IT} {devuelvo|regreso|devolveré}, ${I_WILL} {devolver|regresar}, devuelvo`,
+      `{devolver|regresar}{le|les|selo|sela}, {le|les|te|se} ${IT} {devuelvo|regreso|devolveré}, no {le|se} ${IT} he devuelto, ${I_WILL} {devolver|regresar}, devuelvo`,
     ],
     [
       ['payable', 'future'],
@@ -150,7 +155,7 @@ export const SPANISH: Vocabulary = {
     ],
     [
       ['payable', 'loan', 'past', 'afterPerson', 'beforePerson'],
-      `${ME} ${IT} {prestó|prestaron|ha prestado|dejó|ha dejado|adelantó|fió}`,
+      `${ME} ${IT} {prestó|presta|prestaron|ha prestado|dejó|ha dejado|adelantó|fió}`,
     ],
     [
       ['payable', 'loan', 'past'],
@@ -222,6 +227,7 @@ export const SPANISH: Vocabulary = {
       ['money', 'noun'],
       'dinero, plata, lana, pasta, guita, renta, alquiler, arriendo, sueldo, nómina, pago, deuda, factura, cuota, fianza, depósito, honorarios, tanda, anticipo',
     ],
+    [['refundable'], 'fianza, depósito, devolví, cancelado, hacienda'],
     [['debt', 'noun'], 'préstamo'],
     [
       ['refund', 'noun', 'maybeAfterPerson', 'maybeBeforePerson'],
@@ -243,7 +249,7 @@ export const SPANISH: Vocabulary = {
       ['transit', 'future'],
       '{me|} {llega|llegan|llegará|llegarán|llegue}, llegar, llegado, en camino',
     ],
-    [['transit', 'past'], 'pedí, encargué'],
+    [['transit', 'past'], 'pedí, encargué, compré'],
     [['approval', 'noun'], 'aprobación, autorización, visto bueno, firma, permiso, luz verde'],
     [
       ['approval', 'future', 'afterPerson'],
@@ -254,6 +260,7 @@ export const SPANISH: Vocabulary = {
       ['reply', 'future', 'afterPerson'],
       `{no|} {me|nos|} {responde|responden|responda|responderá|respondió|ha respondido|contesta|contestan|conteste|contestará|contestó|ha contestado|confirma|confirme|confirmará|avisa|avise|llama}, {responder|contestar|confirmar|avisar}{me|}, te {confirmo|aviso|respondo|contesto}, sin responder`,
     ],
+    [['past'], '{le|les|} {escribí|mandé|envié|pregunté|llamé|solicité|entregué}'],
     [['promise', 'noun'], 'promesa, favor'],
 
     [['beforePerson', 'oblique', 'connector'], 'a, al, de parte de'],
@@ -270,14 +277,15 @@ export const SPANISH: Vocabulary = {
       'don, doña, sr, sra, señor, señora, dr, dra, lic, ing, tío, tía, primo, prima, profe, taller, banco, hotel, constructora, grupo, ferretería',
     ],
     [['nameParticle'], 'del'],
+    [['nameParticle', 'dateFiller', 'determiner', 'connector'], 'de {la|los}'],
     [
       ['role'],
-      'mamá, papá, madre, padre, hermano, hermana, hijo, hija, abuelo, abuela, cuñado, cuñada, suegro, suegra, sobrino, sobrina, amigo, amiga, vecino, vecina, jefe, jefa, casero, casera, inquilino, cliente, clienta, compadre, plomero, fontanero, mecánico, contador, abogado, hacienda',
+      'mamá, papá, madre, padre, hermano, hermana, hijo, hija, abuelo, abuela, cuñado, cuñada, suegro, suegra, sobrino, sobrina, amigo, amiga, vecino, vecina, jefe, jefa, casero, casera, inquilino, cliente, clienta, compadre, plomero, fontanero, mecánico, contador, abogado, novio, novia, compañero, compañera, roomie, gerente, director, directora, albañil, electricista, carpintero, gestor, proveedor, aseguradora, hacienda',
     ],
     [['adverb'], 'ya, todavía, aún, también, solo, nunca, siempre'],
     [
       ['connector'],
-      'que, q, le, les, lo, es, son, era, fue, está, están, ha, han, he, hay, pero, o, si, como, cuando, porque, más, sin, pendiente, pendientes, sigue, sigo, estoy, hola, oye, onda, güey, wey, vale, bueno, porfa, por favor, gracias, perdón, jaja, ojo, nota, recordar, total, cada, todo, nada, sin falta, x',
+      'que, q, le, les, lo, es, son, era, fue, está, están, ha, han, he, hay, pero, o, si, como, cuando, porque, más, sin, pendiente, pendientes, sigue, sigo, estoy, hola, oye, onda, güey, wey, vale, bueno, porfa, por favor, gracias, perdón, jaja, ojo, nota, apunta, apuntar, anota, recordatorio, acuérdate, buenas, recordar, total, cada, todo, nada, sin falta, x',
     ],
     [
       ['object'],
@@ -287,7 +295,7 @@ export const SPANISH: Vocabulary = {
       {abrigo|vestido|traje|sudadera|zapato|zapatilla|bota|silla|mesa|sofá|cama|nevera|olla}{s|},
       {lavadora|licuadora|batidora|aspiradora|plancha|raqueta|bocina|caja|botella|táper|disco}{s|},
       {cargador|celular|móvil|ordenador|proyector|monitor|colchón|refrigerador|balón}{es|}, altavoz,
-      audífonos, auriculares, apuntes, gafas, lentes, paraguas, ropa, tele, muebles, reloj, parlante`,
+      audífonos, auriculares, refri, heladera, frigorífico, lavavajillas, microondas, impresora, pantalla, tenis, patineta, patinete, televisor, sillón, repuesto, apuntes, gafas, lentes, paraguas, ropa, tele, muebles, reloj, parlante`,
     ],
     [
       ['noun'],
@@ -295,7 +303,7 @@ export const SPANISH: Vocabulary = {
       gasolina, viaje, entrada, entradas, boleto, boletos, concierto, cine, fiesta, boda, regalo,
       cumple, cumpleaños, luz, agua, reparación, trabajo, proyecto, contrato, presupuesto, informe,
       cotización, crédito, hipoteca, visa, beca, vacaciones, correo, mensaje, llamada, entrevista,
-      documentos, papeles, fotos, casa, oficina, puerta, seguro, nuevo, nueva, arreglar, ayudar,
+      documentos, papeles, fotos, casa, oficina, puerta, seguro, nuevo, pizza, birras, asado, copas, taxi, vuelos, hotel, gasto, gastos, mitad, parte, mudanza, caldera, pastel, tarta, medicinas, colegiatura, matrícula, internet, gas, clase, licencia, pasaporte, tarjeta, resultados, diseño, obra, cambiar, reparar, limpiar, nueva, arreglar, ayudar,
       ayudarme, pintar, revisar, terminar, hacer, traer, llevar, mandar, enviar, comprar`,
     ],
   ],

@@ -13,7 +13,8 @@ type DateTag =
   | 'final' // "end of", "last"
   | 'initial' // "start of"
   | 'middle'
-  | 'ago'
+  | 'agoBefore' // "hace" 3 días
+  | 'agoAfter' // 3 days "ago"
   | 'beforeDuration' // "in" 3 days
   | 'afterDuration' // 3 days "later"
   | 'beforeDay' // "on the" 15
@@ -32,6 +33,7 @@ type AmountTag =
   | 'and' // joins number words, and ends a clause
   | 'one' // an article that counts as 1 before a unit, scale or currency
   | 'half'
+  | 'decimalPoint'
   | 'needsCount' // a scale that is not a number by itself: "grand"
   | 'subunit' // "cents"
   | 'beforeSubunit' // 25 euros "con" 50
@@ -44,6 +46,7 @@ type KindTag =
   | Exclude<ItemKind, 'item' | 'other'>
   | 'debt' // owing, paying: money unless an object is named
   | 'loan' // lending, returning: an item unless money is named
+  | 'refundable' // a company or a deposit: money that comes back from it is a refund
   | 'possession' // "has": an item unless another kind is named
   | 'transit' // "arrives": a delivery unless another kind is named
   | 'task'; // "will fix": a promise unless another kind is named
@@ -56,6 +59,7 @@ type DirectionTag =
   | 'sourceIsOwed' // a verb of borrowing whose form does not identify its subject
   | 'oblique' // the adjacent person is not the subject
   | 'self' // the writer as a subject
+  | 'selfObject' // the writer as a recipient or an owner, in a verb-final language
   | 'addressee' // "you", which identifies a chat message
   | 'demand'; // in a chat message, the sender asks for what is owed
 
@@ -89,6 +93,7 @@ export type ValueType =
   | 'fraction' // is added to the next number: "साढ़े" is 0.5
   | 'weekday' // 0 is Sunday
   | 'month' // 1 is January
+  | 'holiday' // month and day: 1225 is 25 December
   | 'dayOffset' // days from today
   | 'unit' // length in days, where 30 is a calendar month and 365 a calendar year
   | 'duration'; // a unit with its count, in days: "أسبوعين" is 14

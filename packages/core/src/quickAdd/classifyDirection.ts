@@ -13,32 +13,47 @@ function findCueIndex(tokens: readonly Token[], tags: readonly Tag[]): number {
 
 /** Whether a preposition or postposition, such as "from" or "को", governs the person. */
 function isOblique({ tokens, isVerbFinal }: Sentence, person: Person): boolean {
-  if (isVerbFinal) return hasTag(tokens[person.end], 'oblique');
-  return hasTag(tokens[person.start - 1], 'oblique');
+  return hasTag(tokens[isVerbFinal ? person.end : person.start - 1], 'oblique');
+}
+
+/** In "पूजा को मेरे 300 देने हैं", "को" marks the one who must pay, because the writer receives. */
+function isWriterRecipient(tokens: readonly Token[], person: Person, verbIndex: number): boolean {
+  const isGenitive =
+    hasTag(tokens[person.end], 'oblique') && hasTag(tokens[person.end], 'maybeAfterPerson');
+  const isObligation = hasTag(tokens[verbIndex], 'future');
+  return (
+    isObligation && !isGenitive && containsTag(tokens.slice(person.end, verbIndex), 'selfObject')
+  );
 }
 
 function isWriterSubject(sentence: Sentence, person: Person | null, verbIndex: number): boolean {
   const { tokens, isVerbFinal } = sentence;
-  // "Sam said I can pay later" has the writer as its subject, and "I think Sam will pay" does not.
-  const clauseStart = person && !isVerbFinal && person.end <= verbIndex ? person.end : 0;
-  const hasSelfPronoun = containsTag(tokens.slice(clauseStart, verbIndex), 'self');
-  if (hasSelfPronoun) return true;
-  // "पूजा को मेरे 300 देने हैं": the person is marked like a recipient, but the writer is one.
-  const hasSelfObject = containsTag(
-    tokens.slice(person?.end ?? verbIndex, verbIndex),
-    'selfObject',
-  );
-  if (hasSelfObject && hasTag(tokens[verbIndex], 'future')) return false;
-  if (!person)
-    return (
-      verbIndex === 0 ||
-      hasTag(tokens[verbIndex], 'subjectIsOwed') ||
-      (isVerbFinal && !containsTag(tokens, 'possessive'))
-    );
-  return isOblique(sentence, person) || (!isVerbFinal && person.start > verbIndex);
+  // The writer is the subject in "Sam said I can pay later", but not in "I think Sam will pay".
+  const isPersonBeforeVerb = person !== null && person.end <= verbIndex;
+  const clauseStart = isPersonBeforeVerb && !isVerbFinal ? person.end : 0;
+  if (containsTag(tokens.slice(clauseStart, verbIndex), 'self')) return true;
+
+  if (!person) {
+    const isSubjectOmitted = isVerbFinal ? !containsTag(tokens, 'possessive') : verbIndex === 0;
+    return isSubjectOmitted || hasTag(tokens[verbIndex], 'subjectIsOwed');
+  }
+  if (isWriterRecipient(tokens, person, verbIndex)) return false;
+  return isOblique(sentence, person) || (!isVerbFinal && !isPersonBeforeVerb);
 }
 
-/** An explicit phrase decides first, then the first verb with its subject. The default is receivable. */
+function isWriterDebtor(sentence: Sentence, person: Person | null, verbIndex: number): boolean {
+  const verb = sentence.tokens[verbIndex];
+  if (hasTag(verb, 'sourceIsOwed')) {
+    // A subject precedes such a verb or follows it directly.
+    return (
+      person !== null &&
+      (isOblique(sentence, person) || (hasTag(verb, 'loan') && person.start > verbIndex + 1))
+    );
+  }
+  return isWriterSubject(sentence, person, verbIndex) === hasTag(verb, 'subjectOwes');
+}
+
+/** An explicit phrase decides first, then the first verb with its subject. */
 export function classifyDirection(
   sentence: Sentence,
   person: Person | null,
@@ -49,11 +64,6 @@ export function classifyDirection(
   if (explicitCue) return hasTag(explicitCue, 'payable') ? 'payable' : 'receivable';
 
   const verbIndex = findCueIndex(tokens, ['subjectOwes', 'subjectIsOwed', 'sourceIsOwed']);
-  const verb = tokens[verbIndex];
-  if (!verb || AWAITED_KINDS.includes(kind)) return 'receivable';
-  if (hasTag(verb, 'sourceIsOwed'))
-    return person && isOblique(sentence, person) ? 'payable' : 'receivable';
-  const isWriterDebtor =
-    isWriterSubject(sentence, person, verbIndex) === hasTag(verb, 'subjectOwes');
-  return isWriterDebtor ? 'payable' : 'receivable';
+  if (verbIndex === -1 || AWAITED_KINDS.includes(kind)) return 'receivable';
+  return isWriterDebtor(sentence, person, verbIndex) ? 'payable' : 'receivable';
 }

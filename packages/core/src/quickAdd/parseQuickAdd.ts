@@ -4,17 +4,14 @@ import type { CurrencyCode } from '../money';
 import { removeBidiControls, truncateText } from '../text';
 import { extractAmount } from './amount/extractAmount';
 import { buildTitle } from './buildTitle';
-import { parseChatMessage } from './chatMessage';
 import { classifyDirection } from './classifyDirection';
 import { classifyKind } from './classifyKind';
 import { extractDates } from './dates/extractDates';
 import { getKindName } from './kindNames';
 import { extractPerson } from './person/extractPerson';
-import { getKnownSpelling } from './person/knownNames';
 import type { QuickAddContext } from './quickAddContext';
-import { containsTag, hasTag, isUnknownWord } from './tokens/token';
-import { tokenize, type Sentence } from './tokens/tokenize';
-import { isListedName } from './person/nameRanges';
+import { readSentence } from './readSentence';
+import { containsTag } from './tokens/token';
 
 export interface ParsedQuickAdd {
   kind: ItemKind;
@@ -27,30 +24,6 @@ export interface ParsedQuickAdd {
   startedAt: CalendarDate | null;
   /** The words that no other field took, or else the kind's name. */
   title: string;
-}
-
-/** Separates the sender from a pasted chat message. Other text has no sender. */
-function readSentence(
-  text: string,
-  context: QuickAddContext,
-): { sentence: Sentence; sender: string | null } {
-  const message = parseChatMessage(text);
-  if (message) {
-    const sentence = tokenize(message.body, context);
-    const { tokens } = sentence;
-    const isSpoken =
-      containsTag(tokens, 'addressee') ||
-      containsTag(tokens, 'demand') ||
-      tokens.some((token) => hasTag(token, 'payable') && hasTag(token, 'future'));
-    const isSenderName = (): boolean =>
-      tokenize(message.sender, context).tokens.some(
-        (token) => isUnknownWord(token) || isListedName(token),
-      );
-    if (message.hasTimestamp || (isSpoken && isSenderName())) {
-      return { sentence, sender: getKnownSpelling(message.sender, context.knownPersonNames) };
-    }
-  }
-  return { sentence: tokenize(text, context), sender: null };
 }
 
 /** Reads one note in any supported language. Text past `MAX_LENGTHS.quickAddText` is ignored. */

@@ -7,8 +7,43 @@ import {
   type Money,
 } from '../../money';
 import type { QuickAddContext } from '../quickAddContext';
-import { consumeTokens, getValue, hasTag, type Token } from '../tokens/token';
-import { findAmountCandidates, type AmountCandidate } from './amountCandidates';
+import { consumeTokens, getValue, hasTag, isFreeNumber, type Token } from '../tokens/token';
+import { findTopic, isBareAmount } from './bareNumber';
+import { readCurrencyAmount, type AmountMatch } from './currencyAmount';
+
+/** "a dollar", but not "a $20 ticket". */
+function isArticleBeforeWord(tokens: readonly Token[], index: number): boolean {
+  return (
+    hasTag(tokens[index], 'one') &&
+    tokens[index + 1]?.type === 'word' &&
+    !isFreeNumber(tokens[index + 2])
+  );
+}
+
+function findAmountMatches(tokens: readonly Token[]): AmountMatch[] {
+  const topic = findTopic(tokens);
+  const matches: AmountMatch[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    const isNumber = isFreeNumber(tokens[index]);
+    if (!isNumber && !isArticleBeforeWord(tokens, index)) continue;
+
+    const currencyMatch = readCurrencyAmount(tokens, index);
+    if (currencyMatch) {
+      matches.push(currencyMatch);
+      index = currencyMatch.end - 1;
+    } else if (isNumber && isBareAmount(tokens, index, topic)) {
+      matches.push({ numberToken: tokens[index], start: index, end: index + 1 });
+    }
+  }
+  return matches;
+}
+
+/** A stated remainder outranks a currency, which outranks a verb of owing. */
+function scoreMatch(tokens: readonly Token[], { start, end, currencyToken }: AmountMatch): number {
+  const isRemainder = hasTag(tokens[start - 1], 'remainder') || hasTag(tokens[end], 'remainder');
+  const followsVerb = hasTag(tokens[start - 1], 'debt');
+  return (isRemainder ? 4 : 0) + (currencyToken ? 2 : 0) + (followsVerb ? 1 : 0);
+}
 
 /** A shared name means the default currency, else the region's, else its most common one. */
 function resolveCurrency(
@@ -20,41 +55,30 @@ function resolveCurrency(
   return codes.find((code) => code.slice(0, 2) === region) ?? codes[0] ?? defaultCurrency;
 }
 
-function getMinorUnits(
-  { numberToken }: AmountCandidate,
+function toMinorUnits(
+  numberToken: Token | undefined,
   currency: CurrencyCode,
-  context: QuickAddContext,
+  locale: string,
 ): number | null {
   if (!numberToken) return 0;
-  if (numberToken.type === 'digits')
-    return parseAmount(numberToken.text, { currency, locale: context.locale });
+  if (numberToken.type === 'digits') return parseAmount(numberToken.text, { currency, locale });
   return Math.round((getValue(numberToken, 'number') ?? 1) * 10 ** getCurrencyExponent(currency));
-}
-
-/** A stated remainder outranks a currency, which outranks a verb of owing. */
-function scoreCandidate(tokens: readonly Token[], candidate: AmountCandidate): number {
-  const neighbors = [tokens[candidate.start - 1], tokens[candidate.end]];
-  const isRemainder = neighbors.some((token) => hasTag(token, 'remainder'));
-  const followsVerb = hasTag(neighbors[0], 'debt');
-  return (isRemainder ? 4 : 0) + (candidate.currencyToken ? 2 : 0) + (followsVerb ? 1 : 0);
 }
 
 /** Consumes the most likely amount, and among equals the first. */
 export function extractAmount(tokens: readonly Token[], context: QuickAddContext): Money | null {
-  const candidate = findAmountCandidates(tokens).reduce<AmountCandidate | null>(
-    (best, next) =>
-      best && scoreCandidate(tokens, best) >= scoreCandidate(tokens, next) ? best : next,
-    null,
-  );
-  if (!candidate) return null;
+  let bestMatch: AmountMatch | null = null;
+  for (const match of findAmountMatches(tokens)) {
+    if (!bestMatch || scoreMatch(tokens, match) > scoreMatch(tokens, bestMatch)) bestMatch = match;
+  }
+  if (!bestMatch) return null;
 
-  const currency = resolveCurrency(candidate.currencyToken, context);
-  const minorUnits = getMinorUnits(candidate, currency, context);
+  const currency = resolveCurrency(bestMatch.currencyToken, context);
+  const minorUnits = toMinorUnits(bestMatch.numberToken, currency, context.locale);
   if (minorUnits === null) return null;
-  const amountMinorUnits = minorUnits + candidate.subunitCount;
-  const isInRange = amountMinorUnits > 0 && amountMinorUnits <= MAX_AMOUNT_MINOR_UNITS;
-  if (!isInRange) return null;
+  const amountMinorUnits = minorUnits + (bestMatch.subunitCount ?? 0);
+  if (amountMinorUnits <= 0 || amountMinorUnits > MAX_AMOUNT_MINOR_UNITS) return null;
 
-  consumeTokens(tokens, candidate, 'amount');
+  consumeTokens(tokens, bestMatch, 'amount');
   return { amountMinorUnits, currency };
 }

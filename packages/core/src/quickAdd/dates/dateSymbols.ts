@@ -5,6 +5,7 @@ import {
   hasTag,
   hasValue,
   isCurrency,
+  isPluralWord,
   isUnknownWord,
   type Token,
 } from '../tokens/token';
@@ -13,6 +14,9 @@ import type { DateParts } from './resolveDate';
 
 /** Returns what the token at `index` contributes to a date, or `null` if it does not match. */
 export type DateSymbol = (tokens: readonly Token[], index: number) => DateParts | null;
+
+/** A larger number before a unit is an amount: "500 हफ़्ते बाद" is 500, a week later. */
+const MAX_COUNT = 180;
 
 function matchTag(tag: Tag, parts: DateParts = {}): DateSymbol {
   return (tokens, index) => (hasTag(tokens[index], tag) ? parts : null);
@@ -60,9 +64,12 @@ export const day: DateSymbol = (tokens, index) => {
 /** A day that nothing but a preposition marks, so no noun may follow: "on 15", not "on 15 chairs". */
 export const bareDay: DateSymbol = (tokens, index) => {
   const nextToken = tokens[index + 1];
-  const isPlural = isUnknownWord(nextToken) && /^[a-z]+s$/.test(nextToken?.text ?? '');
+
+  if (hasValue(tokens[index], 'ordinal') && isUnknownWord(nextToken)) return null;
   const isCount =
-    isPlural || hasAnyTag(nextToken, ['object', 'noun']) || hasValue(nextToken, 'unit');
+    isPluralWord(nextToken) ||
+    hasAnyTag(nextToken, ['object', 'noun']) ||
+    hasValue(nextToken, 'unit');
   return isCount ? null : day(tokens, index);
 };
 
@@ -77,13 +84,17 @@ export const year: DateSymbol = (tokens, index) => {
   return value === null || value % 50 === 0 ? null : { year: value };
 };
 
+/** The upper end of "5-7 days". */
+export const countRange: DateSymbol = (tokens, index) => {
+  const token = tokens[index];
+  const upperEnd = token?.type === 'digitGroups' && /^\d\d?-(\d\d?)$/.exec(token.text)?.[1];
+  return upperEnd ? { count: Number(upperEnd) } : null;
+};
+
 export const count: DateSymbol = (tokens, index) => {
   const value = hasTag(tokens[index], 'one') ? 1 : getValue(tokens[index], 'number');
-  if (value !== undefined) return { count: value };
-  // The upper end of a range: "5-7 days".
-  const upperEnd =
-    tokens[index]?.type === 'digitGroups' && /^\d\d?-(\d\d?)$/.exec(tokens[index].text)?.[1];
-  return upperEnd ? { count: Number(upperEnd) } : null;
+  if (value === undefined) return countRange(tokens, index);
+  return value <= MAX_COUNT && !isNextToCurrency(tokens, index) ? { count: value } : null;
 };
 
 /** "18th" and "18 तारीख" are days, but "2nd hand" and "3rd floor" are not. */

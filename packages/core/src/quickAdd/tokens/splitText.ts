@@ -1,11 +1,11 @@
 import { normalizeDigits, normalizeText } from '../../text';
 import type { Token, TokenType } from './token';
 
-const DIGIT_GROUPS = String.raw`\d+(?:[/:-]\d+)+|(?:\d{4}\.\d\d?\.\d\d?|\d\d?\.\d\d?\.\d\d(?:\d\d)?)(?![.,]?\d)`;
+const DIGIT_GROUPS = String.raw`[A-Z]{1,4}-\d+|\d+(?:[/:-]\d+)+|(?:\d{4}\.\d\d?\.\d\d?|\d\d?\.\d\d?\.\d\d(?:\d\d)?)(?![.,]?\d)`;
 const DIGITS = String.raw`\d+(?:[.,٫٬']\d+)*|(?<![\p{L}\p{M}.])\.\d\d?(?!\d)`;
 const LATIN_LETTERS = String.raw`[\u0300-\u036fa-zA-ZÀ-ÖØ-öø-ɏ]+`;
 /** An apostrophe is part of a word ("O'Brien", "he'll"), except in the possessive "'s". */
-const LATIN_WORD = String.raw`['’][sS]\b|${LATIN_LETTERS}(?:['’](?![sS]\b)${LATIN_LETTERS})*`;
+const LATIN_WORD = String.raw`['’][sS]\b|(?:[A-Z]\.){2,4}|[a-zA-Z]{1,2}&[a-zA-Z]\b|${LATIN_LETTERS}(?:['’](?![sS]\b)${LATIN_LETTERS})*`;
 const OTHER_WORD = String.raw`\p{L}(?:(?![a-zA-Z])[\p{L}\p{M}\p{Cf}])*`;
 const TOKEN_PATTERN = new RegExp(
   `(${DIGIT_GROUPS})|(${DIGITS})|(${LATIN_WORD}|${OTHER_WORD})|[^\\s\\p{M}\\p{Cf}]|\\n`,
@@ -23,7 +23,11 @@ const KEY_VARIANTS: Record<string, string> = {
 };
 const KEY_VARIANT_PATTERN = /’|ھ|ँ|،|\u200c|\u200d/g;
 
+/** Most tokens need none of the normalisation, which is the costliest step per token. */
+const ASCII_WORD = /^\w+$/;
+
 export function toKey(text: string): string {
+  if (ASCII_WORD.test(text)) return text.toLowerCase();
   // "على" (on) and "علي" (Ali) differ only in a letter that `normalizeText` folds.
   return normalizeText(text.replaceAll('على', 'علىى')).replace(
     KEY_VARIANT_PATTERN,

@@ -8,7 +8,7 @@ export interface Term {
   currencies: readonly CurrencyCode[];
 }
 
-/** `digitGroups` is digits joined by `/`, `-` or `:`, such as a date, a time or a phone number. */
+/** `digitGroups` is digits joined by `/`, `-` or `:`, such as a date, a time or a code. */
 export type TokenType = 'word' | 'digits' | 'digitGroups' | 'symbol';
 
 export interface Token {
@@ -35,9 +35,17 @@ export function hasAnyTag(token: Token | undefined, tags: readonly Tag[]): boole
   return tags.some((tag) => hasTag(token, tag));
 }
 
+export function hasAllTags(token: Token | undefined, tags: readonly Tag[]): boolean {
+  return tags.every((tag) => hasTag(token, tag));
+}
+
 /** Whether a token that no field has consumed carries `tag`. */
 export function containsTag(tokens: readonly Token[], tag: Tag): boolean {
   return tokens.some((token) => token.field === null && hasTag(token, tag));
+}
+
+export function containsAnyTag(tokens: readonly Token[], tags: readonly Tag[]): boolean {
+  return tags.some((tag) => containsTag(tokens, tag));
 }
 
 export function getValue(token: Token | undefined, type: ValueType): number | undefined {
@@ -54,6 +62,20 @@ export function isCurrency(token: Token | undefined): boolean {
 
 export function isUnknownWord(token: Token | undefined): boolean {
   return token?.type === 'word' && token.term === null && token.knownName === null;
+}
+
+export function isNounLike(token: Token | undefined): boolean {
+  return isUnknownWord(token) || hasTag(token, 'noun') || hasTag(token, 'object');
+}
+
+/** An unlisted word with the plural ending of English and Spanish. */
+export function isPluralWord(token: Token | undefined): boolean {
+  return isUnknownWord(token) && /^\p{Ll}+s$/u.test(token?.text ?? '');
+}
+
+/** A number that no field has consumed. */
+export function isFreeNumber(token: Token | undefined): boolean {
+  return token?.field === null && (token.type === 'digits' || hasValue(token, 'number'));
 }
 
 export function isCapitalized(token: Token | undefined): boolean {
@@ -85,9 +107,9 @@ export function consumeTokens(
   for (const token of tokens.slice(range.start, range.end)) token.field = field;
 }
 
-/** Returns one token that spans `tokens[range.start]` to `tokens[range.end - 1]`. */
-export function mergeTokens(tokens: readonly Token[], range: TokenRange): Token {
-  return tokens.slice(range.start, range.end).reduce((merged, token) => ({
+/** Returns one token that spans all of `tokens`, which must not be empty. */
+export function mergeTokens(tokens: readonly Token[]): Token {
+  return tokens.reduce((merged, token) => ({
     ...merged,
     type: merged.type === token.type ? merged.type : 'word',
     text: `${merged.text}${areAttached(merged, token) ? '' : ' '}${token.text}`,

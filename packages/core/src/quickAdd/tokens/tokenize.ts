@@ -87,7 +87,7 @@ function lookUpPhrases(
       !matchedNames.has(nameMatch.entry) &&
       !isUsedAsTerm(termMatch?.entry, tokens.at(-1));
     const end = start + ((isName ? nameMatch : termMatch)?.tokenCount ?? 1);
-    const token = mergeTokens(words, { start, end });
+    const token = mergeTokens(words.slice(start, end));
     start = end;
 
     if (isName) {

@@ -200,7 +200,7 @@ export const ENGLISH: Vocabulary = {
     ],
     [
       ['payable', 'promise', 'future', 'beforePerson'],
-      '{i|we} {promised|told}, {i|we} {said|swore} {i|we} would',
+      "{i|we} {promised|told}, {i|we} {said|swore} {i would|we would|i'd|i'll}",
     ],
     [['payable', 'possession'], "{i|we} {still|} have, i've {still|} got"],
     [['payable', 'afterPerson'], '{is|} waiting {for|on} {me|my}, is owed'],
@@ -259,7 +259,7 @@ export const ENGLISH: Vocabulary = {
     [['payable', 'loan', 'beforePerson'], '{on loan|loan} from'],
     [
       ['subjectOwes', 'promise', 'future', 'afterPerson', 'maybeBeforePerson'],
-      `{promised|promises|swore|agreed|offered} {me|us|} {to|}, committed to`,
+      `{promised|promises|swore|swears|agreed|offered|volunteered|vowed|gave his word|gave her word|gave their word} {me|us|} {to|}, committed to`,
     ],
     [
       ['subjectIsOwed', 'loan', 'past', 'afterPerson', 'beforePerson'],
@@ -288,6 +288,7 @@ export const ENGLISH: Vocabulary = {
       "he'll, she'll, they'll, he'd, she'd, they'd, it'll, {need|have|got} to, gotta, back",
     ],
     [['self', 'future', 'task'], `${I_WILL}, ${I_MUST}`],
+    [['future'], '{get|gets|getting} paid'],
     [['self'], "i, we, i'm, im, i've"],
     [['addressee'], "you, u, ya, your, ur, you're"],
     [
@@ -307,7 +308,7 @@ export const ENGLISH: Vocabulary = {
     [['noun', 'debt'], 'loan, iou, unpaid'],
     [
       ['refund', 'noun', 'maybeAfterPerson'],
-      'refund, refunds, reimbursement, rebate, chargeback, cashback, money back, deposit back, store credit, compensation',
+      'refund, refunds, reimbursement, rebate, chargeback, cashback, money back, deposit back, store credit, credit note, overcharge, overcharged, double charged, charged {me|} twice, credit back, return credit, compensation',
     ],
     [
       ['refund', 'future', 'afterPerson'],
@@ -329,20 +330,20 @@ export const ENGLISH: Vocabulary = {
     [['transit'], 'order, coming, tracking'],
     [
       ['approval', 'noun', 'maybeAfterPerson'],
-      'approval, approvals, sign off, signoff, signature, permission, authorization, authorisation, clearance, go ahead, green light',
+      'approval, approvals, sign off, signoff, signature, permission, authorization, authorisation, clearance, go ahead, green light, decision, {pre|} approved, acceptance, consent',
     ],
     [
       ['approval', 'future', 'afterPerson'],
-      'approve, approves, approving, sign, signs, signed {off|}, authorize, authorise, to ok',
+      'approve, approves, approving, sign, signs, signed {off|}, authorize, authorise, {has|needs|} to {ok|okay}, accept, countersign',
     ],
     [['approval', 'beforePerson'], 'approved {by|}, {a|the} {yes|ok|okay} from'],
     [
       ['reply', 'noun', 'maybeAfterPerson'],
-      'reply, response, answer, callback, feedback, rsvp, confirmation',
+      "reply, response, answer, callback, feedback, rsvp, confirmation, rsvp'd, call back, {a|the} {quote|estimate}, an {estimate|update}",
     ],
     [
       ['reply', 'future', 'afterPerson'],
-      `replied, replies, replying, respond, responds, responded, answered, confirm, confirmed, {get|gets|getting|got|gotten} back to ${ME}, {call|text|email|write|ring|calling|called|texted|written} {me|us|} back, let ${ME} know`,
+      `replied, replies, replying, respond, responds, responded, answered, confirm, confirmed, {get|gets|getting|got|gotten} back to {me|us|you|u}, let {you|u} know, {ghosted|ghosting|ignoring} ${ME}, {call|email|text} {me|us|you}, {call|text|email|write|ring|calling|called|texted|written} {me|us|} back, let ${ME} know`,
     ],
     [
       ['reply', 'future', 'beforePerson'],
@@ -361,20 +362,21 @@ export const ENGLISH: Vocabulary = {
     [['determiner', 'possessive', 'connector'], 'my, our'],
     [
       ['alsoName'],
-      'april, may, june, august, jan, will, bill, sun, mon, sterling, rand, ring, case, won, lira, lei',
+      'april, may, june, august, jan, will, bill, sun, mon, sterling, rand, ring, case, won, lira, lei, al',
     ],
+    [['article'], 'the'],
     [['namePrefix'], 'mr, mrs, ms, miss, dr, prof, van, uncle, aunt, auntie, aunty, coach, cousin'],
     [
       ['nameSuffix'],
-      'inc, ltd, llc, corp, co, company, group, studio, studios, media, bank, agency, airlines, airways, motors, store, jr, sons, design, insurance, energy, gym, hotel',
+      'inc, ltd, llc, corp, co, company, group, studio, studios, media, bank, agency, airlines, church, school, club, dental, labs, partners, solutions, services, consulting, associates, enterprises, industries, builders, plumbing, roofing, airways, motors, store, jr, sons, design, insurance, energy, gym, hotel',
     ],
-    [['nameParticle', 'connector'], 'von, der, bin, al'],
+    [['nameParticle'], 'von, der, bin, al'],
     [
       ['role'],
       `mom, mum, mother, dad, father, brother, sister, sis, son, daughter, wife, husband, grandma,
       grandpa, nan, friend, roommate, flatmate, housemate, neighbor, neighbour, landlord, landlady,
       tenant, boss, manager, client, customer, colleague, coworker, plumber, electrician, mechanic,
-      contractor, builder, cleaner, nanny, babysitter, nephew, niece, girlfriend, boyfriend, partner, buddy, teacher, supervisor, agent, seller, buyer, supplier, vendor, painter, carpenter, photographer, accountant, lawyer, recruiter, dentist, doctor, tailor, airline, bank`,
+      contractor, builder, cleaner, nanny, babysitter, nephew, niece, girlfriend, boyfriend, {brother|sister|mother|father} in law, partner, buddy, teacher, supervisor, agent, seller, buyer, supplier, vendor, painter, carpenter, photographer, accountant, lawyer, recruiter, dentist, doctor, tailor, airline, bank`,
     ],
     [
       ['adverb'],
@@ -385,7 +387,7 @@ export const ENGLISH: Vocabulary = {
       `me, us, he, she, they, him, them, it, its, is, are, were, be, been, being, have, had, do, does,
       did, but, or, so, if, as, when, what, who, which, can, could, no, up, out, over, there, then,
       than, pending, waiting, need, want, please, pls, ok, let 's, okay, hey, hi, hello, sorry, thanks, lol,
-      mate, bro, dude, btw, fyi, note, reminder, remember, don't, dont, forget, asap, soon, around,
+      mate, bro, dude, btw, fyi, note, reminder, remember, don't, dont, forget, asap, soon, around, maybe, probably, hopefully, supposedly, like, down, short, owing to, between, into, via, through, because, cause, while, once, every, both, much, how, why, where, here, nothing, anything, something, someone, ugh, oh, hmm, haha, omg, thx, plz,
       approx, total, worth, each, per, all, rest, more, another, any, again, yes, yeah, sure, use`,
     ],
     [
@@ -401,7 +403,7 @@ export const ENGLISH: Vocabulary = {
       {washer|dryer|dishwasher|heater|fan|cord}{s|},
       {dress|watch|box|dish|lens|couch|mattress|glass}{|es}, headphones, earbuds, earphones, notes,
       sunglasses, jeans, clothes, tupperware, power bank, powerbank, furniture, passport, batteries,
-      toolbox, pressure washer, scarf, hat, cap, gloves, mat, microwave, oven, freezer, refrigerator, wardrobe, bookshelf, curtains, rug, tires, tyres, parts, router, mouse, treadmill, contacts, cake, sleeping bag, hard drive, air fryer, washing machine, machine`,
+      toolbox, pressure washer, scarf, hat, table, tables, cap, gloves, mat, microwave, oven, freezer, refrigerator, wardrobe, bookshelf, curtains, rug, tires, tyres, parts, router, mouse, treadmill, contacts, cake, sleeping bag, hard drive, air fryer, washing machine, machine`,
     ],
     [
       ['noun'],

@@ -117,7 +117,7 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
       'baki, baaki, baqi, bakaya, baqaya, karz, karza, qarz, qarza, hisab, hisaab, gpay, paytm, phonepe, upi, easypaisa, jazzcash',
     ],
     [['possession', 'afterPerson'], `${OF} {paas|pas|pass|ghar}`],
-    [['task', 'future'], 'bola, boli, kaha'],
+    [['task', 'future'], 'bola, boli, kaha, {bol|keh} {raha|rahi}'],
     [['past'], 'tha, thi, the, thay, thy'],
     [['future'], 'hoga, hogi, ga, gi, ge, jayega, jayegi'],
     [['self'], 'maine, mene, mainay, meine, {main|mein|mai|me|hum} ne, humne'],
@@ -157,7 +157,7 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
     [['adverb'], '{abhi|ab} {tak|tk|}, bhi, hi, to, toh, sirf, pakka, zaroor, inshallah'],
     [
       ['connector'],
-      'hai, hain, h, he, hy, hn, hu, hoon, ho, nahi, nhi, nahin, nai, na, wo, woh, ye, yeh, usne, use, usko, lekin, kiya, kia, kiye, kar, kr, karna, karne, karni, raha, rahi, rahe, rehte, hua, hui, gaya, aaya, aya, aayi, aaye, mila, mile, mili, chahiye, kuch, koi, sab, yaar, yar, bhai, arre, yaad',
+      'hai, hain, h, hein, han, hay, he, hy, hn, hu, hoon, ho, nahi, nhi, nahin, nai, na, wo, woh, ye, yeh, usne, use, usko, lekin, kiya, kia, kiye, kar, kr, karna, karne, karni, raha, rahi, rahe, rehte, hua, hui, gaya, aaya, aya, aayi, aaye, mila, mile, mili, chahiye, kuch, koi, sab, yaar, yar, bhai, arre, yaad',
     ],
     [
       ['object'],

@@ -34,7 +34,7 @@ export const SPANISH: Vocabulary = {
       600: 'seiscient{o|a}s', 700: 'setecient{o|a}s', 800: 'ochocient{o|a}s',
       900: 'novecient{o|a}s',
     },
-    ordinal: { 1: 'primero, primer', 2: 'segundo', 3: 'tercero, tercer', 4: 'cuarto' },
+    ordinal: { 1: 'primero, primer', 2: 'segundo', 3: 'tercero, tercer' },
     scale: { 1e3: 'mil, luca, lucas', 1e6: 'millón, millones, palo, palos' },
     // prettier-ignore
     weekday: {
@@ -108,13 +108,13 @@ export const SPANISH: Vocabulary = {
     [['afterDuration'], 'después {de|}, a partir de {ahora|}'],
     [
       ['beforeDay', 'connector'],
-      'el, día, el día, {para|hasta|antes del} {el|} día, {para|hasta} el, antes del',
+      'el, día, el día, {para|hasta|antes del} {el|} día, {para|hasta} el, pa el, antes del',
     ],
     [['afterDay'], 'ro, ero, er, do, to, vo, º, °'],
     [['dateFiller', 'connector'], 'de, del, el, la, en'],
     [
       ['deadline', 'connector'],
-      '{para|hasta} {el|el día|}, antes {de|del}, vence, venció, vencía, vencimiento, a más tardar, plazo',
+      '{para|hasta|pa} {el|el día|}, antes {de|del}, vence, venció, vencía, vencimiento, a más tardar, plazo',
     ],
     [['since'], 'desde'],
     [['timeOfDay'], '{por|en|a|de} la {mañana|tarde|noche}, temprano'],
@@ -143,7 +143,7 @@ export const SPANISH: Vocabulary = {
     ],
     [
       ['payable', 'debt', 'future', 'beforePerson'],
-      `{pagar|abonar|transferir|depositar}{le|les}, {le|les|te} ${IT} {pago|pagaré|transfiero|deposito|abono}, ${I_WILL} pagar, pagaré`,
+      `{pagar|abonar|transferir|depositar}{le|les}, {le|les|te} ${IT} {pago|pagaré|transfiero|deposito|abono}, se {lo|la|los|las} {pago|pagaré}, ${I_WILL} pagar, pagaré`,
     ],
     [
       ['payable', 'loan', 'future', 'beforePerson'],
@@ -151,7 +151,7 @@ export const SPANISH: Vocabulary = {
     ],
     [
       ['payable', 'future'],
-      `{le|te|se} ${IT} {doy|mando|envío|paso|llevo|hago|entrego|daré}, darle, mandarle, enviarle, llevarle`,
+      `{le|te|te lo|te la|te los|te las|se lo|se la|se los|se las} {doy|mando|envío|paso|llevo|hago|entrego|daré}, darle, mandarle, enviarle, llevarle`,
     ],
     [
       ['payable', 'loan', 'past', 'afterPerson', 'beforePerson'],
@@ -159,18 +159,19 @@ export const SPANISH: Vocabulary = {
     ],
     [
       ['payable', 'loan', 'past'],
-      '{le|} {pedí|tomé|cogí} {prestado|prestada|prestados|prestadas}, le pedí',
+      '{le|} {pedí|tomé|cogí|saqué|agarré|he pedido} {prestado|prestada|prestados|prestadas}, le pedí',
     ],
+    [['payable', 'debt', 'past', 'afterPerson'], '{pagó|cubrió|puso} {mi|mis|por mí|lo mío}'],
     [['payable', 'promise', 'future'], '{le|les|te|} prometí, quedé {en|de}, me comprometí'],
     [['payable', 'reply', 'future'], `{responder|contestar}le, ${I_WILL} {responder|contestar}`],
-    [['subjectOwes', 'possession'], 'tengo'],
+    [['subjectOwes', 'possession'], 'tengo, traigo'],
     [
       ['receivable', 'debt', 'afterPerson', 'beforePerson'],
       `{me|nos|m} ${IT} {debe|deve|deben|debía|adeuda}, {todavía|aún} ${ME} debe, ${ME} {quedó debiendo|quedó a deber|sigue debiendo}, debe, deben, adeuda, no ${ME} ${IT} {ha pagado|pagó|paga}, no ha pagado`,
     ],
     [
       ['receivable', 'debt', 'future', 'afterPerson', 'beforePerson'],
-      `${ME} ${IT} {paga|pagan|pagará|pagaría|liquida|deposita|transfiere|abona}, ${ME} ${IT} ${WILL} {pagar|depositar|transferir}, paga, pagará, pagarme, depositarme`,
+      `${ME} ${IT} {paga|pagan|pagará|pagaría|liquida|deposita|transfiere|abona|consigna|yapea|gira|salda|cancela}, ${ME} ${IT} ${WILL} {pagar|depositar|transferir}, paga, pagará, pagarme, depositarme`,
     ],
     [
       ['receivable', 'loan', 'future', 'afterPerson', 'beforePerson'],
@@ -207,7 +208,7 @@ export const SPANISH: Vocabulary = {
     ],
     [
       ['receivable', 'promise', 'future', 'afterPerson', 'beforePerson'],
-      '{me|nos|} {prometió|prometieron|ha prometido|juró|aseguró}, {quedó|quedaron} {en|de}, se comprometió',
+      '{me|nos|} {prometió|prometieron|ha prometido|juró|aseguró}, {quedó|quedaron} {en|de}, se comprometió, se ofreció, me dio su palabra',
     ],
     [['subjectOwes', 'debt', 'future'], 'pagar'],
     [['subjectOwes', 'loan', 'future'], 'devolver, regresar'],
@@ -250,7 +251,10 @@ export const SPANISH: Vocabulary = {
       '{me|} {llega|llegan|llegará|llegarán|llegue}, llegar, llegado, en camino',
     ],
     [['transit', 'past'], 'pedí, encargué, compré'],
-    [['approval', 'noun'], 'aprobación, autorización, visto bueno, firma, permiso, luz verde'],
+    [
+      ['approval', 'noun'],
+      'aprobación, autorización, visto bueno, firma, permiso, luz verde, resolución, validación, vobo, el {ok|sí}',
+    ],
     [
       ['approval', 'future', 'afterPerson'],
       '{me|} {apruebe|aprueben|aprueba|aprobará|autorice|autoriza|firme|firmará}, {aprobar|autorizar|firmar}{me|}, aprobado, firmado',
@@ -258,7 +262,7 @@ export const SPANISH: Vocabulary = {
     [['reply', 'noun'], 'respuesta, contestación, confirmación, noticias'],
     [
       ['reply', 'future', 'afterPerson'],
-      `{no|} {me|nos|} {responde|responden|responda|responderá|respondió|ha respondido|contesta|contestan|conteste|contestará|contestó|ha contestado|confirma|confirme|confirmará|avisa|avise|llama}, {responder|contestar|confirmar|avisar}{me|}, te {confirmo|aviso|respondo|contesto}, sin responder`,
+      `{no|} {me|nos|} {responde|responden|responda|responderá|respondió|ha respondido|contesta|contestan|conteste|contestará|contestó|ha contestado|confirma|confirme|confirmará|avisa|avise|llama}, {responder|contestar|confirmar|avisar}{me|}, te {confirmo|aviso|respondo|contesto}, sin responder, {me|} {escribe|escriba|ha escrito|dice algo|devuelve la llamada}, me dejó en visto`,
     ],
     [['past'], '{le|les|} {escribí|mandé|envié|pregunté|llamé|solicité|entregué}'],
     [['promise', 'noun'], 'promesa, favor'],
@@ -271,7 +275,9 @@ export const SPANISH: Vocabulary = {
       'el, la, los, las, un, una, unos, unas, del, su, sus, para, ese, esa, sobre',
     ],
     [['determiner', 'possessive', 'connector'], 'mi, mis, nuestro, nuestra'],
-    [['alsoName'], 'domingo, abril, julio, mayo, mar, lucas, luca, lana, paco, ale'],
+    [['nameSuffix'], 'sa, sl, sas, srl, hermanos, asociados'],
+    [['article'], 'el, la, los, las, del, de la, de los'],
+    [['alsoName'], 'domingo, abril, julio, mayo, mar, lucas, luca, lana'],
     [
       ['namePrefix'],
       'don, doña, sr, sra, señor, señora, dr, dra, lic, ing, tío, tía, primo, prima, profe, taller, banco, hotel, constructora, grupo, ferretería',

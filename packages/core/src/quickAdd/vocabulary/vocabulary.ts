@@ -70,6 +70,7 @@ type PersonTag =
   | 'maybeAfterPerson'
   | 'determiner' // the next word is a thing
   | 'afterTopic' // the previous word is a thing: "के लिए"
+  | 'article'
   | 'possessive'
   | 'name'
   | 'alsoName' // a term that can be a name, such as "April"

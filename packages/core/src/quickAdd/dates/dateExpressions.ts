@@ -1,0 +1,101 @@
+import { getWeekday, type CalendarDate } from '../../calendar';
+import type { QuickAddContext } from '../quickAddContext';
+import {
+  hasAllTags,
+  hasAnyTag,
+  hasTag,
+  hasValue,
+  isCapitalized,
+  type Token,
+} from '../tokens/token';
+import { bareDay } from './dateSymbols';
+import { matchDate, type DateMatch } from './matchDate';
+import { resolveDate, type DateParts } from './resolveDate';
+
+/** A date, and the duration that counts from it in "2 weeks from Friday". */
+export interface DateExpression extends DateMatch {
+  offset?: DateParts;
+}
+
+/** "Domingo me debe" and "lent April 20" name a person, and "el domingo me paga" a day. */
+function isPersonName(tokens: readonly Token[], { start, end }: DateMatch): boolean {
+  const [previousToken, token, nextToken] = [tokens[start - 1], tokens[start], tokens[start + 1]];
+  const isDebtor = hasAllTags(nextToken, ['afterPerson', 'debt']) && !hasTag(nextToken, 'future');
+  if (start === 0 && isDebtor && hasValue(token, 'weekday') && isCapitalized(token)) return true;
+  if (!hasTag(token, 'alsoName')) return false;
+  if (hasAllTags(previousToken, ['beforePerson', 'loan', 'past'])) return true;
+  if (end - start > 1) return false;
+  if (hasTag(nextToken, 'nameSuffix')) return true;
+  if (start === 0) return hasTag(nextToken, 'afterPerson');
+  return (
+    hasTag(previousToken, 'beforePerson') &&
+    (isCapitalized(token) || hasTag(previousToken, 'possession'))
+  );
+}
+
+/** In "owes 20 March 5" the first number is an amount, not the day. */
+function isAmountBeforeDate(tokens: readonly Token[], match: DateMatch, region: string): boolean {
+  const isDayThenMonth =
+    match.end - match.start === 2 &&
+    hasValue(tokens[match.start], 'number') &&
+    hasValue(tokens[match.start + 1], 'month') &&
+    !hasTag(tokens[match.start - 1], 'deadline');
+  return isDayThenMonth && matchDate(tokens, match.start + 1, region) !== null;
+}
+
+/** Joins "Monday, 18 February", "2 weeks from Friday" and "कल से चार दिन बाद". */
+function joinMatches(
+  tokens: readonly Token[],
+  first: DateExpression,
+  second: DateMatch,
+): DateExpression | null {
+  const gap = tokens.slice(first.end, second.start);
+  const isAdjacent =
+    gap.length <= 1 &&
+    gap.every((token) => token.key === ',' || hasAnyTag(token, ['dateFiller', 'since']));
+  if (!isAdjacent) return null;
+
+  const range = { start: first.start, end: second.end };
+  const hasComma = gap[0]?.key === ',';
+  if (first.isDuration !== second.isDuration && !hasComma) {
+    const [anchor, offset] = first.isDuration ? [second, first] : [first, second];
+    const isForward = (offset.parts.count ?? 0) > 0 && (anchor.parts.count ?? 0) >= 0;
+    return isForward ? { ...anchor, ...range, offset: offset.parts } : null;
+  }
+  const isWeekdayThenDay = first.parts.weekday !== undefined && second.parts.day !== undefined;
+  const isEndOfDay = gap.length === 0 && first.parts.unit === 1 && first.parts.count === 0;
+  return isWeekdayThenDay || isEndOfDay ? { ...second, ...range } : null;
+}
+
+/** The number in "Friday 18" is a day only if the next 18th is a Friday; otherwise it is an amount. */
+function addDayToWeekday(
+  tokens: readonly Token[],
+  match: DateMatch,
+  today: CalendarDate,
+): DateMatch {
+  const dayIndex = hasTag(tokens[match.end], 'dateFiller') ? match.end + 1 : match.end;
+  const dayParts = hasValue(tokens[match.end - 1], 'weekday') ? bareDay(tokens, dayIndex) : null;
+  const date = dayParts && resolveDate(dayParts, today, 1);
+  if (!date || getWeekday(date) !== match.parts.weekday) return match;
+  return { ...match, parts: dayParts, end: dayIndex + 1 };
+}
+
+export function findDateExpressions(
+  tokens: readonly Token[],
+  { region, referenceDate }: QuickAddContext,
+): DateExpression[] {
+  const expressions: DateExpression[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    const patternMatch = matchDate(tokens, index, region);
+    const match = patternMatch && addDayToWeekday(tokens, patternMatch, referenceDate);
+    if (!match || isPersonName(tokens, match)) continue;
+    if (isAmountBeforeDate(tokens, match, region)) continue;
+
+    const previousExpression = expressions.at(-1);
+    const joinedExpression = previousExpression && joinMatches(tokens, previousExpression, match);
+    if (joinedExpression) expressions.pop();
+    expressions.push(joinedExpression ?? match);
+    index = match.end - 1;
+  }
+  return expressions;
+}

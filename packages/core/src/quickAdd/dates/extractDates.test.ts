@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { parseNote } from '../../../test/fixtures/quickAddParser';
+
+test.each([
+  ['Friday', '2027-01-15'],
+  ['next week on Friday', '2027-01-22'],
+  ['by the 5th', '2027-02-05'],
+  ['by Jan 2', '2028-01-02'],
+  ['by Feb 29', '2028-02-29'],
+  ['end of next month', '2027-02-28'],
+  ['the last Friday of March', '2027-03-26'],
+  ['in 5-7 business days', '2027-01-20'],
+  ['two weeks from Friday', '2027-01-29'],
+  ['Friday the 22nd', '2027-01-22'],
+  ['pasado mañana', '2027-01-15'],
+  ['el treinta y uno de marzo', '2027-03-31'],
+  ['अगले महीने की 5 तारीख', '2027-02-05'],
+  ['دو ہفتے بعد', '2027-01-27'],
+  ['الخامس عشر من شباط', '2027-02-15'],
+])('reads "%s" as the promised date %s', (text, promisedDate) => {
+  expect(parseNote(text)).toMatchObject({ promisedDate, startedAt: null });
+});
+
+test("reads today's weekday as next week", () => {
+  expect(parseNote('Sam owes me 50 Wednesday').promisedDate).toBe('2027-01-20');
+});
+
+test.each([
+  ['Lent Sam 50 on 3 May', '2026-05-03'],
+  ['Sam owes me 50 since Monday', '2027-01-11'],
+  ['hace dos semanas le presté 50 a Ana', '2026-12-30'],
+  ['कल रोहन को 300 दिए थे', '2027-01-12'],
+  ['سلفت خالد 200 قبل ثلاثة أيام', '2027-01-10'],
+])('reads the past date of "%s" as the start date', (text, startedAt) => {
+  expect(parseNote(text)).toMatchObject({ startedAt, promisedDate: null });
+});
+
+test('gives each clause its own tense', () => {
+  expect(parseNote('Lent Gus 60 on Monday, he pays on Monday')).toMatchObject({
+    startedAt: '2027-01-11',
+    promisedDate: '2027-01-18',
+  });
+});
+
+test('reads a missed deadline as the promised date', () => {
+  expect(parseNote('Sam owes me 50, due last Friday').promisedDate).toBe('2027-01-08');
+});
+
+test.each([
+  ['US', '2027-03-04'],
+  ['GB', '2027-04-03'],
+])('orders a numeric date as in the region %s', (region, expected) => {
+  expect(parseNote('Sam owes me 50 by 3/4', { region }).promisedDate).toBe(expected);
+});
+
+test('leaves a date that does not exist empty', () => {
+  expect(parseNote('Sam owes me 50 by February 30')).toMatchObject({
+    amountMinorUnits: 50_00,
+    promisedDate: null,
+  });
+});

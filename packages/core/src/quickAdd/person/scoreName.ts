@@ -1,0 +1,84 @@
+import {
+  hasAnyTag,
+  hasTag,
+  hasValue,
+  isCapitalized,
+  type Token,
+  type TokenRange,
+} from '../tokens/token';
+import type { Tag } from '../vocabulary';
+import { findNextCue } from './nameRanges';
+import { isListedName } from './nameWords';
+
+const SCORES = {
+  knownName: 4,
+  cue: 3,
+  listedName: 2,
+  capitalized: 2,
+  ownerOfAwaitedThing: 2,
+  weakCue: 1,
+  sentenceStart: 1,
+  ambiguousName: -1,
+  afterArticle: -1,
+  thing: -3,
+};
+const AWAITED_THING_TAGS: Tag[] = ['approval', 'reply', 'refund', 'money', 'delivery'];
+
+function scoreForm(nameTokens: readonly Token[], isFirst: boolean, hasCase: boolean): number {
+  const [firstToken] = nameTokens;
+  let score = 0;
+  if (nameTokens.some((token) => token.knownName !== null)) score += SCORES.knownName;
+  else if (nameTokens.some(isListedName)) score += SCORES.listedName;
+  else if (nameTokens.length === 1 && hasTag(firstToken, 'alsoName')) score += SCORES.ambiguousName;
+
+  if (hasCase && isCapitalized(firstToken)) return score + SCORES.capitalized;
+  return isFirst ? score + SCORES.sentenceStart : score;
+}
+
+/** The index of the first word of "my neighbour Tom" or "the landlord". */
+export function findPhraseStart(tokens: readonly Token[], nameStart: number): number {
+  const start = hasTag(tokens[nameStart - 1], 'role') ? nameStart - 1 : nameStart;
+  const hasArticle =
+    hasAnyTag(tokens[start], ['role', 'namePrefix']) && hasTag(tokens[start - 1], 'determiner');
+  return hasArticle && !hasTag(tokens[start - 1], 'afterPerson') ? start - 1 : start;
+}
+
+function scorePreviousToken(tokens: readonly Token[], start: number): number {
+  const token = tokens[start - 1];
+  if (hasTag(token, 'beforePerson')) return SCORES.cue;
+  if (hasTag(token, 'maybeBeforePerson')) return SCORES.weakCue;
+  // "los Pérez" and "the IRS" are names, but "my Kindle" is not.
+  if (hasTag(token, 'article') && isCapitalized(tokens[start])) return SCORES.afterArticle;
+  const isQuantity = token?.field === null && hasValue(token, 'number');
+  return isQuantity || hasTag(token, 'determiner') ? SCORES.thing : 0;
+}
+
+function scoreNextTokens(tokens: readonly Token[], { start, end }: TokenRange): number {
+  const cue = findNextCue(tokens, end);
+  if (hasTag(cue, 'afterPerson')) return SCORES.cue;
+
+  // In "Sam's reply" and "सोफ़े की डिलीवरी", the word after the genitive decides.
+  const ownedToken = hasTag(cue, 'maybeAfterPerson') ? tokens[end + 1] : undefined;
+  const isTopic = hasTag(cue, 'afterTopic') || hasTag(ownedToken, 'afterTopic');
+  if (isTopic && !isListedName(tokens[start])) return SCORES.thing;
+  if (ownedToken?.field === 'amount' || hasAnyTag(ownedToken, AWAITED_THING_TAGS))
+    return SCORES.ownerOfAwaitedThing;
+
+  const isLabel = cue?.field === 'amount' || cue?.key === ':' || cue?.key === '-';
+  return isLabel || hasTag(cue, 'maybeAfterPerson') ? SCORES.weakCue : 0;
+}
+
+/** Sums the evidence that `range` is the counterparty: its form, and the tokens on either side. */
+export function scoreName(
+  tokens: readonly Token[],
+  range: TokenRange,
+  firstWordIndex: number,
+  hasCase: boolean,
+): number {
+  const phraseStart = findPhraseStart(tokens, range.start);
+  return (
+    scoreForm(tokens.slice(range.start, range.end), phraseStart === firstWordIndex, hasCase) +
+    scorePreviousToken(tokens, phraseStart) +
+    scoreNextTokens(tokens, range)
+  );
+}

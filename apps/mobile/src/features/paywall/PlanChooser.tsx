@@ -1,0 +1,86 @@
+import type { Product } from '@iou/core';
+import { useLingui } from '@lingui/react/macro';
+import Store from 'lucide-react-native/icons/store';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { LoadingState } from '../../components/LoadingState';
+import { ScrollBody } from '../../components/ScrollBody';
+import { Text } from '../../components/Text';
+import { useServices } from '../../services/useServices';
+import { useIsOnline } from '../../state/useIsOnline';
+import { SPACING } from '../../theme/metrics';
+import { BenefitList } from './BenefitList';
+import { OfferOption } from './OfferOption';
+import { OutcomeBanner } from './OutcomeBanner';
+import { PaywallLinks } from './PaywallLinks';
+import { useCheckout } from './useCheckout';
+import { useOffers } from './useOffers';
+import { getYearlySavingPercent } from './yearlySaving';
+
+export function PlanChooser(): ReactNode {
+  const { t } = useLingui();
+  const { haptics } = useServices();
+  const isOnline = useIsOnline();
+  const { offers, reload } = useOffers();
+  const { isBusy, outcome, buy, restore } = useCheckout();
+  const [chosenProduct, setChosenProduct] = useState<Product | null>(null);
+  const selectedProduct = chosenProduct ?? offers?.[0]?.product;
+
+  function selectProduct(product: Product): void {
+    haptics.play('selection');
+    setChosenProduct(product);
+  }
+
+  function renderOffers(): ReactNode {
+    if (!isOnline)
+      return <Banner icon={WifiOff} message={t`You’re offline. Connect to see the plans.`} />;
+    if (!offers) return <LoadingState message={t`Getting prices…`} />;
+    if (offers.length === 0) {
+      const action = { label: t`Try again`, onPress: reload };
+      return (
+        <Banner icon={Store} message={t`The store isn’t available right now.`} action={action} />
+      );
+    }
+    return (
+      <View role="radiogroup" aria-label={t`Plan`} style={styles.offers}>
+        {offers.map((offer) => (
+          <OfferOption
+            key={offer.product}
+            offer={offer}
+            savingPercent={offer.product === 'yearly' ? getYearlySavingPercent(offers) : null}
+            isSelected={offer.product === selectedProduct}
+            isDisabled={isBusy}
+            onSelect={() => selectProduct(offer.product)}
+          />
+        ))}
+        <Text variant="caption" color="textSecondary" align="center">
+          {t`Subscriptions renew automatically. Cancel any time in your store account.`}
+        </Text>
+      </View>
+    );
+  }
+
+  const footer = (
+    <>
+      {outcome && <OutcomeBanner outcome={outcome} />}
+      <Button
+        label={t`Continue`}
+        isDisabled={!isOnline || !offers?.length}
+        isLoading={isBusy}
+        onPress={() => selectedProduct && buy(selectedProduct)}
+      />
+      <PaywallLinks isRestoreDisabled={isBusy} onRestore={restore} />
+    </>
+  );
+  return (
+    <ScrollBody footer={footer}>
+      <BenefitList />
+      {renderOffers()}
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({ offers: { gap: SPACING.sm } });

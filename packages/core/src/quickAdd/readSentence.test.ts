@@ -34,3 +34,10 @@ test('does not take the label of a note for a sender', () => {
     direction: 'payable',
   });
 });
+
+test('reads the speaker of a quotation as the sender', () => {
+  expect(parseNote('Sam Rivera: “paying Kate first, then 20 on Friday”')).toMatchObject({
+    personName: 'Sam Rivera',
+    direction: 'receivable',
+  });
+});

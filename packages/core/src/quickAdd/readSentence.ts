@@ -26,7 +26,7 @@ export function readSentence(
   const message = parseChatMessage(text);
   if (message) {
     const sentence = tokenize(message.body, context);
-    if (message.hasTimestamp || (isDirectSpeech(sentence) && isName(message.sender, context))) {
+    if (message.isSenderCertain || (isDirectSpeech(sentence) && isName(message.sender, context))) {
       return { sentence, sender: getKnownSpelling(message.sender, context.knownPersonNames) };
     }
   }

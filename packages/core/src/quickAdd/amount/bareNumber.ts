@@ -92,8 +92,8 @@ function isQuantity(tokens: readonly Token[], index: number, topic: Topic): bool
 /** Whether the number at `index`, which has no currency, is an amount of money. */
 export function isBareAmount(tokens: readonly Token[], index: number, topic: Topic): boolean {
   if (topic === 'nonMonetary') return false;
-  const isModelNumber = followsProductName(tokens, index) || isModelYear(tokens, index);
-  if (topic !== 'money' && isModelNumber) return false;
+  if (topic !== 'money' && followsProductName(tokens, index)) return false;
+  if (isModelYear(tokens, index)) return false;
   return (
     !isPartOfWord(tokens, index) && !isReference(tokens, index) && !isQuantity(tokens, index, topic)
   );

@@ -7,7 +7,15 @@ import {
   type Money,
 } from '../../money';
 import type { QuickAddContext } from '../quickAddContext';
-import { consumeTokens, getValue, hasTag, isFreeNumber, type Token } from '../tokens/token';
+import {
+  consumeTokens,
+  getValue,
+  hasAnyTag,
+  hasTag,
+  isCurrency,
+  isFreeNumber,
+  type Token,
+} from '../tokens/token';
 import { findTopic, isBareAmount } from './bareNumber';
 import { readCurrencyAmount, type AmountMatch } from './currencyAmount';
 
@@ -38,11 +46,28 @@ function findAmountMatches(tokens: readonly Token[]): AmountMatch[] {
   return matches;
 }
 
-/** A stated remainder outranks a currency, which outranks a verb of owing. */
+/** Neither number of "20 of the 50" or "10% of 500" is what is owed. */
+function isInPartitive(tokens: readonly Token[], { start, end }: AmountMatch): boolean {
+  const nextIndex = hasTag(tokens[end + 1], 'determiner') ? end + 2 : end + 1;
+  const isPart =
+    hasTag(tokens[end], 'partitive') &&
+    (isFreeNumber(tokens[nextIndex]) || isCurrency(tokens[nextIndex]));
+
+  const markerIndex = hasTag(tokens[start - 1], 'partitive') ? start - 1 : start - 2;
+  const partToken = tokens[markerIndex - 1];
+  const followsPart =
+    isFreeNumber(partToken) ||
+    partToken?.type === 'digitGroups' ||
+    partToken?.key === '%' ||
+    hasTag(partToken, 'half');
+  return isPart || (hasTag(tokens[markerIndex], 'partitive') && followsPart);
+}
+
+/** A stated remainder outranks a currency, which outranks a word such as "owes". */
 function scoreMatch(tokens: readonly Token[], { start, end, currencyToken }: AmountMatch): number {
   const isRemainder = hasTag(tokens[start - 1], 'remainder') || hasTag(tokens[end], 'remainder');
-  const followsVerb = hasTag(tokens[start - 1], 'debt');
-  return (isRemainder ? 4 : 0) + (currencyToken ? 2 : 0) + (followsVerb ? 1 : 0);
+  const followsCue = hasAnyTag(tokens[start - 1], ['debt', 'money', 'refund']);
+  return (isRemainder ? 4 : 0) + (currencyToken ? 2 : 0) + (followsCue ? 1 : 0);
 }
 
 /** A shared name means the default currency, else the region's, else its most common one. */
@@ -69,6 +94,7 @@ function toMinorUnits(
 export function extractAmount(tokens: readonly Token[], context: QuickAddContext): Money | null {
   let bestMatch: AmountMatch | null = null;
   for (const match of findAmountMatches(tokens)) {
+    if (isInPartitive(tokens, match)) continue;
     if (!bestMatch || scoreMatch(tokens, match) > scoreMatch(tokens, bestMatch)) bestMatch = match;
   }
   if (!bestMatch) return null;

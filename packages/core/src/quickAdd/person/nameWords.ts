@@ -60,7 +60,7 @@ function isTermUsedAsSurname(tokens: readonly Token[], index: number, hasCase: b
   const [previousToken, token, nextToken] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   const areCapitalized = hasCase && isCapitalized(previousToken) && isCapitalized(token);
   if (!hasTag(token, 'alsoName')) {
-    const isKindNoun = hasAnyTag(token, ['maybeAfterPerson', 'identifier', 'money']);
+    const isKindNoun = hasAnyTag(token, ['maybeAfterPerson', 'identifier', 'money', 'debt']);
     return areCapitalized && hasTag(token, 'noun') && !isKindNoun;
   }
   const isAtNameEnd = hasTag(nextToken, 'afterPerson') || nextToken?.field === 'amount';

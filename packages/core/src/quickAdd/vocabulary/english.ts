@@ -166,6 +166,7 @@ export const ENGLISH: Vocabulary = {
     [['decimalPoint', 'noun'], 'point'],
     [['half'], '{a|} half {a|}'],
     [['subunit'], 'cent, cents, pence, p, c, paisa, paise, fils'],
+    [['partitive', 'connector'], 'of, out of'],
     [['remainder'], 'left, remaining, balance, outstanding, still owes {me|us|}'],
     [['measure'], 'pound, pounds'],
     [
@@ -185,14 +186,14 @@ export const ENGLISH: Vocabulary = {
 
     [
       ['payable', 'debt', 'beforePerson'],
-      `{i|we} {still|also|now|} owe, {i am|i'm|im} in debt to, my debt to, iou to`,
+      `{i|we} {still|also|now|} owe, {i am|i'm|im} in debt to, my debt to, iou to, debt to, {i|we|} {got|took|took out} a loan`,
     ],
     [['payable', 'future', 'debt', 'beforePerson'], `${I_WILL} ${PAY}, ${I_MUST} ${PAY}`],
-    [['payable', 'future', 'beforePerson'], `${I_WILL} ${GIVE}, ${I_MUST} ${GIVE}`],
+    [['payable', 'task', 'future', 'beforePerson'], `${I_WILL} ${GIVE}, ${I_MUST} ${GIVE}`],
     [['loan'], `${I_WILL} return, ${I_MUST} return`],
     [
       ['payable', 'past', 'loan', 'afterPerson'],
-      `{lent|loaned|spotted|fronted|advanced} ${ME}, let ${ME} {borrow|use}`,
+      `{lent|loaned|spotted|fronted|advanced} ${ME}, {let|lets|letting} ${ME} {borrow|use}, {is|} lending ${ME}`,
     ],
     [
       ['payable', 'past', 'afterPerson'],
@@ -210,14 +211,14 @@ export const ENGLISH: Vocabulary = {
     ],
     [
       ['receivable', 'debt', 'beforePerson'],
-      "{owed|unpaid|payable} by, {due|owed|payment} from, {i'm|im|i am} owed, collect {from|}, chase {up|}, invoiced, billed, charge",
+      "{owed|unpaid|payable} by, {due|owed|payment} from, {i'm|im|i am} owed, collect {from|}, {chase|chasing} {up|}, collecting {from|}, invoiced, billed, charge",
     ],
     [
       ['receivable', 'debt', 'future', 'afterPerson'],
       `{pay|pays|paying|repay|repays|repaying|venmo|zelle|paypal} ${ME} {back|}`,
     ],
     [
-      ['receivable', 'future', 'afterPerson'],
+      ['receivable', 'task', 'future', 'afterPerson'],
       `{send|sends|sending|give|gives|giving|transfer|bring} ${ME}`,
     ],
     [
@@ -234,7 +235,7 @@ export const ENGLISH: Vocabulary = {
     ],
     [
       ['receivable', 'beforePerson'],
-      '{waiting|wait|waitin} {for|on}, awaiting, expecting, remind, ask, asked, follow up with',
+      '{waiting|wait|waitin} {for|on}, awaiting, expecting, remind, ask, asked, follow up with, following up with, nudge, ping, reminded, asking',
     ],
     [['receivable'], `from ${ME}, off ${ME}, to ${ME}`],
     [['receivable', 'loan', 'future'], 'get, getting, {get|getting|want|need} {it|them} back'],
@@ -248,7 +249,7 @@ export const ENGLISH: Vocabulary = {
       'return, returns, returning, {give|giving|bring|bringing|brings|gives} {it|them|} back, drop {it|them} {off|back}',
     ],
     [
-      ['subjectOwes', 'future', 'afterPerson', 'beforePerson'],
+      ['subjectOwes', 'task', 'future', 'afterPerson', 'beforePerson'],
       'give, send, sending, sends, bring, bringing, giving',
     ],
     [
@@ -305,10 +306,11 @@ export const ENGLISH: Vocabulary = {
       'money, cash, rent, salary, wages, payment, invoice, debt, fee, fees, dues, installment, instalment, emi, share, bill, deposit, bonus, commission, paycheck',
     ],
     [['refundable'], 'deposit, returned, cancelled, canceled, overcharged, airline'],
+    [['money', 'loan', 'future'], 'money back'],
     [['noun', 'debt'], 'loan, iou, unpaid'],
     [
       ['refund', 'noun', 'maybeAfterPerson'],
-      'refund, refunds, reimbursement, rebate, chargeback, cashback, money back, deposit back, store credit, credit note, overcharge, overcharged, double charged, charged {me|} twice, credit back, return credit, compensation',
+      'refund, refunds, reimbursement, rebate, chargeback, cashback, deposit back, store credit, credit note, overcharge, overcharged, double charged, charged {me|} twice, credit back, return credit, compensation',
     ],
     [
       ['refund', 'future', 'afterPerson'],

@@ -96,7 +96,7 @@ export const HINDI: Vocabulary = {
     [['receivable', 'future'], 'मिलेगा, मिलेंगे, मिलेगी, मिलने, आने, आएंगे, आयेंगे'],
     [
       ['receivable', 'loan', 'future'],
-      `लौटा{एगा|एगी|एंगे|येगा|येगी|येंगे}, {लौटा|वापस|वापिस} {कर|दे|} ${WILL_GIVE}, ${BACK} {करेगा|करेगी|करेंगे}, नहीं {लौटाया|लौटाए|लौटाई|लौटाये}, ${BACK} नहीं`,
+      `लौटा{एगा|एगी|एंगे|येगा|येगी|येंगे}, {लौटा|वापस|वापिस} {कर|दे|} ${WILL_GIVE}, ${BACK} {करेगा|करेगी|करेंगे}, {नहीं|} {लौटाया|लौटाए|लौटाई|लौटाये}, ${BACK} नहीं`,
     ],
     [
       ['receivable', 'task', 'future'],
@@ -107,7 +107,7 @@ export const HINDI: Vocabulary = {
       ['payable', 'loan', 'future'],
       `लौटा{ऊंगा|ऊंगी|उंगा}, {लौटा|वापस} {कर|दे|} ${I_WILL_GIVE}, ${BACK} {करूंगा|करूंगी}`,
     ],
-    [['payable', 'future'], `{दे|कर|भेज|चुका|} ${I_WILL_GIVE}, {भेज|कर}{ूंगा|ूंगी}, चुका{ऊंगा|ऊंगी}`],
+    [['payable', 'task', 'future'], `{दे|कर|भेज|चुका|} ${I_WILL_GIVE}, {भेज|कर}{ूंगा|ूंगी}, चुका{ऊंगा|ऊंगी}`],
     [['payable'], '{मेरे|हमारे} पास, मुझ पर, मेरे ऊपर'],
     [['subjectOwes', 'future'], `दे${TO_DO}, भेज${TO_DO}`],
     [['payable', 'debt'], '{कर्ज़दार|देनदार} हूं'],
@@ -115,6 +115,7 @@ export const HINDI: Vocabulary = {
     [['subjectOwes', 'debt', 'future'], `चुका${TO_DO}`],
     [['subjectOwes', 'loan', 'future'], `लौटा${TO_DO}, ${BACK} {कर|दे}${TO_DO}`],
     [['subjectOwes', 'loan', 'past'], `{ले|} ${TOOK}, ले {गया|गई|गयी|गए|गये}`],
+    [['subjectOwes', 'loan', 'past'], `${BACK} ${GAVE}, लाया, लाई`],
     [['subjectIsOwed', 'loan', 'past'], `{दे|} ${GAVE}`],
     [['subjectIsOwed', 'past'], 'भेजे, भरे, भरा, चुकाए, चुकाया'],
     [['subjectOwes', 'promise', 'future'], 'वादा, वायदा, प्रॉमिस, वचन'],

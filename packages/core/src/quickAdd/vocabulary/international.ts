@@ -87,7 +87,7 @@ export const INTERNATIONAL: Vocabulary = {
       iberia, vueling, renfe, correos, seur, mercado libre, mercadolibre, liverpool, coppel, rappi,
       el corte inglés, estafeta, flipkart, myntra, meesho, ajio, nykaa, swiggy, zomato, irctc,
       indigo, makemytrip, blinkit, daraz, foodpanda, careem, tcs, leopards, pia, noon, jumia,
-      talabat, aramex, namshi, emirates, irs, dell, samsung, sony, lenovo, delta, united, southwest, comcast, verizon, vodafone, airtel, jio, netflix, spotify, ticketmaster, chewy, zappos, nordstrom, argos, currys, tesco, volaris, avianca, latam, aeroméxico, falabella, movistar, telcel, decathlon, mediamarkt, lowe 's, macy 's, kohl 's, sainsbury 's, mcdonald 's, at&t, t mobile, h&m, hmrc, dmv, hr`,
+      talabat, aramex, namshi, emirates, irs, dell, samsung, sony, lenovo, delta, united, southwest, comcast, verizon, vodafone, airtel, jio, netflix, spotify, ticketmaster, chewy, zappos, nordstrom, argos, currys, tesco, volaris, avianca, latam, aeroméxico, falabella, movistar, telcel, decathlon, mediamarkt, lowe 's, macy 's, kohl 's, sainsbury 's, mcdonald 's, at&t, t mobile, hertz, avis, hilton, marriott, sephora, rei, doordash, instacart, deliveroo, grubhub, stubhub, jetblue, lufthansa, british airways, american airlines, vinted, wallapop, glovo, despegar, h&m, hmrc, dmv, hr`,
     ],
   ],
 };

@@ -126,6 +126,7 @@ export const SPANISH: Vocabulary = {
     [['half'], 'medio, media'],
     [['subunit'], 'centavo, centavos, céntimo, céntimos'],
     [['beforeSubunit'], 'con'],
+    [['partitive'], 'de los'],
     [['remainder'], `{me|le|} {falta|faltan|resta|restan|quedan}, {todavía|aún} ${ME} debe`],
     [
       ['measure', 'noun'],
@@ -150,7 +151,7 @@ export const SPANISH: Vocabulary = {
       `{devolver|regresar}{le|les|selo|sela}, {le|les|te|se} ${IT} {devuelvo|regreso|devolveré}, no {le|se} ${IT} he devuelto, ${I_WILL} {devolver|regresar}, devuelvo`,
     ],
     [
-      ['payable', 'future'],
+      ['payable', 'task', 'future'],
       `{le|te|te lo|te la|te los|te las|se lo|se la|se los|se las} {doy|mando|envío|paso|llevo|hago|entrego|daré}, darle, mandarle, enviarle, llevarle`,
     ],
     [

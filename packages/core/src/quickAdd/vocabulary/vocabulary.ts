@@ -40,6 +40,7 @@ type AmountTag =
   | 'identifier' // the next number is a reference, as in "invoice" 42
   | 'model' // the next number is a model number, as in "iPhone" 13
   | 'measure' // the previous number is a quantity, as in 5 "kg"
+  | 'partitive' // 20 "of" the 50
   | 'remainder'; // the adjacent amount is what is still owed
 
 type KindTag =

@@ -1,5 +1,6 @@
-import { isLocale, LOCALES, type CalendarDate, type Locale } from '@iou/core';
+import type { CalendarDate, Locale } from '@iou/core';
 import type { Request } from 'express';
+import { selectLocale } from '../../../http/selectLocale';
 import { PAGE_MESSAGES, type PageMessages } from './messages';
 
 export interface PageContext {
@@ -11,11 +12,6 @@ export interface PageContext {
   basePath: string;
   /** The path segment after `/p/`, unvalidated and still percent-encoded. */
   token: string;
-}
-
-function selectLocale(request: Request): Locale {
-  const candidates = [request.query.lang, request.acceptsLanguages(...LOCALES)];
-  return candidates.filter((candidate) => typeof candidate === 'string').find(isLocale) ?? 'en';
 }
 
 /** `resolvedOptions` drops a region without locale data, which bounds the formatter cache. */

@@ -1,0 +1,1 @@
+export { PaybackLinkScreen as default } from '../../../../../features/paybackLink/PaybackLinkScreen';

@@ -1,0 +1,68 @@
+import type { Item, PaybackLink, PaybackLinkResponse } from '@iou/core';
+import { useLingui } from '@lingui/react/macro';
+import { useCallback, useEffect, useState } from 'react';
+import { getPaybackUrl, type PaybackUrlFailureReason } from '../../paybackLinks/getPaybackUrl';
+import { useServices } from '../../services/useServices';
+import { useAccount } from '../../state/contexts';
+import { useCommit } from '../../state/useCommit';
+import { useIsOnline } from '../../state/useIsOnline';
+
+type PaybackLinkState =
+  | { status: 'loading' }
+  | { status: 'revoked' }
+  | { status: 'failed'; reason: PaybackUrlFailureReason }
+  | ({ status: 'active' } & PaybackLinkResponse);
+
+interface PaybackLinkController {
+  state: PaybackLinkState;
+  /** Gets the active link, or a new one. */
+  loadLink: () => void;
+  /** Asks for confirmation first. */
+  revokeLink: (link: PaybackLink) => Promise<void>;
+}
+
+/** Once the link has been pulled, its record reflects the changes from every device. */
+function applySyncedLink(state: PaybackLinkState, item: Item): PaybackLinkState {
+  if (state.status !== 'active') return state;
+  const link = item.paybackLinks.find(({ id }) => id === state.link.id) ?? state.link;
+  return link.isActive ? { ...state, link } : { status: 'revoked' };
+}
+
+export function usePaybackLink(item: Item): PaybackLinkController {
+  const { t } = useLingui();
+  const services = useServices();
+  const account = useAccount();
+  const commit = useCommit();
+  const isOnline = useIsOnline();
+  const [state, setState] = useState<PaybackLinkState>({ status: 'loading' });
+  const loadLink = useCallback(() => setState({ status: 'loading' }), []);
+  const itemId = item.id;
+
+  const isLoading = state.status === 'loading';
+  useEffect(() => {
+    if (!isLoading) return;
+    void getPaybackUrl(services, account, itemId).then((result) =>
+      setState(result.isOk ? { status: 'active', ...result } : { status: 'failed', ...result }),
+    );
+  }, [isLoading, services, account, itemId]);
+
+  const hasReconnected = isOnline && state.status === 'failed' && state.reason === 'offline';
+  useEffect(() => {
+    if (hasReconnected) loadLink();
+  }, [hasReconnected, loadLink]);
+
+  async function revokeLink({ id: linkId }: PaybackLink): Promise<void> {
+    const isConfirmed = await services.dialogs.requestConfirmation({
+      title: t`Turn off this link?`,
+      message: t`Anyone who opens it will see that the request is closed.`,
+      confirmLabel: t`Turn off`,
+      cancelLabel: t`Cancel`,
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const isSaved = await commit(() => [{ type: 'revokePaybackLink', itemId, linkId }]);
+    if (isSaved) setState({ status: 'revoked' });
+  }
+
+  return { state: applySyncedLink(state, item), loadLink, revokeLink };
+}

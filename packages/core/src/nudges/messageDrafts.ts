@@ -40,10 +40,11 @@ function encodeText(text: string): string {
   return encodeURIComponent(removeUnstorableCharacters(text));
 }
 
+/** `platform` is the name of the operating system, such as `ios` or `android`. */
 export function buildDraftUrl(
   { channel, address }: DraftTarget,
   { subject, body }: DraftContent,
-  platform: 'ios' | 'android',
+  platform: string,
 ): string {
   switch (channel) {
     case 'whatsApp':

@@ -1,6 +1,11 @@
 import type { ImageSharer } from '../../../apps/mobile/src/services/imageSharer';
 import type { FakeEnvironment } from './fakeEnvironment';
 
-export function createFakeImageSharer(_environment: FakeEnvironment): ImageSharer {
-  return {};
+export function createFakeImageSharer({ recordEffect }: FakeEnvironment): ImageSharer {
+  return {
+    shareView(_viewRef, title) {
+      recordEffect('image', title);
+      return Promise.resolve();
+    },
+  };
 }

@@ -1,0 +1,41 @@
+import { getRemainingMoney, type CalendarDate, type Digest, type Item } from '@iou/core';
+import { msg, plural } from '@lingui/core/macro';
+import type { Language } from '../../i18n/language';
+import { describeWaitingTime } from '../../items/itemDescriptions';
+import type { DigestNotification } from '../../services/notifications';
+
+function describeAmount(item: Item, { i18n, formatter }: Language): string | null {
+  const remainingMoney = getRemainingMoney(item);
+  if (!remainingMoney) return null;
+  const amount = formatter.formatMoney(remainingMoney);
+  return item.direction === 'payable' ? i18n._(msg`You owe ${amount}`) : amount;
+}
+
+/** Has at most three parts, so that it fits one line of a notification. */
+function describeItem(item: Item, date: CalendarDate, language: Language): string {
+  const { isolateText } = language.formatter;
+  const personName = item.personName === '' ? null : isolateText(item.personName);
+  const title = isolateText(item.title);
+  const amount = describeAmount(item, language);
+  const subject = personName === null ? [title, amount] : [personName, amount ?? title];
+  return [...subject, describeWaitingTime(item, date, language)].filter(Boolean).join(' · ');
+}
+
+export function buildDigestContent(
+  { date, dueItemCount, topItems }: Digest,
+  language: Language,
+): Pick<DigestNotification, 'title' | 'body' | 'data'> {
+  const [firstItem] = topItems;
+  return {
+    title: language.i18n._(
+      msg({
+        message: plural(dueItemCount, {
+          one: '# thing to follow up today',
+          other: '# things to follow up today',
+        }),
+      }),
+    ),
+    body: topItems.map((item) => describeItem(item, date, language)).join('\n'),
+    data: firstItem && dueItemCount === 1 ? { itemId: firstItem.id } : {},
+  };
+}

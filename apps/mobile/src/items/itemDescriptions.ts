@@ -14,7 +14,7 @@ import { msg, plural } from '@lingui/core/macro';
 import type { Language } from '../i18n/language';
 import type { ColorName } from '../theme/colors';
 
-function describeResolution(item: Item, { i18n }: Language): string {
+export function describeResolution(item: Item, { i18n }: Language): string {
   if (item.resolution === 'forgiven') return i18n._(msg`Forgiven`);
   if (item.resolution === 'cancelled') return i18n._(msg`Cancelled`);
   if (item.amountMinorUnits !== null) return i18n._(msg`Paid in full`);

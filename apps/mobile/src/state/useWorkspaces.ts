@@ -1,8 +1,10 @@
+import { getItemWorkspaceId, type Item } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from './contexts';
 import { usePreferences } from './preferences';
-import { useLocalState } from './useLocalState';
+import { useDataset, useLocalState } from './useLocalState';
 
 export interface WorkspaceOption {
   /** The workspace id. */
@@ -27,4 +29,14 @@ export function useSelectedWorkspaceId(): string | null {
   const { selectedWorkspaceId } = usePreferences();
   const isKnown = useLocalState((state) => state.dataset.workspaces.has(selectedWorkspaceId ?? ''));
   return isKnown ? selectedWorkspaceId : null;
+}
+
+export function useSelectedWorkspaceItems(): Item[] {
+  const dataset = useDataset();
+  const workspaceId = useSelectedWorkspaceId();
+  return useMemo(() => {
+    const items = [...dataset.items.values()];
+    if (workspaceId === null) return items;
+    return items.filter((item) => getItemWorkspaceId(dataset, item) === workspaceId);
+  }, [dataset, workspaceId]);
 }

@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../calendar';
-import type { AmountIncrease, Mutation, Payment } from '../contracts';
+import type { CalendarDate, Timestamp } from '../calendar';
+import type { AmountIncrease, ItemEvent, Mutation, Payment } from '../contracts';
 import type { Money } from '../money';
 import type { Item } from './item';
 import { buildEventInsert, type ActionContext } from './mutationBuilders';
@@ -28,17 +28,20 @@ export function addPayment(item: Item, input: LedgerInput, context: ActionContex
   ];
 }
 
+function voidEvents(events: readonly ItemEvent[], voidedAt: Timestamp): Mutation[] {
+  return events.map((event) => ({ type: 'putEvent', event: { ...event, voidedAt } }));
+}
+
 /** Also voids the payment's event, so that it no longer counts as the owner's latest activity. */
 export function voidPayment(item: Item, payment: Payment, context: ActionContext): Mutation[] {
-  const voidedAt = context.now;
-  const eventVoids = item.events
-    .filter((event) => event.type === 'payment' && event.payload.paymentId === payment.id)
-    .map((event): Mutation => ({ type: 'putEvent', event: { ...event, voidedAt } }));
-  const payload = { paymentId: payment.id };
+  const paymentId = payment.id;
+  const events = item.events.filter(
+    (event) => event.type === 'payment' && event.payload.paymentId === paymentId,
+  );
   return [
-    { type: 'putPayment', payment: { ...payment, voidedAt } },
-    ...eventVoids,
-    buildEventInsert(item.id, { type: 'payment_voided', payload }, context),
+    { type: 'putPayment', payment: { ...payment, voidedAt: context.now } },
+    ...voidEvents(events, context.now),
+    buildEventInsert(item.id, { type: 'payment_voided', payload: { paymentId } }, context),
   ];
 }
 
@@ -64,10 +67,16 @@ export function addAmountIncrease(
 }
 
 export function voidAmountIncrease(
+  item: Item,
   amountIncrease: AmountIncrease,
   context: ActionContext,
 ): Mutation[] {
+  const events = item.events.filter(
+    (event) =>
+      event.type === 'amount_increased' && event.payload.amountIncreaseId === amountIncrease.id,
+  );
   return [
     { type: 'putAmountIncrease', amountIncrease: { ...amountIncrease, voidedAt: context.now } },
+    ...voidEvents(events, context.now),
   ];
 }

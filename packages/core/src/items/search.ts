@@ -1,5 +1,5 @@
 import { normalizeText } from '../text';
-import type { Item } from './item';
+import { isOpen, type Item } from './item';
 
 const searchTextCache = new WeakMap<Item, string>();
 
@@ -12,11 +12,11 @@ function getSearchText(item: Item): string {
   return searchText;
 }
 
-/** Keeps the items whose person, title or notes contain every word of `query`. */
+/** The items whose person, title or notes contain every word of `query`, open ones first. */
 export function searchItems(items: readonly Item[], query: string): Item[] {
-  let matches = [...items];
+  let matches = items;
   for (const word of normalizeText(query).split(' ')) {
     matches = matches.filter((item) => getSearchText(item).includes(word));
   }
-  return matches;
+  return [...matches.filter(isOpen), ...matches.filter((item) => !isOpen(item))];
 }

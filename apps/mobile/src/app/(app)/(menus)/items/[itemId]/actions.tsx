@@ -1,0 +1,1 @@
+export { ItemActionsScreen as default } from '../../../../../features/itemActions/ItemActionsScreen';

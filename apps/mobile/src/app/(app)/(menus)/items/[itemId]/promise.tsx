@@ -1,0 +1,1 @@
+export { NewPromiseScreen as default } from '../../../../../features/itemActions/NewPromiseScreen';

@@ -1,0 +1,1 @@
+export { AddAmountIncreaseScreen as default } from '../../../../../features/payments/AddAmountIncreaseScreen';

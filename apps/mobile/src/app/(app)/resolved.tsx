@@ -1,0 +1,1 @@
+export { ResolvedScreen as default } from '../../features/search/ResolvedScreen';

@@ -1,0 +1,44 @@
+import { addDays, SNOOZE_DAY_COUNTS, type Item } from '@iou/core';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import type { ReactNode } from 'react';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { MenuSheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useFormatter } from '../../i18n/language';
+import { RouteItem } from '../../items/RouteItem';
+import { useItemActions } from '../../items/useItemActions';
+import { useToday } from '../../state/useLocalState';
+import { closeIfSaved } from './closeIfSaved';
+
+function SnoozeMenu({ item }: { item: Item }): ReactNode {
+  const { t } = useLingui();
+  const { formatRelativeDate } = useFormatter();
+  const today = useToday();
+  const { snooze } = useItemActions(item);
+  return (
+    <MenuSheet title={t`Snooze`}>
+      <RowGroup>
+        {SNOOZE_DAY_COUNTS.map((dayCount) => (
+          <Row
+            key={dayCount}
+            icon={AlarmClock}
+            label={t`${plural(dayCount, { one: '# day', other: '# days' })}`}
+            trailing={
+              <Text variant="secondary" color="textSecondary">
+                {formatRelativeDate(addDays(today, dayCount), today)}
+              </Text>
+            }
+            onPress={() => closeIfSaved(snooze(dayCount))}
+          />
+        ))}
+      </RowGroup>
+    </MenuSheet>
+  );
+}
+
+export function SnoozeScreen(): ReactNode {
+  return <RouteItem frame={MenuSheet}>{(item) => <SnoozeMenu item={item} />}</RouteItem>;
+}

@@ -1,0 +1,36 @@
+import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+import { Button } from '../../components/Button';
+import { ScrollBody } from '../../components/ScrollBody';
+import { Sheet } from '../../components/Sheet';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { itemFormValuesSchema } from '../../items/form/itemFormValues';
+import { useItemForm } from '../../items/form/useItemForm';
+import { useEmptyValues, useNewItem } from '../../items/form/useNewItem';
+import { parseStoredJson } from '../../store/parseStoredJson';
+import { ItemFormFields } from './ItemFormFields';
+
+/** The `values` parameter carries Quick Add's fields as JSON. */
+export function NewItemScreen(): ReactNode {
+  const { t } = useLingui();
+  const parameters = useLocalSearchParams<{ values?: string }>();
+  const passedValues = itemFormValuesSchema.safeParse(
+    parseStoredJson(v.unknown(), parameters.values),
+  ).data;
+  const emptyValues = useEmptyValues();
+  const form = useItemForm(passedValues ?? emptyValues);
+  const { personName, title, amountText } = form.values;
+  const allowLeaving = useDiscardGuard(
+    form.hasEdits || `${personName}${title}${amountText}` !== '',
+  );
+  const { itemId, save } = useNewItem(form, allowLeaving);
+  return (
+    <Sheet title={t`New item`}>
+      <ScrollBody footer={<Button label={t`Save`} onPress={save} />}>
+        <ItemFormFields form={form} itemId={itemId} />
+      </ScrollBody>
+    </Sheet>
+  );
+}

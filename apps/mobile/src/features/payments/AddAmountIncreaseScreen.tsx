@@ -1,0 +1,47 @@
+import {
+  addAmountIncrease,
+  getBalance,
+  validateAmountIncrease,
+  type Item,
+  type LedgerInput,
+} from '@iou/core';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { goBack } from '../../components/goBack';
+import { Sheet } from '../../components/Sheet';
+import { useFormatter } from '../../i18n/language';
+import { ItemNotFound } from '../../items/ItemNotFound';
+import { useRouteItem } from '../../items/useRouteItem';
+import { useCommit } from '../../state/useCommit';
+import { LedgerEntryForm } from './LedgerEntryForm';
+
+export function AddAmountIncreaseScreen(): ReactNode {
+  const { t } = useLingui();
+  const { formatMoney } = useFormatter();
+  const commit = useCommit();
+  const item = useRouteItem();
+  const balance = item && getBalance(item);
+
+  function saveIncrease(target: Item, input: LedgerInput): Promise<boolean> {
+    const amount = formatMoney(input);
+    return commit((context) => addAmountIncrease(target, input, context), {
+      undoMessage: t`${amount} added to the total`,
+    });
+  }
+  return (
+    <Sheet title={item?.direction === 'payable' ? t`Borrow more` : t`Lend more`}>
+      {balance ? (
+        <LedgerEntryForm
+          currency={balance.currency}
+          dateLabel={t`Date`}
+          submitLabel={t`Add to total`}
+          validateAmount={(minorUnits) => validateAmountIncrease(balance, minorUnits)}
+          onSubmit={(input) => saveIncrease(item, input)}
+          onSaved={goBack}
+        />
+      ) : (
+        <ItemNotFound />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import { createItem } from '@iou/core';
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+import { goBack } from '../../components/goBack';
+import { useServices } from '../../services/useServices';
+import { useAccount } from '../../state/contexts';
+import { usePreferences } from '../../state/preferences';
+import { useCommit } from '../../state/useCommit';
+import { useProfile, useToday } from '../../state/useLocalState';
+import { useOpenItemLimit } from '../../state/useOpenItemLimit';
+import { useSelectedWorkspaceId } from '../../state/useWorkspaces';
+import { buildEmptyValues, type ItemFormValues } from './itemFormValues';
+import type { ItemForm } from './useItemForm';
+
+export function useEmptyValues(): ItemFormValues {
+  const { userId } = useAccount();
+  return buildEmptyValues(
+    useSelectedWorkspaceId() ?? userId,
+    useProfile().defaultCurrency,
+    useToday(),
+  );
+}
+
+/** `save` validates, applies the tier's limit, stores the item and closes the sheet. */
+export function useNewItem(
+  form: ItemForm,
+  allowLeaving: () => void,
+): { itemId: string; save: () => Promise<void> } {
+  const { t } = useLingui();
+  const { idGenerator } = useServices();
+  const { updatePreferences } = usePreferences();
+  const selectedWorkspaceId = useSelectedWorkspaceId();
+  const commit = useCommit();
+  const runWithinLimit = useOpenItemLimit();
+  const [itemId] = useState(idGenerator.createId);
+  const [isSaved, setIsSaved] = useState(false);
+  const { draft } = form;
+
+  async function storeItem(): Promise<void> {
+    if (
+      !(await commit((context) => createItem(itemId, draft, context), { confirmation: t`Added` }))
+    )
+      return;
+    setIsSaved(true);
+    // Home must show the new item.
+    if (selectedWorkspaceId !== null) updatePreferences({ selectedWorkspaceId: draft.workspaceId });
+    allowLeaving();
+    goBack();
+  }
+
+  return {
+    itemId,
+    async save() {
+      if (!isSaved && form.validate()) await runWithinLimit(1, storeItem);
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import {
+  addDays,
+  getRemainingMoney,
+  logPromise,
+  markResponded,
+  reopenItem,
+  resolveItem,
+  snoozeItem,
+  type CalendarDate,
+  type Item,
+  type Resolution,
+} from '@iou/core';
+import { useLingui } from '@lingui/react/macro';
+import { useFormatter } from '../i18n/language';
+import { useCommit } from '../state/useCommit';
+import { useToday } from '../state/useLocalState';
+
+/** Each resolves to whether it was saved. */
+interface ItemActions {
+  snooze: (dayCount: number) => Promise<boolean>;
+  markAsResponded: () => Promise<boolean>;
+  logNewPromise: (date: CalendarDate) => Promise<boolean>;
+  resolve: (resolution: Resolution) => Promise<boolean>;
+  reopen: () => Promise<boolean>;
+}
+
+/** Resolving an item with a balance asks what became of it. */
+export function hasRemainingBalance(item: Item): boolean {
+  return (getRemainingMoney(item)?.amountMinorUnits ?? 0) > 0;
+}
+
+/** The status changes of an item, with their confirmations and Undo. */
+export function useItemActions(item: Item): ItemActions {
+  const { t } = useLingui();
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  const commit = useCommit();
+  return {
+    snooze(dayCount) {
+      const date = formatDate(addDays(today, dayCount), today);
+      return commit((context) => snoozeItem(item, dayCount, context), {
+        undoMessage: t`Snoozed until ${date}`,
+      });
+    },
+    markAsResponded: () =>
+      commit((context) => markResponded(item, context), { undoMessage: t`Marked as responded` }),
+    logNewPromise(promisedDate) {
+      const date = formatDate(promisedDate, today);
+      return commit((context) => logPromise(item, promisedDate, context), {
+        undoMessage: t`Promised for ${date}`,
+      });
+    },
+    resolve: (resolution) =>
+      commit((context) => resolveItem(item, { resolution, source: 'owner' }, context), {
+        undoMessage: t`Resolved`,
+      }),
+    reopen: () => commit((context) => reopenItem(item, context), { confirmation: t`Reopened` }),
+  };
+}

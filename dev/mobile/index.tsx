@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 import { createRoot } from 'react-dom/client';
 import { AppRoot } from '../../apps/mobile/src/AppRoot';
+import { startNotifications } from '../../apps/mobile/src/features/notifications/startNotifications';
 import { createSession } from '../../apps/mobile/src/session/session';
 import { browserLayoutDirection } from './browser/browserLayoutDirection';
 import { browserLocalization } from './browser/browserLocalization';
@@ -27,6 +28,7 @@ const services = createFakeServices(createFakeEnvironment(device.services), {
   sheetPresenter: browserSheetPresenter,
 });
 const session = createSession(services);
+startNotifications(services, session);
 globalThis.preview = { services, session, controls: device.controls, router };
 
 const overlay = <FakeOverlayHost overlays={services.overlays} />;

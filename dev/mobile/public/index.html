@@ -20,6 +20,9 @@
       textarea:focus {
         outline: none;
       }
+      textarea {
+        field-sizing: content;
+      }
       #panel {
         display: none;
       }

@@ -11,6 +11,7 @@ import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useFormatter, useLanguage } from '../i18n/language';
+import { LinkResponsePrompt } from '../paybackLinks/LinkResponsePrompt';
 import { useReminderContext } from '../state/contexts';
 import { SPACING } from '../theme/metrics';
 import { describeNextStep, describeWaitingTime, getWaitingTimeColor } from './itemDescriptions';
@@ -91,6 +92,7 @@ export const ItemCard = memo(function ItemCard({ item }: { item: Item }): ReactN
         </Touchable>
         <CardButtons item={item} isDue={reminderState.isDue} />
       </View>
+      <LinkResponsePrompt item={item} style={styles.prompt} />
     </Card>
   );
 });
@@ -106,6 +108,7 @@ const styles = StyleSheet.create({
   },
   summary: { padding: SPACING.lg, paddingTop: 14, paddingBottom: 10 },
   identity: { flexGrow: 1, flexBasis: 150 },
+  prompt: { marginTop: SPACING.md, marginHorizontal: SPACING.md },
   amount: { maxWidth: '100%' },
   status: { paddingStart: SPACING.lg, paddingEnd: SPACING.md },
   waitingTime: { flexGrow: 1, flexBasis: 100 },

@@ -37,14 +37,19 @@ export interface Session {
   signIn: (credentials: SignInResponse) => Promise<void>;
   /** Removes the account's local data, unsynced changes included. */
   signOut: () => Promise<void>;
+  /** Deletes the account on the server, then its local data. Resolves to false on a failed request. */
+  deleteAccount: () => Promise<boolean>;
 }
 
 export function createSession(services: SyncServices): Session {
   const { secureStorage, network, connectivity, reportError } = services;
   const state = createStore<SessionState>(() => ({ status: 'loading', account: null }));
   let restoration: Promise<void> | null = null;
+  let deletion: Promise<boolean> | null = null;
 
   async function expireSession(credentials: SignInResponse): Promise<void> {
+    // The server can refuse a sync request before its response to the deletion arrives.
+    if (deletion) await Promise.allSettled([deletion]);
     const { account } = state.getState();
     if (account?.sessionToken !== credentials.sessionToken) return;
     state.setState({ status: 'expired', account: null });
@@ -90,6 +95,21 @@ export function createSession(services: SyncServices): Session {
   }
   connectivity.subscribe(retryRevocations);
 
+  async function closeAccount(account: Account): Promise<void> {
+    await secureStorage.removeValue(CREDENTIALS_KEY);
+    state.setState({ status: 'signedOut', account: null });
+    await account.sync.stop();
+    await account.store.removeStoredData();
+  }
+
+  async function runDeletion(): Promise<boolean> {
+    const { account } = state.getState();
+    if (!account) return false;
+    const { isOk } = await account.api.request('DELETE', '/account');
+    if (isOk) await closeAccount(account);
+    return isOk;
+  }
+
   return {
     state,
     async restore() {
@@ -106,11 +126,9 @@ export function createSession(services: SyncServices): Session {
       const { account } = state.getState();
       if (!account) return;
       await addTokenToRevoke(services, account.sessionToken);
-      await secureStorage.removeValue(CREDENTIALS_KEY);
-      state.setState({ status: 'signedOut', account: null });
+      await closeAccount(account);
       retryRevocations();
-      await account.sync.stop();
-      await account.store.removeStoredData();
     },
+    deleteAccount: () => (deletion = runDeletion()),
   };
 }

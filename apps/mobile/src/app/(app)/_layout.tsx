@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
 import { SignedInNavigator } from '../../features/navigation/SignedInNavigator';
+import { NotificationTapHandler } from '../../features/notifications/NotificationTapHandler';
+import { PurchaseObserver } from '../../features/paywall/PurchaseObserver';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout(): ReactNode {
-  return <SignedInNavigator />;
+  return (
+    <SignedInNavigator>
+      <NotificationTapHandler />
+      <PurchaseObserver />
+    </SignedInNavigator>
+  );
 }

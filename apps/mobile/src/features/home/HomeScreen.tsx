@@ -21,6 +21,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useFormatter } from '../../i18n/language';
+import { NotificationBanner } from '../../notifications/NotificationBanner';
 import { useReminderContext } from '../../state/contexts';
 import { useProfile } from '../../state/useLocalState';
 import { useSyncRefreshControl } from '../../state/useSyncRefreshControl';
@@ -111,6 +112,7 @@ export function HomeScreen(): ReactNode {
   const notices = (
     <>
       <SyncNotice />
+      <NotificationBanner />
     </>
   );
   return (

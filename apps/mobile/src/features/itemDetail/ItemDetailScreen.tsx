@@ -5,6 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { AttachmentStrip } from '../../attachments/AttachmentStrip';
 import { BackHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { LoadingState } from '../../components/LoadingState';
@@ -45,6 +46,7 @@ function ItemDetail({ item }: { item: Item }): ReactNode {
         {isOpen(item) && <ActionButtons item={item} />}
         <ItemNotes item={item} />
         <Timeline item={item} />
+        <AttachmentStrip itemId={item.id} />
       </ScrollBody>
     </>
   );

@@ -13,6 +13,7 @@ import {
   getWaitingTimeColor,
 } from '../../items/itemDescriptions';
 import { ItemIdentity } from '../../items/ItemIdentity';
+import { LinkResponsePrompt } from '../../paybackLinks/LinkResponsePrompt';
 import { useReminderContext } from '../../state/contexts';
 import { SPACING } from '../../theme/metrics';
 
@@ -79,6 +80,7 @@ export function SummaryCard({ item }: { item: Item }): ReactNode {
         {!balance && nextStep}
       </View>
       {balance && <PaymentProgress balance={balance}>{nextStep}</PaymentProgress>}
+      <LinkResponsePrompt item={item} />
     </Card>
   );
 }

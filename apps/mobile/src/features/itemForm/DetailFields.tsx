@@ -15,15 +15,15 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { ItemForm } from '../../items/form/useItemForm';
-import { useServices } from '../../services/useServices';
+import { useContactPicker } from '../../items/useContactPicker';
 import { useHasPaidFeature } from '../../state/useLocalState';
 
 function ContactField({ form: { values, errors, setValues } }: { form: ItemForm }): ReactNode {
   const { t } = useLingui();
-  const { contactPicker } = useServices();
+  const pickFromContacts = useContactPicker();
 
   async function pickContact(): Promise<void> {
-    const picked = await contactPicker.pickContact();
+    const picked = await pickFromContacts();
     if (!picked) return;
     setValues({
       contact: truncateText(picked.contact ?? values.contact, MAX_LENGTHS.contact),

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AttachmentStrip } from '../../attachments/AttachmentStrip';
 import { ClassificationChips } from '../../items/form/ClassificationChips';
 import { MainFields } from '../../items/form/MainFields';
 import type { ItemForm } from '../../items/form/useItemForm';
@@ -23,6 +24,7 @@ export function ItemFormFields({ form, itemId, isCurrencyLocked }: ItemFormField
         hasStartDate
       />
       <DetailFields form={form} />
+      <AttachmentStrip itemId={itemId} />
     </>
   );
 }

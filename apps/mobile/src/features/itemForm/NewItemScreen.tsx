@@ -2,13 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
+import { useItemPhotos } from '../../attachments/usePhotos';
 import { Button } from '../../components/Button';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Sheet } from '../../components/Sheet';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { itemFormValuesSchema } from '../../items/form/itemFormValues';
 import { useItemForm } from '../../items/form/useItemForm';
-import { useEmptyValues, useNewItem } from '../../items/form/useNewItem';
+import { useEmptyValues, useNewItemId, useSaveNewItem } from '../../items/form/useNewItem';
 import { parseStoredJson } from '../../store/parseStoredJson';
 import { ItemFormFields } from './ItemFormFields';
 
@@ -22,10 +23,11 @@ export function NewItemScreen(): ReactNode {
   const emptyValues = useEmptyValues();
   const form = useItemForm(passedValues ?? emptyValues);
   const { personName, title, amountText } = form.values;
-  const allowLeaving = useDiscardGuard(
-    form.hasEdits || `${personName}${title}${amountText}` !== '',
-  );
-  const { itemId, save } = useNewItem(form, allowLeaving);
+  const itemId = useNewItemId();
+  const hasPhotos = useItemPhotos(itemId).length > 0;
+  const hasContent = `${personName}${title}${amountText}` !== '';
+  const allowLeaving = useDiscardGuard(form.hasEdits || hasContent || hasPhotos);
+  const save = useSaveNewItem(itemId, form, allowLeaving);
   return (
     <Sheet title={t`New item`}>
       <ScrollBody footer={<Button label={t`Save`} onPress={save} />}>

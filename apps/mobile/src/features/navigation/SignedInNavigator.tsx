@@ -1,6 +1,7 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { AttachmentProvider } from '../../attachments/AttachmentProvider';
 import { useServices } from '../../services/useServices';
 import { AccountProvider } from '../../state/AccountProvider';
 import { useSession } from '../../state/contexts';
@@ -15,18 +16,20 @@ export function SignedInNavigator({ children }: { children?: ReactNode }): React
   function getPresentation(routeName: string): NativeStackNavigationOptions {
     if (routeName.startsWith('(sheets)')) return sheetPresenter.getScreenOptions('full');
     if (routeName.startsWith('(menus)')) return sheetPresenter.getScreenOptions('fitted');
-    return {};
+    return routeName === 'photo' ? { presentation: 'fullScreenModal' } : {};
   }
 
   if (!account) return null;
   return (
     <AccountProvider account={account}>
-      <UndoHost>
-        <Stack
-          screenOptions={({ route }) => ({ headerShown: false, ...getPresentation(route.name) })}
-        />
-        {children}
-      </UndoHost>
+      <AttachmentProvider>
+        <UndoHost>
+          <Stack
+            screenOptions={({ route }) => ({ headerShown: false, ...getPresentation(route.name) })}
+          />
+          {children}
+        </UndoHost>
+      </AttachmentProvider>
     </AccountProvider>
   );
 }

@@ -15,7 +15,7 @@ import { ClassificationChips } from '../../items/form/ClassificationChips';
 import { MainFields } from '../../items/form/MainFields';
 import { useItemForm } from '../../items/form/useItemForm';
 import { useKnownPersonNames } from '../../items/form/useKnownPersonNames';
-import { useNewItem } from '../../items/form/useNewItem';
+import { useNewItemId, useSaveNewItem } from '../../items/form/useNewItem';
 import { useToday } from '../../state/useLocalState';
 import { SPACING } from '../../theme/metrics';
 import { DuplicateWarning } from './DuplicateWarning';
@@ -44,7 +44,9 @@ function QuickAddForm({
   });
   const isEmpty = text.trim() === '' && !form.hasEdits;
   const allowLeaving = useDiscardGuard(text !== initialText || form.hasEdits);
-  const { isPending, handlePress: save } = usePendingPress(useNewItem(form, allowLeaving).save);
+  const { isPending, handlePress: save } = usePendingPress(
+    useSaveNewItem(useNewItemId(), form, allowLeaving),
+  );
 
   function openFullForm(): void {
     allowLeaving();

@@ -12,6 +12,11 @@ import { useSelectedWorkspaceId } from '../../state/useWorkspaces';
 import { buildEmptyValues, type ItemFormValues } from './itemFormValues';
 import type { ItemForm } from './useItemForm';
 
+export function useNewItemId(): string {
+  const [itemId] = useState(useServices().idGenerator.createId);
+  return itemId;
+}
+
 export function useEmptyValues(): ItemFormValues {
   const { userId } = useAccount();
   return buildEmptyValues(
@@ -21,18 +26,17 @@ export function useEmptyValues(): ItemFormValues {
   );
 }
 
-/** `save` validates, applies the tier's limit, stores the item and closes the sheet. */
-export function useNewItem(
+/** Returns a function that validates, applies the tier's limit, stores the item and closes the sheet. */
+export function useSaveNewItem(
+  itemId: string,
   form: ItemForm,
   allowLeaving: () => void,
-): { itemId: string; save: () => Promise<void> } {
+): () => Promise<void> {
   const { t } = useLingui();
-  const { idGenerator } = useServices();
   const { updatePreferences } = usePreferences();
   const selectedWorkspaceId = useSelectedWorkspaceId();
   const commit = useCommit();
   const runWithinLimit = useOpenItemLimit();
-  const [itemId] = useState(idGenerator.createId);
   const [isSaved, setIsSaved] = useState(false);
   const { draft } = form;
 
@@ -48,10 +52,7 @@ export function useNewItem(
     goBack();
   }
 
-  return {
-    itemId,
-    async save() {
-      if (!isSaved && form.validate()) await runWithinLimit(1, storeItem);
-    },
+  return async () => {
+    if (!isSaved && form.validate()) await runWithinLimit(1, storeItem);
   };
 }

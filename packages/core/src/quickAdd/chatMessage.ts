@@ -1,4 +1,4 @@
-export interface ChatMessage {
+interface ChatMessage {
   sender: string;
   body: string;
   /** Without a timestamp or quotation marks, "Name: text" can also be the owner's own note. */

@@ -33,6 +33,7 @@ export function classifyKind(tokens: readonly Token[], hasAmount: boolean): Item
   if (contains('transit') || (isFromCompany && contains('object') && !contains('possession')))
     return 'delivery';
   if (contains('possession')) return 'item';
+  if (contains('handover') && contains('possessive')) return 'item';
   if (contains('task')) return 'promise';
   return contains('object') ? 'item' : 'other';
 }

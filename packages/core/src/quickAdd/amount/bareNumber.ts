@@ -16,7 +16,7 @@ import {
 import type { Tag } from '../vocabulary';
 
 /** What a sentence's verbs and nouns say about its numbers that have no currency. */
-export type Topic = 'money' | 'loan' | 'nonMonetary' | 'unknown';
+type Topic = 'money' | 'loan' | 'nonMonetary' | 'unknown';
 
 const MONEY_TAGS: Tag[] = ['debt', 'money', 'refund'];
 /** Up to this value, a number before any noun counts that noun: "lent Sam 3 spanners". */
@@ -33,12 +33,14 @@ export function findTopic(tokens: readonly Token[]): Topic {
   return containsTag(tokens, 'loan') ? 'loan' : 'unknown';
 }
 
-/** "my Fujifilm 100": a possessive and a product name precede the number. */
+/** "my Fujifilm 100" and "the Roomba 690": a determiner and a product name precede the number. */
 function followsProductName(tokens: readonly Token[], index: number): boolean {
   for (let length = 1; length <= MAX_PRODUCT_NAME_LENGTH; length++) {
     const token = tokens[index - length];
     if (!isUnknownWord(token) && !hasAnyTag(token, ['object', 'name'])) return false;
-    if (hasTag(tokens[index - length - 1], 'possessive')) return true;
+    const determiner = tokens[index - length - 1];
+    if (hasTag(determiner, 'possessive')) return true;
+    if (isCapitalized(token) && hasAnyTag(determiner, ['article', 'one'])) return true;
   }
   return false;
 }
@@ -81,6 +83,8 @@ function isQuantity(tokens: readonly Token[], index: number, topic: Topic): bool
   if (hasTag(nextToken, 'object'))
     return isSmall || !hasTag(tokens[index + 2], 'oblique') || topic === 'loan';
   if (topic === 'loan' && isPluralWord(nextToken)) return true;
+  // "2 of my cookbooks"
+  if (isSmall && topic !== 'money' && hasTag(tokens[index + 2], 'possessive')) return true;
   return (
     isSmall &&
     isNounLike(nextToken) &&

@@ -31,6 +31,8 @@ test.each([
   'Acme has not paid invoice 2291',
   'Sam owes me, call 07700900123',
   'Sam will pay at 5',
+  'Lent the Roomba 690 to Gwen',
+  'Harriet took 2 of my cookbooks',
   'Jill owes me 10% of 500',
   'Dave paid 20 of the 50 he owes',
 ])('finds no amount in "%s"', (text) => {

@@ -90,6 +90,8 @@ export function findDateExpressions(
     const match = patternMatch && addDayToWeekday(tokens, patternMatch, referenceDate);
     if (!match || isPersonName(tokens, match)) continue;
     if (isAmountBeforeDate(tokens, match, region)) continue;
+    // "Saturday's plans" describes a thing.
+    if (tokens[match.end]?.key === "'s" && hasValue(tokens[match.end - 1], 'weekday')) continue;
 
     const previousExpression = expressions.at(-1);
     const joinedExpression = previousExpression && joinMatches(tokens, previousExpression, match);

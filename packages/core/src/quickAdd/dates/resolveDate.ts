@@ -23,7 +23,7 @@ export interface DateParts {
 }
 
 /** 1 searches forwards from today and -1 backwards. */
-export type SearchDirection = 1 | -1;
+type SearchDirection = 1 | -1;
 
 const WEEK = 7;
 const MONTH = 30;

@@ -1,7 +1,7 @@
 import { hasTag, type Token, type TokenRange } from '../tokens/token';
 import type { Sentence } from '../tokens/tokenize';
 
-export type Tense = 'past' | 'future';
+type Tense = 'past' | 'future';
 
 /** Bounds the search for a verb, which keeps the cost linear in the number of tokens. */
 const MAX_VERB_DISTANCE = 14;

@@ -6,6 +6,7 @@ test.each([
   ['lent mary jane watson 25', 'mary jane watson'],
   ['McKenzie & Sons owe us 7,800', 'McKenzie & Sons'],
   ['Lent my neighbour Tom the ladder', 'Tom'],
+  ['Lent my Kindle Paperwhite to Asha', 'Asha'],
   ['Will owes me 40', 'Will'],
   ['Lent April 20', 'April'],
   ['María del Carmen me debe 300', 'María del Carmen'],

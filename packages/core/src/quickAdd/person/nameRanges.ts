@@ -40,7 +40,9 @@ function narrowUncapitalizedRun(tokens: readonly Token[], run: TokenRange): Toke
   ]);
   const start = findNameStart(tokens, run, isMarkedAtEnd);
 
-  const isDelimited = isMarkedAtEnd || tokens[run.end]?.field === 'amount';
+  const nextField = tokens[run.end]?.field;
+  const isDelimited =
+    isMarkedAtEnd || nextField === 'amount' || (start === 0 && nextField === 'date');
   const isKnownName = tokens[start]?.knownName !== null;
   return {
     start,

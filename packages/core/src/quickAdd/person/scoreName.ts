@@ -43,14 +43,25 @@ export function findPhraseStart(tokens: readonly Token[], nameStart: number): nu
   return hasArticle && !hasTag(tokens[start - 1], 'afterPerson') ? start - 1 : start;
 }
 
-function scorePreviousToken(tokens: readonly Token[], start: number): number {
+function scorePreviousToken(tokens: readonly Token[], { start, end }: TokenRange): number {
   const token = tokens[start - 1];
   if (hasTag(token, 'beforePerson')) return SCORES.cue;
   if (hasTag(token, 'maybeBeforePerson')) return SCORES.weakCue;
+  // "my Costco order"
+  if (
+    hasTag(tokens[start], 'refundable') &&
+    hasAnyTag(tokens[end], ['transit', ...AWAITED_THING_TAGS])
+  )
+    return 0;
   // "los Pérez" and "the IRS" are names, but "my Kindle" is not.
-  if (hasTag(token, 'article') && isCapitalized(tokens[start])) return SCORES.afterArticle;
+  const isProperNoun = isCapitalized(tokens[start]) && !hasTag(tokens[end], 'maybeAfterPerson');
+  if (hasAnyTag(token, ['article', 'beforeReason']) && isProperNoun) return SCORES.afterArticle;
+  // "meri scooty abhay le gaya": the subject stands between the object and the verb.
+  const followsObject = hasTag(token, 'object') || token?.field === 'amount';
+  if (followsObject && hasAnyTag(tokens[end], ['past', 'future'])) return SCORES.weakCue;
+
   const isQuantity = token?.field === null && hasValue(token, 'number');
-  return isQuantity || hasTag(token, 'determiner') ? SCORES.thing : 0;
+  return isQuantity || hasAnyTag(token, ['determiner', 'model']) ? SCORES.thing : 0;
 }
 
 function scoreNextTokens(tokens: readonly Token[], { start, end }: TokenRange): number {
@@ -78,7 +89,7 @@ export function scoreName(
   const phraseStart = findPhraseStart(tokens, range.start);
   return (
     scoreForm(tokens.slice(range.start, range.end), phraseStart === firstWordIndex, hasCase) +
-    scorePreviousToken(tokens, phraseStart) +
+    scorePreviousToken(tokens, { start: phraseStart, end: range.end }) +
     scoreNextTokens(tokens, range)
   );
 }

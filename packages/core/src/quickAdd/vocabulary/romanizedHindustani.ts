@@ -84,19 +84,23 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
     [['receivable', 'future'], 'milega, milenge, milegi, milne, aane, ane, aayenge, ayenge'],
     [
       ['receivable', 'loan', 'future'],
-      `${RETURN}{yega|yegi|ega|egi|yenge}, ${RETURN} ${WILL_GIVE}, ${BACK} {kar|kr|de|} ${WILL_GIVE}, ${BACK} ${WILL_DO}, ${BACK} {nahi|nhi}`,
+      `${RETURN}{yega|yegi|ega|egi|yenge}, ${RETURN} ${WILL_GIVE},
+      ${BACK} {kar|kr|de|} ${WILL_GIVE}, ${BACK} ${WILL_DO}, ${BACK} {nahi|nhi}`,
     ],
     [
       ['receivable', 'task', 'future'],
-      `{de|kar|kr|bhej|} ${WILL_GIVE}, ${WILL_DO}, bhejega, bhejegi, bheje ga, dedega, dedegi, layega`,
+      `{de|kar|kr|bhej|} ${WILL_GIVE}, ${WILL_DO}, bhejega, bhejegi, bheje ga, dedega, dedegi,
+      layega`,
     ],
     [
       ['receivable'],
-      `mujhse, mujhsay, mjhse, {mujh|mere|mjh} se, humse, {nahi|nhi|nai} ${GAVE}, intezar, intezaar, intizar, intzar, wait`,
+      `mujhse, mujhsay, mjhse, {mujh|mere|mjh} se, humse, {nahi|nhi|nai} ${GAVE}, intezar,
+      intezaar, intizar, intzar, wait`,
     ],
     [
       ['payable', 'loan', 'future'],
-      `${RETURN}{unga|ungi}, ${RETURN} ${I_WILL_GIVE}, ${BACK} {kar|kr|de|} ${I_WILL_GIVE}, ${BACK} ${I_WILL_DO}`,
+      `${RETURN}{unga|ungi}, ${RETURN} ${I_WILL_GIVE}, ${BACK} {kar|kr|de|} ${I_WILL_GIVE},
+      ${BACK} ${I_WILL_DO}`,
     ],
     [
       ['payable', 'task', 'future'],
@@ -115,10 +119,12 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
     [['subjectIsOwed', 'past'], 'bheje, bhare, bhara, {pay|transfer|gpay|paytm} {kiya|kiye}'],
     [['subjectOwes', 'promise', 'future'], 'wada, waada, vada, vaada, promise'],
     [['subjectOwes', 'promise', 'future', 'afterPerson'], 'ka {wada|waada|vada|promise}'],
+    [['handover'], `{de|} ${WILL_GIVE}, {de|} ${I_WILL_GIVE}, layega`],
     [['loan'], `udhar, udhaar, udhari, udaar, ${BACK}`],
     [
       ['debt'],
-      'baki, baaki, baqi, bakaya, baqaya, karz, karza, qarz, qarza, hisab, hisaab, gpay, paytm, phonepe, upi, easypaisa, jazzcash',
+      `baki, baaki, baqi, bakaya, baqaya, karz, karza, qarz, qarza, hisab, hisaab, gpay, paytm,
+      phonepe, upi, easypaisa, jazzcash`,
     ],
     [['possession', 'afterPerson'], `${OF} {paas|pas|pass|ghar}`],
     [['task', 'future'], 'bola, boli, kaha, {bol|keh} {raha|rahi}'],
@@ -140,12 +146,13 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
     ],
     [['approval', 'noun'], 'manzoori, manzuri, manjuri, manzoor, ijazat'],
     [['reply', 'noun'], 'jawab, jawaab, javab, jwb'],
-    [['reply', 'future'], 'bata{yega|yegi|ega|egi|unga}'],
+    [['reply', 'future'], '{nahi|nhi} bataya, bata{yega|yegi|ega|egi|unga}'],
 
     [['afterPerson', 'oblique', 'connector'], 'se, say, sy, ko'],
     [
       ['afterPerson', 'connector'],
-      `ne, nay, ny, par, pe, ki taraf {se|}, ${OF} {upar|zimme}, mujhe, mujhay, muje, mjhe, mereko, hume`,
+      `ne, nay, ny, par, pe, ki taraf {se|}, ${OF} {upar|zimme}, mujhe, mujhay, muje, mjhe, mereko,
+      hume`,
     ],
     [['maybeAfterPerson', 'oblique', 'connector'], `ka, ki, ${OF}`],
     [['afterTopic', 'connector'], `${OF} {liye|lie|liay}, wala, wali, wale, walay`],
@@ -156,20 +163,26 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
     [['name', 'nameSuffix'], 'khan, singh, kumar, sharma, gupta, verma, patel, ali, ahmed'],
     [
       ['role'],
-      'mummy, papa, ammi, abbu, abu, bhaiya, didi, chacha, chachu, mama, mamu, khala, bhabhi, dost, padosi, makan malik, darzi',
+      `mummy, papa, ammi, abbu, abu, bhaiya, didi, chacha, chachu, mama, mamu, khala, bhabhi, dost,
+      padosi, makan malik, darzi`,
     ],
     [['adverb'], '{abhi|ab} {tak|tk|}, bhi, hi, to, toh, sirf, pakka, zaroor, inshallah'],
     [
       ['connector'],
-      'hai, hain, h, hein, han, hay, he, hy, hn, hu, hoon, ho, nahi, nhi, nahin, nai, na, wo, woh, ye, yeh, usne, use, usko, lekin, kiya, kia, kiye, kar, kr, karna, karne, karni, raha, rahi, rahe, rehte, hua, hui, gaya, aaya, aya, aayi, aaye, mila, mile, mili, chahiye, kuch, koi, sab, yaar, yar, bhai, arre, yaad',
+      `hai, hain, h, hein, han, hay, he, hy, hn, hu, hoon, ho, nahi, nhi, nahin, nai, na, wo, woh,
+      ye, yeh, usne, use, usko, lekin, kiya, kia, kiye, kar, kr, karna, karne, karni, raha, rahi,
+      rahe, rehte, hua, hui, gaya, aaya, aya, aayi, aaye, mila, mile, mili, chahiye, kuch, koi,
+      sab, yaar, yar, bhai, arre, yaad`,
     ],
     [
       ['object'],
-      'kitab, kitaab, kitabein, kitaben, gaadi, gadi, gari, chabi, chaabi, chhata, kursi, kursiyan, bartan, kapde, kapre, joote, ghadi, saman, samaan, scooty, cycle, mobile, istri, saree',
+      `kitab, kitaab, kitabein, kitaben, gaadi, gadi, gari, chabi, chaabi, chhata, kursi, kursiyan,
+      bartan, kapde, kapre, joote, ghadi, saman, samaan, scooty, cycle, mobile, istri, saree`,
     ],
     [
       ['noun'],
-      'khana, khane, chai, doodh, dawai, shaadi, shadi, ghar, dukan, kaam, chutti, chhutti, bijli, madad, theek, naya, nayi',
+      `khana, khane, chai, doodh, dawai, shaadi, shadi, ghar, dukan, kaam, chutti, chhutti, bijli,
+      madad, theek, naya, nayi`,
     ],
   ],
 };

@@ -49,6 +49,7 @@ type KindTag =
   | 'loan' // lending, returning: an item unless money is named
   | 'refundable' // a company or a deposit: money that comes back from it is a refund
   | 'possession' // "has": an item unless another kind is named
+  | 'handover' // "will give": an item if the thing has an owner
   | 'transit' // "arrives": a delivery unless another kind is named
   | 'task'; // "will fix": a promise unless another kind is named
 
@@ -72,6 +73,7 @@ type PersonTag =
   | 'determiner' // the next word is a thing
   | 'afterTopic' // the previous word is a thing: "के लिए"
   | 'article'
+  | 'beforeReason' // "for": the next words are a thing or a beneficiary
   | 'possessive'
   | 'name'
   | 'alsoName' // a term that can be a name, such as "April"

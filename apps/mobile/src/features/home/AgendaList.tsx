@@ -31,9 +31,10 @@ function insertSectionRows(entries: readonly AgendaEntry[]): AgendaRow[] {
 }
 
 function SectionRow({ section }: { section: AgendaSection }): ReactNode {
+  const { i18n } = useLingui();
   return (
     <View style={styles.section}>
-      <SectionTitle>{useLingui().t(SECTION_TITLES[section])}</SectionTitle>
+      <SectionTitle>{i18n._(SECTION_TITLES[section])}</SectionTitle>
     </View>
   );
 }

@@ -1,6 +1,19 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Widgets } from '../../../apps/mobile/src/services/widgets';
+import type { WidgetEntry } from '../../../apps/mobile/src/widgets/widgetContent';
 import type { FakeEnvironment } from './fakeEnvironment';
 
-export function createFakeWidgets(_environment: FakeEnvironment): Widgets {
-  return {};
+interface FakeWidgets extends Widgets {
+  state: StoreApi<{ entries: readonly WidgetEntry[] }>;
+}
+
+export function createFakeWidgets(_environment: FakeEnvironment): FakeWidgets {
+  const state = createStore<{ entries: readonly WidgetEntry[] }>(() => ({ entries: [] }));
+  return {
+    state,
+    setTimeline(entries) {
+      state.setState({ entries });
+      return Promise.resolve();
+    },
+  };
 }

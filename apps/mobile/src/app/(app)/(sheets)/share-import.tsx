@@ -1,0 +1,1 @@
+export { ShareImportScreen as default } from '../../../features/shareImport/ShareImportScreen';

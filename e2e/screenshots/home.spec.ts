@@ -1,11 +1,88 @@
 import { test } from '../support/fixtures';
-import { openPreview, signIn } from '../support/previewApp';
-import { captureScreen } from '../support/screenshots';
+import { addItem, EXTREME_DRAFT } from '../support/items';
+import {
+  allowNotifications,
+  openPreview,
+  openRoute,
+  press,
+  setOffline,
+  signIn,
+} from '../support/previewApp';
+import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
 
-test('home', async ({ page }) => {
+for (const { name, locale, use } of VARIANTS) {
+  test.describe(name, () => {
+    test.use(use);
+
+    test('Sign-in and Home', async ({ page }) => {
+      await openPreview(page);
+      await page.getByRole('button').first().waitFor();
+      await captureScreen(page, `sign-in-${name}`);
+      await expectAccessible(page);
+      await signIn(page, { account: 'demo', locale });
+      await allowNotifications(page);
+      await captureScreen(page, `home-${name}`);
+      await expectAccessible(page);
+    });
+  });
+}
+
+test('Sign-in, offline', async ({ page }) => {
   await openPreview(page);
-  await page.getByText('Stop keeping').waitFor();
-  await captureScreen(page, 'sign-in');
+  await page.getByRole('button').first().waitFor();
+  await setOffline(page, true);
+  await captureScreen(page, 'sign-in-offline');
+});
+
+test('Home without items, then offline', async ({ page }) => {
+  await signIn(page);
+  await captureScreen(page, 'home-empty');
+  await expectAccessible(page);
+  await allowNotifications(page);
+  await setOffline(page, true);
+  await addItem(page);
+  await press(page, 'Due today', 'radio');
+  await captureScreen(page, 'home-offline-empty-filter');
+});
+
+test('Home with a swiped card, and the workspace switcher', async ({ page }) => {
   await signIn(page, { account: 'demo' });
-  await captureScreen(page, 'home');
+  await allowNotifications(page);
+  const { y } = (await page.getByText('Camera and 35 mm lens').boundingBox())!;
+  await page.mouse.move(340, y);
+  await page.mouse.down();
+  await page.mouse.move(60, y, { steps: 12 });
+  await page.mouse.up();
+  await captureScreen(page, 'home-swiped');
+  await press(page, 'Workspace: All');
+  await captureScreen(page, 'home-workspace-switcher');
+  await expectAccessible(page);
+});
+
+test('Search and Resolved', async ({ page }) => {
+  await signIn(page, { account: 'demo' });
+  await openRoute(page, '/resolved');
+  await captureScreen(page, 'resolved');
+  await openRoute(page, '/search');
+  await captureScreen(page, 'search-empty');
+  await page.getByRole('textbox').fill('sam');
+  await captureScreen(page, 'search-results');
+  await expectAccessible(page);
+  await page.getByRole('textbox').fill('xyz');
+  await captureScreen(page, 'search-no-matches');
+});
+
+test('Unknown link', async ({ page }) => {
+  await signIn(page);
+  await openRoute(page, '/unknown');
+  await captureScreen(page, 'not-found');
+});
+
+test('Home with extreme content', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 760 });
+  await signIn(page);
+  await allowNotifications(page);
+  await addItem(page, EXTREME_DRAFT);
+  await addItem(page, { ...EXTREME_DRAFT, direction: 'payable', personName: '' });
+  await captureScreen(page, 'home-extreme');
 });

@@ -100,3 +100,7 @@ export async function press(
 ) {
   await page.getByRole(role, { name, exact: true }).last().click();
 }
+
+export async function allowNotifications(page: Page) {
+  await page.evaluate(() => preview.services.notifications.permission.setState('granted'));
+}

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { createRoot } from 'react-dom/client';
 import { AppRoot } from '../../apps/mobile/src/AppRoot';
 import { startNotifications } from '../../apps/mobile/src/features/notifications/startNotifications';
+import { startWidgets } from '../../apps/mobile/src/features/widgets/startWidgets';
 import { createSession } from '../../apps/mobile/src/session/session';
 import { browserLayoutDirection } from './browser/browserLayoutDirection';
 import { browserLocalization } from './browser/browserLocalization';
@@ -29,6 +30,7 @@ const services = createFakeServices(createFakeEnvironment(device.services), {
 });
 const session = createSession(services);
 startNotifications(services, session);
+startWidgets(services, session);
 globalThis.preview = { services, session, controls: device.controls, router };
 
 const overlay = <FakeOverlayHost overlays={services.overlays} />;

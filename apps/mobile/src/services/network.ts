@@ -5,7 +5,7 @@ export interface HttpRequest {
   signal: AbortSignal;
 }
 
-export type HttpResponse = Pick<Response, 'ok' | 'status' | 'json' | 'body'>;
+export type HttpResponse = Pick<Response, 'ok' | 'status' | 'headers' | 'json' | 'body'>;
 
 export interface Network {
   /** Without a trailing slash. */

@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 import { Snackbar } from '../components/Snackbar';
+import { useServices } from '../services/useServices';
 import { UndoOfferProvider, useUndoOfferStore, type UndoOffer } from './undoOffer';
 
 const OFFER_DURATION_MS = 6000;
@@ -10,12 +11,15 @@ function UndoSnackbar(): ReactNode {
   const { t } = useLingui();
   const store = useUndoOfferStore();
   const offer = useStore(store, (state) => state.offer);
+  const { foreground } = useServices();
+  const isForeground = useSyncExternalStore(foreground.subscribe, foreground.getValue);
 
+  // A nudge is logged as another app opens, and its offer must outlast the time spent there.
   useEffect(() => {
-    if (!offer) return undefined;
+    if (!offer || !isForeground) return undefined;
     const timer = setTimeout(() => store.setState({ offer: null }), OFFER_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [offer, store]);
+  }, [offer, isForeground, store]);
 
   if (!offer) return null;
   const undo = async (): Promise<void> => {

@@ -2,6 +2,7 @@ import type { Network } from '../../src/services/network';
 
 export interface StubResponse {
   status?: number;
+  headers?: Record<string, string>;
   body?: unknown;
 }
 
@@ -25,11 +26,18 @@ export function createStubNetwork(handlers: Record<string, StubHandler>) {
       const aborted = new Promise<never>((_resolve, reject) => {
         request.signal.addEventListener('abort', () => reject(new Error('Aborted')));
       });
-      const { status = 200, body: responseBody } = await Promise.race([
-        handlers[route](body as never),
-        aborted,
-      ]);
-      return { ok: status < 400, status, body: null, json: async () => responseBody };
+      const {
+        status = 200,
+        headers,
+        body: responseBody,
+      } = await Promise.race([handlers[route](body as never), aborted]);
+      return {
+        ok: status < 400,
+        status,
+        headers: new Headers(headers),
+        body: null,
+        json: async () => responseBody,
+      };
     },
   };
   return { ...network, handlers, requests };

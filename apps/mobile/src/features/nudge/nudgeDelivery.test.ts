@@ -58,6 +58,18 @@ test('voids the nudge on Undo', async () => {
   expect(app.getNudgeEvents()).toEqual([]);
 });
 
+test('still offers Undo after a minute in another app', async () => {
+  const app = await renderNudgeComposer();
+  await press('Send via…');
+
+  act(() => app.device.foreground.setValue(false));
+  await advanceTime(60_000);
+  act(() => app.device.foreground.setValue(true));
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
 test('cannot send a blank message', async () => {
   await renderNudgeComposer();
 

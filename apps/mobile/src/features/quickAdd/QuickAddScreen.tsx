@@ -11,6 +11,7 @@ import { Sheet } from '../../components/Sheet';
 import { TextInput } from '../../components/TextInput';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { usePendingPress } from '../../components/usePendingPress';
+import { DictationButton } from '../../dictation/DictationButton';
 import { ClassificationChips } from '../../items/form/ClassificationChips';
 import { MainFields } from '../../items/form/MainFields';
 import { useItemForm } from '../../items/form/useItemForm';
@@ -54,11 +55,14 @@ function QuickAddForm({
   }
 
   const actions = (
-    <IconButton
-      icon={ScanText}
-      label={t`Add from a chat or screenshot`}
-      onPress={() => router.replace('/share-import')}
-    />
+    <>
+      <DictationButton onText={setText} />
+      <IconButton
+        icon={ScanText}
+        label={t`Add from a chat or screenshot`}
+        onPress={() => router.replace('/share-import')}
+      />
+    </>
   );
   const footer = (
     <View style={styles.buttons}>

@@ -10,7 +10,7 @@ import {
 import type { Item } from '../items';
 import { applyMutation } from '../sync';
 import { buildPeople } from './person';
-import { addAllocatedPayments, allocatePayment, renamePerson } from './personActions';
+import { addAllocatedPayments, allocatePayment, setPersonName } from './personActions';
 
 function allocateUsd(items: Item[], amountMinorUnits: number) {
   const person = buildPeople(items)[0]!;
@@ -88,13 +88,13 @@ describe('addAllocatedPayments', () => {
 
 test('renaming to a name in use merges both people, resolved items included', () => {
   const items = [
-    buildItem({ personName: 'Sammy', startedAt: '2026-01-01' }),
+    buildItem({ personName: 'Sammy' }),
     buildResolvedItem({ personName: 'Sammy' }),
     buildItem({ personName: 'Sam' }),
   ];
   const dataset = buildDataset(items);
 
-  for (const mutation of renamePerson(buildPeople(items)[0]!, 'Sam', buildActionContext())) {
+  for (const mutation of setPersonName(items.slice(0, 2), 'Sam', buildActionContext())) {
     applyMutation(dataset, mutation);
   }
 

@@ -72,13 +72,13 @@ export function addAllocatedPayments(
   });
 }
 
-/** Writes `personName` to all of the person's items. A name that is in use merges two people. */
-export function renamePerson(
-  person: Person,
+/** Renames a person when given all of their items. A name that is in use merges two people. */
+export function setPersonName(
+  items: readonly Item[],
   personName: string,
   context: ActionContext,
 ): Mutation[] {
-  return [...person.openItems, ...person.resolvedItems]
+  return items
     .filter((item) => item.personName !== personName)
     .map((item) => buildItemUpdate(item, { personName }, context));
 }

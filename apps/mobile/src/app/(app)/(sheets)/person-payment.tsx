@@ -1,0 +1,1 @@
+export { PersonPaymentScreen as default } from '../../../features/people/PersonPaymentScreen';

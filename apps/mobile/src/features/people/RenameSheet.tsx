@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  findPerson,
+  getPersonKey,
+  MAX_LENGTHS,
+  removeUnstorableCharacters,
+  setPersonName,
+  type Person,
+} from '@iou/core';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Button } from '../../components/Button';
+import { FieldRow } from '../../components/FieldRow';
+import { PickerSheet } from '../../components/PickerSheet';
+import { RowGroup } from '../../components/RowGroup';
+import { useFormatter } from '../../i18n/language';
+import { useServices } from '../../services/useServices';
+import { useChunkedCommit } from '../../state/useChunkedCommit';
+import { useItems } from '../../state/useLocalState';
+import { buildPersonParams } from './useRoutePerson';
+
+interface RenameSheetProps {
+  person: Person;
+  onDismiss: () => void;
+}
+
+export function RenameSheet({ person, onDismiss }: RenameSheetProps): ReactNode {
+  const { t } = useLingui();
+  const { isolateText } = useFormatter();
+  const { dialogs } = useServices();
+  const items = useItems();
+  const commitInChunks = useChunkedCommit();
+  const nameSchema = z
+    .string()
+    .overwrite((name) => removeUnstorableCharacters(name).trim())
+    .refine((name) => getPersonKey(name) !== '', t`Enter a name.`);
+  const form = useForm({
+    resolver: zodResolver(z.object({ name: nameSchema })),
+    defaultValues: { name: person.name },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'name' });
+
+  function confirmMerge(otherPerson: Person): Promise<boolean> {
+    const oldName = isolateText(person.name);
+    const newName = isolateText(otherPerson.name);
+    return dialogs.requestConfirmation({
+      title: t`Merge with ${newName}?`,
+      message: t`Everything under ${oldName} moves to ${newName}, and they become one person.`,
+      confirmLabel: t`Merge`,
+      cancelLabel: t`Cancel`,
+    });
+  }
+
+  const save = form.handleSubmit(async ({ name }) => {
+    const otherPerson = getPersonKey(name) === person.key ? null : findPerson(items, name);
+    if (otherPerson && !(await confirmMerge(otherPerson))) return;
+
+    const personName = otherPerson?.name ?? name;
+    const personItems = [...person.openItems, ...person.resolvedItems];
+    const savedCount = await commitInChunks(
+      personItems,
+      (chunk, context) => setPersonName(chunk, personName, context),
+      { confirmation: otherPerson ? t`Merged` : t`Renamed` },
+    );
+    if (savedCount < personItems.length) return;
+    onDismiss();
+    router.setParams(buildPersonParams(personName));
+  });
+
+  return (
+    <PickerSheet title={t`Rename`} onDismiss={onDismiss}>
+      <RowGroup>
+        <FieldRow
+          label={t`Name`}
+          value={field.value}
+          onChangeText={field.onChange}
+          error={fieldState.error?.message}
+          hint={t`Use someone else’s name to merge the two.`}
+          maxLength={MAX_LENGTHS.personName}
+          autoCapitalize="words"
+          autoCorrect={false}
+          autoFocus
+          returnKeyType="done"
+          onSubmitEditing={() => save()}
+        />
+      </RowGroup>
+      <Button label={t`Save`} onPress={save} />
+    </PickerSheet>
+  );
+}

@@ -21,6 +21,9 @@ import { PersonSummary } from './PersonSummary';
 import { RenameSheet } from './RenameSheet';
 import { buildPersonParams, useRoutePerson } from './useRoutePerson';
 
+/** Each item of a nudge gets its own line and link, so a message covers only the oldest ones. */
+const MAX_NUDGE_ITEM_COUNT = 50;
+
 /** A debt that is paid but not yet resolved needs no reminder. */
 function isNudgeable(item: Item): boolean {
   return item.direction === 'receivable' && getRemainingMoney(item)?.amountMinorUnits !== 0;
@@ -28,7 +31,10 @@ function isNudgeable(item: Item): boolean {
 
 function PersonActions({ person }: { person: Person }): ReactNode {
   const { t } = useLingui();
-  const itemIds = person.openItems.filter(isNudgeable).map((item) => item.id);
+  const itemIds = person.openItems
+    .filter(isNudgeable)
+    .slice(0, MAX_NUDGE_ITEM_COUNT)
+    .map((item) => item.id);
   const itemCount = itemIds.length;
   return (
     <ListFooter>

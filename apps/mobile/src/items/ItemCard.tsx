@@ -1,19 +1,16 @@
 import { getAgendaEntry, getBalance, isOpen, type Balance, type Item } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Send from 'lucide-react-native/icons/send';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../components/Card';
-import { Chip } from '../components/Chip';
-import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useFormatter, useLanguage } from '../i18n/language';
 import { LinkResponsePrompt } from '../paybackLinks/LinkResponsePrompt';
 import { useReminderContext } from '../state/contexts';
 import { SPACING } from '../theme/metrics';
+import { CardButtons } from './CardButtons';
 import { describeNextStep, describeWaitingTime, getWaitingTimeColor } from './itemDescriptions';
 import { ItemIdentity } from './ItemIdentity';
 
@@ -38,31 +35,6 @@ function CardAmount({ item, balance }: { item: Item; balance: Balance | null }):
           {caption}
         </Text>
       )}
-    </View>
-  );
-}
-
-function CardButtons({ item, isDue }: { item: Item; isDue: boolean }): ReactNode {
-  const { t } = useLingui();
-  const name = item.personName || item.title;
-  return (
-    <View style={styles.buttons}>
-      {item.direction === 'receivable' && isOpen(item) && (
-        <Chip
-          label={t`Nudge`}
-          accessibilityLabel={t`Nudge ${name}`}
-          icon={Send}
-          tint={isDue ? 'primary' : 'neutral'}
-          onPress={() => router.push(`/nudge?itemIds=${item.id}`)}
-        />
-      )}
-      <IconButton
-        icon={Ellipsis}
-        label={t`Actions for ${name}`}
-        background="surfaceMuted"
-        size={36}
-        onPress={() => router.push(`/items/${item.id}/actions`)}
-      />
     </View>
   );
 }
@@ -112,5 +84,4 @@ const styles = StyleSheet.create({
   amount: { maxWidth: '100%' },
   status: { paddingStart: SPACING.lg, paddingEnd: SPACING.md },
   waitingTime: { flexGrow: 1, flexBasis: 100 },
-  buttons: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -1,6 +1,9 @@
 import { getCurrencyExponent, type CurrencyCode } from './currencies';
 import { toDecimalString, type Money } from './money';
 
+const LEFT_TO_RIGHT_MARK = '\u200e';
+const RIGHT_TO_LEFT_MARK = '\u200f';
+
 /** `Intl` constructors are slow on Hermes. */
 const formatterCache = new Map<string, Intl.NumberFormat>();
 
@@ -31,7 +34,11 @@ export function formatMoney(money: Money, languageTag: string): string {
   const exponent = getCurrencyExponent(money.currency);
   const isWholeAmount = money.amountMinorUnits % 10 ** exponent === 0;
   const formatter = getFormatter(languageTag, money.currency, isWholeAmount ? undefined : exponent);
-  return formatter.format(Number(toDecimalString(money)));
+  const text = formatter.format(Number(toDecimalString(money)));
+  // Without the mark, right-to-left text shows the sign `US$` as `$US`.
+  return text.startsWith(RIGHT_TO_LEFT_MARK)
+    ? text.replace(/[A-Z]\p{Sc}/u, `$&${LEFT_TO_RIGHT_MARK}`)
+    : text;
 }
 
 /** The sign that `formatMoney` prints for `currency`, such as `$`, `US$` or `PKR`. */

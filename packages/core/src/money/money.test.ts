@@ -29,3 +29,7 @@ test('sums each currency separately, with the given currency first', () => {
     { amountMinorUnits: 4, currency: 'EUR' },
   ]);
 });
+
+test('keeps the order of a Latin currency sign in Arabic', () => {
+  expect(formatMoney({ amountMinorUnits: 100, currency: 'USD' }, 'ar-SA')).toContain('US$\u200e');
+});

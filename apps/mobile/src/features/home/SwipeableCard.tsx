@@ -91,6 +91,7 @@ export const SwipeableCard = memo(function SwipeableCard({ item }: { item: Item 
   const actions = useSwipeActions(item);
   const swipeable = useRef<SwipeableMethods>(null);
   const [swipedItemId, setSwipedItemId] = useState<string | null>(null);
+  const isSwiped = swipedItemId === item.id;
 
   // The list recycles this component for other items.
   useEffect(() => swipeable.current?.reset(), [item.id]);
@@ -102,7 +103,7 @@ export const SwipeableCard = memo(function SwipeableCard({ item }: { item: Item 
     };
     return (
       <View style={{ width: actions[edge].length * (BUTTON_WIDTH + SPACING.xs) + SPACING.xs }}>
-        {swipedItemId === item.id && (
+        {isSwiped && (
           <DirectionView direction={direction} isFullSize>
             <View style={[styles.buttons, edge === 'end' && styles.endButtons]}>
               {actions[edge].map((action) => (
@@ -128,7 +129,9 @@ export const SwipeableCard = memo(function SwipeableCard({ item }: { item: Item 
         containerStyle={styles.container}
       >
         <DirectionView direction={direction}>
-          <ItemCard item={item} />
+          <View style={isSwiped && styles.inert}>
+            <ItemCard item={item} />
+          </View>
         </DirectionView>
       </Swipeable>
     </DirectionView>
@@ -137,6 +140,7 @@ export const SwipeableCard = memo(function SwipeableCard({ item }: { item: Item 
 
 const styles = StyleSheet.create({
   container: { borderRadius: RADII.card },
+  inert: { pointerEvents: 'none' },
   buttons: { flex: 1, flexDirection: 'row', gap: SPACING.xs },
   endButtons: { justifyContent: 'flex-end' },
   button: {

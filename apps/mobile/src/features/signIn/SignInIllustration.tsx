@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { useFormatter } from '../../i18n/language';
 import type { Tint } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
+import { useColors } from '../../theme/useTheme';
 
 interface ExampleCardProps {
   icon: LucideIcon;
@@ -23,7 +24,7 @@ interface ExampleCardProps {
 
 function ExampleCard({ icon, tint, caption, headline, style }: ExampleCardProps): ReactNode {
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={[styles.card, { borderColor: useColors().border }, style]}>
       <IconBadge icon={icon} tint={tint} size={44} />
       <View style={styles.cardText}>
         <Text variant="caption" color="textSecondary" allowFontScaling={false} numberOfLines={1}>
@@ -79,6 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingVertical: 14,
+    borderWidth: StyleSheet.hairlineWidth,
     boxShadow: '0 8px 24px #14201B1A',
   },
   cardText: { flex: 1 },

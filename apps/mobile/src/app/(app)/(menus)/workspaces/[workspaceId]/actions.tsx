@@ -1,0 +1,1 @@
+export { WorkspaceActionsSheet as default } from '../../../../../features/workspaces/WorkspaceActionsSheet';

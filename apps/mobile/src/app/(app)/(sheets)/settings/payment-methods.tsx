@@ -1,0 +1,1 @@
+export { PaymentMethodsSheet as default } from '../../../../features/settings/PaymentMethodsSheet';

@@ -1,0 +1,1 @@
+export { RenameWorkspaceSheet as default } from '../../../../../features/workspaces/RenameWorkspaceSheet';

@@ -1,0 +1,1 @@
+export { NewWorkspaceSheet as default } from '../../../../features/workspaces/NewWorkspaceSheet';

@@ -1,0 +1,41 @@
+import { MAX_LENGTHS, normalizeText, removeUnstorableCharacters, type Workspace } from '@iou/core';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { NameSheet } from '../../components/NameSheet';
+import { useWorkspaceOptions } from '../../state/useWorkspaces';
+
+interface WorkspaceNameSheetProps {
+  title: string;
+  /** `null` for a new workspace. */
+  workspace: Workspace | null;
+  onSave: (name: string) => Promise<boolean>;
+}
+
+export function WorkspaceNameSheet({
+  workspace,
+  ...sheetProps
+}: WorkspaceNameSheetProps): ReactNode {
+  const { t } = useLingui();
+  const otherNames = useWorkspaceOptions()
+    .filter(({ value }) => value !== workspace?.id)
+    .map(({ label }) => normalizeText(label));
+  const schema = z
+    .string()
+    .overwrite(removeUnstorableCharacters)
+    .trim()
+    .min(1, t`Give the workspace a name.`)
+    .refine(
+      (name) => !otherNames.includes(normalizeText(name)),
+      t`You already have a workspace with this name.`,
+    );
+  return (
+    <NameSheet
+      {...sheetProps}
+      initialName={workspace?.name ?? ''}
+      placeholder={t`Client or project`}
+      maxLength={MAX_LENGTHS.workspaceName}
+      schema={schema}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const WORKSPACES_PAYWALL_PATH = '/paywall?feature=workspaces';

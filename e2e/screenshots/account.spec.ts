@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { test } from '../support/fixtures';
+import {
+  commitMutations,
+  findItemId,
+  openPreview,
+  openRoute,
+  press,
+  setOffline,
+  signIn,
+} from '../support/previewApp';
+import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
+
+async function captureRoute(page: Page, path: string, name: string) {
+  await openRoute(page, path);
+  await captureScreen(page, name);
+  await expectAccessible(page);
+}
+
+for (const { name, locale, use } of VARIANTS) {
+  test.describe(name, () => {
+    test.use(use);
+
+    test('settings, workspaces and payment methods', async ({ page }) => {
+      await signIn(page, { account: 'demo', locale });
+      await captureRoute(page, '/settings', `settings-${name}`);
+      await captureRoute(page, '/workspaces', `workspaces-${name}`);
+      await captureRoute(page, '/settings/payment-methods', `payment-methods-${name}`);
+    });
+  });
+}
+
+test('settings of a free account', async ({ page }) => {
+  await signIn(page);
+  await captureRoute(page, '/settings', 'settings-free');
+  await press(page, /^Language/);
+  await captureScreen(page, 'settings-language');
+  await press(page, 'Close');
+  await page.getByText('Delete account').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-end');
+  await captureRoute(page, '/workspaces', 'workspaces-locked');
+  await captureRoute(page, '/settings/name', 'settings-name');
+});
+
+test('invalid payment methods', async ({ page }) => {
+  await signIn(page);
+  await openRoute(page, '/settings/payment-methods');
+  await page.getByLabel('PayPal.Me').fill('aisha@example.com');
+  await page.getByLabel('Venmo').fill('https://venmo.com/u/Aisha-Khan');
+  await press(page, 'Save');
+  await captureScreen(page, 'payment-methods-invalid');
+});
+
+test('workspace actions with a long name', async ({ page }) => {
+  await signIn(page, { account: 'pro' });
+  await openRoute(page, '/workspaces');
+  await press(page, 'New workspace');
+  await press(page, 'Save');
+  await captureScreen(page, 'workspaces-new-invalid');
+  await page.getByLabel('Name').fill('Wolfeschlegelsteinhausen Bergerdorff & Co');
+  await press(page, 'Save');
+  await press(page, /^Wolfe/);
+  await captureScreen(page, 'workspaces-actions');
+  await expectAccessible(page);
+});
+
+test('sync states and account deletion', async ({ page, secondPage }) => {
+  const subject = await signIn(page, { account: 'demo' });
+  await signIn(secondPage, { subject });
+  await captureRoute(page, '/settings/sync', 'settings-sync');
+
+  await setOffline(page, true);
+  const itemId = await findItemId(page, 'Cancelled flight');
+  const payment = {
+    id: randomUUID(),
+    itemId,
+    amountMinorUnits: 40_00,
+    currency: 'USD',
+    note: null,
+    voidedAt: null,
+    paidAt: '2027-01-10',
+    source: 'owner',
+  };
+  await commitMutations(page, [{ type: 'putPayment', payment }]);
+  await captureScreen(page, 'settings-sync-offline');
+
+  const fields = { amountMinorUnits: 100_00, currency: 'EUR' };
+  await commitMutations(secondPage, [
+    { type: 'updateItem', itemId, fields, updatedAt: Date.now() },
+  ]);
+  await secondPage.evaluate(() => preview.session.state.getState().account!.sync.syncNow());
+  await setOffline(page, false);
+  await page.getByText('Changes that weren’t saved').waitFor();
+  await captureScreen(page, 'settings-sync-rejected');
+
+  await captureRoute(page, '/settings/delete-account', 'settings-delete-account');
+});
+
+test('email sign-in', async ({ page }) => {
+  await openPreview(page);
+  await press(page, 'Use email instead');
+  await captureScreen(page, 'sign-in-email');
+  await page.getByRole('textbox', { name: 'Email' }).fill('aisha@example.com');
+  await press(page, 'Send code');
+  await page.getByLabel('Six-digit code').fill('482');
+  await captureScreen(page, 'sign-in-code');
+  await expectAccessible(page);
+  await page.getByLabel('Six-digit code').fill('482913');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'sign-in-code-incorrect');
+});

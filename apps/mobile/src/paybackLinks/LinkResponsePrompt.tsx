@@ -42,11 +42,10 @@ function ReplyList({ replies }: Pick<PendingDecision, 'replies'>): ReactNode {
           })}
         </Text>
       )}
-      {replies.slice(-MAX_VISIBLE_REPLY_COUNT).map(({ id, payload }) => (
-        <Text key={id} selectable>
-          {isolateText(payload.message)}
-        </Text>
-      ))}
+      {replies.slice(-MAX_VISIBLE_REPLY_COUNT).map(({ id, payload }) => {
+        const message = isolateText(payload.message);
+        return <Text key={id} selectable>{t`“${message}”`}</Text>;
+      })}
     </>
   );
 }

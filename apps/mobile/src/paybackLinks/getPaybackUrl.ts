@@ -6,7 +6,7 @@ const LINK_TIMEOUT_MS = 10_000;
 
 export type PaybackUrlFailureReason = 'offline' | 'request_failed';
 
-export type PaybackUrlResult =
+type PaybackUrlResult =
   ({ isOk: true } & PaybackLinkResponse) | { isOk: false; reason: PaybackUrlFailureReason };
 
 /**

@@ -45,7 +45,9 @@ export function createFakeBilling({ idGenerator, recordEffect }: FakeEnvironment
 
   function grantPurchase(receipt: Receipt): StoreTransaction {
     state.setState(({ ownedReceipts }) => ({ ownedReceipts: [...ownedReceipts, receipt] }));
-    return toTransaction(receipt);
+    const transaction = toTransaction(receipt);
+    for (const listener of listeners) listener(transaction);
+    return transaction;
   }
 
   function runCheckout(product: Product, userId: string): CheckoutResult {
@@ -87,8 +89,7 @@ export function createFakeBilling({ idGenerator, recordEffect }: FakeEnvironment
       const { deferredReceipt } = state.getState();
       if (!deferredReceipt) return;
       state.setState({ deferredReceipt: null });
-      const transaction = grantPurchase(deferredReceipt);
-      for (const listener of listeners) listener(transaction);
+      grantPurchase(deferredReceipt);
     },
   };
 }

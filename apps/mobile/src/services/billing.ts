@@ -1,4 +1,5 @@
 import type { Product, Receipt } from '@iou/core';
+import type { Unsubscribe } from './device';
 
 export interface StoreOffer {
   product: Product;
@@ -29,7 +30,7 @@ export interface Billing {
   getTransactions: () => Promise<StoreTransaction[]>;
   /** Refreshes the result of `getTransactions`, and may ask for the store account's password. */
   restorePurchases: () => Promise<void>;
-  /** Reports renewals, and payments that complete after checkout. Returns the unsubscriber. */
-  addTransactionListener: (listener: (transaction: StoreTransaction) => void) => () => void;
+  /** Reports every new transaction: checkouts, renewals and late payments. */
+  addTransactionListener: (listener: (transaction: StoreTransaction) => void) => Unsubscribe;
   openSubscriptionSettings: (product: Product) => Promise<void>;
 }

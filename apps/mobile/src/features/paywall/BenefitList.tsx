@@ -17,27 +17,18 @@ export function BenefitList(): ReactNode {
     { icon: InfinityIcon, label: t`Unlimited open loops` },
     { icon: Repeat, label: t`Reminders until it’s settled` },
     { icon: Sparkles, label: t`Follow-ups written for you` },
-    {
-      icon: ScanText,
-      label: t`Screenshot import and attachments`,
-      note: t`Arabic and Urdu screenshots can’t be read. Paste the text instead.`,
-    },
+    { icon: ScanText, label: t`Screenshot import and attachments` },
     { icon: BriefcaseBusiness, label: t`Client workspaces with CSV export` },
     { icon: ChartColumn, label: t`Insights and a monthly recap` },
   ];
   return (
     <View style={styles.list}>
-      {benefits.map(({ icon, label, note }) => (
+      {benefits.map(({ icon, label }) => (
         <View key={label} style={styles.benefit}>
           <Icon icon={icon} color="primary" />
-          <View style={styles.text}>
-            <Text weight={500}>{label}</Text>
-            {note !== undefined && (
-              <Text variant="caption" color="textSecondary">
-                {note}
-              </Text>
-            )}
-          </View>
+          <Text weight={500} style={styles.text}>
+            {label}
+          </Text>
         </View>
       ))}
     </View>
@@ -45,7 +36,7 @@ export function BenefitList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  list: { gap: SPACING.md, paddingBottom: SPACING.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
 });

@@ -28,6 +28,7 @@ export function PlanChooser(): ReactNode {
   const { isBusy, outcome, buy, restore } = useCheckout();
   const [chosenProduct, setChosenProduct] = useState<Product | null>(null);
   const selectedProduct = chosenProduct ?? offers?.[0]?.product;
+  const hasOpenPayment = outcome?.status === 'pending' || outcome?.status === 'unconfirmed';
 
   function selectProduct(product: Product): void {
     haptics.play('selection');
@@ -59,6 +60,11 @@ export function PlanChooser(): ReactNode {
         <Text variant="caption" color="textSecondary" align="center">
           {t`Subscriptions renew automatically. Cancel any time in your store account.`}
         </Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+        >{t`Screenshot import can’t read Arabic or Urdu, but you can paste the text.`}</Text>
       </View>
     );
   }
@@ -68,7 +74,7 @@ export function PlanChooser(): ReactNode {
       {outcome && <OutcomeBanner outcome={outcome} />}
       <Button
         label={t`Continue`}
-        isDisabled={!isOnline || !offers?.length}
+        isDisabled={!isOnline || !offers?.length || hasOpenPayment}
         isLoading={isBusy}
         onPress={() => selectedProduct && buy(selectedProduct)}
       />

@@ -4,9 +4,9 @@ import { msg } from '@lingui/core/macro';
 
 const HEADLINES: Record<PaidFeature, MessageDescriptor> = {
   reminderSequence: msg`Get reminded until it’s settled.`,
-  aiNudges: msg`Have your follow-ups written for you.`,
+  aiNudges: msg`Follow-ups, written for you.`,
   screenshotImport: msg`Turn a screenshot into a loop.`,
-  attachments: msg`Keep photos and receipts with each loop.`,
+  attachments: msg`Attach photos and receipts.`,
   workspaces: msg`Give each client a workspace.`,
   insights: msg`See what you got back with Insights.`,
 };
@@ -15,5 +15,5 @@ const HEADLINES: Record<PaidFeature, MessageDescriptor> = {
 export function getHeadline(feature: string | undefined, openItemCount: number): MessageDescriptor {
   if (feature === 'openItemLimit') return msg`You’re tracking ${openItemCount}. Go unlimited.`;
   const headline = Object.entries(HEADLINES).find(([name]) => name === feature)?.[1];
-  return headline ?? msg`Get it all back with Iou Pro.`;
+  return headline ?? msg`Get it all back. Go Pro.`;
 }

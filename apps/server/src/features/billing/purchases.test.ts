@@ -4,6 +4,8 @@ import { describe, expect, test } from 'vitest';
 import { buildLineItems, startMockGooglePlay } from '../../../test/mocks/mockGooglePlay';
 import { startTestServer } from '../../../test/testServer';
 import { createTestUser, type TestUser } from '../../../test/testUser';
+import { addJob } from '../../jobs/addJob';
+import { createBillingFeature } from '.';
 import { verifyDuePurchases } from './verifyDuePurchases';
 
 const store = await startMockGooglePlay();
@@ -146,6 +148,23 @@ describe('a purchase', () => {
 });
 
 describe('the recurring verification', () => {
+  test('runs as the task that the cron item names', async () => {
+    const { receipt, record } = store.addLifetimePurchase();
+    const user = await createBuyer(receipt);
+    record.purchaseStateContext = { purchaseState: 'CANCELLED' };
+    const { kysely } = server.services.database;
+    await kysely
+      .updateTable('purchases')
+      .set({ verifyAt: 0 })
+      .where('id', '=', receipt.token)
+      .execute();
+    const [{ task }] = createBillingFeature(server.services).cronItems!;
+
+    await addJob(kysely, { taskName: task, payload: {} });
+
+    await expect.poll(() => getUserTier(user), { timeout: 20_000 }).toBe('free');
+  });
+
   test('extends a renewed subscription', async () => {
     const { receipt, record } = store.addSubscription();
     const user = await createBuyer(receipt);

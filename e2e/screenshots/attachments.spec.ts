@@ -1,0 +1,58 @@
+import { test } from '../support/fixtures';
+import { addPhoto, openNewItem } from '../support/photos';
+import { commitMutations, press, setOffline, signIn } from '../support/previewApp';
+import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
+
+for (const { name, locale, use } of VARIANTS) {
+  test.describe(name, () => {
+    test.use(use);
+
+    test('photo viewer', async ({ page }) => {
+      await signIn(page, { account: 'pro' });
+      await openNewItem(page);
+      await addPhoto(page);
+      await addPhoto(page);
+      await press(page, 'Photo 2');
+      await commitMutations(page, [
+        { type: 'updateProfile', fields: { locale }, updatedAt: Date.now() },
+      ]);
+      await captureScreen(page, `photo-viewer-${name}`);
+      await expectAccessible(page);
+    });
+  });
+}
+
+test('attachment states', async ({ page }) => {
+  await signIn(page, { account: 'pro' });
+  await openNewItem(page);
+  await addPhoto(page);
+  await page.getByRole('button', { name: 'Photo 1', exact: true }).waitFor();
+
+  await setOffline(page, true);
+  await addPhoto(page);
+  await captureScreen(page, 'attachments-offline');
+
+  const error = { code: 'storage_full', message: '' };
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route('**/attachments/*', (route) =>
+    route.fulfill({ status: 507, headers, json: { error } }),
+  );
+  await setOffline(page, false);
+  await page.getByText('out of space').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'attachments-failed');
+  await expectAccessible(page);
+
+  await page.evaluate(() =>
+    preview.services.imagePicker.state.setState({ outcome: 'permission_denied' }),
+  );
+  await press(page, 'Add photo');
+  await press(page, 'Take a photo');
+  await captureScreen(page, 'attachments-permission');
+});
+
+test('attachments of a free user', async ({ page }) => {
+  await signIn(page);
+  await openNewItem(page);
+  await page.getByText('Add photo').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'attachments-locked');
+});

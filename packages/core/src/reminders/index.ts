@@ -1,5 +1,5 @@
 export * from './digests';
-export * from './digestTiming';
+export * from './planDigests';
 export * from './pushContract';
 export * from './reminderDates';
 export * from './reminderState';

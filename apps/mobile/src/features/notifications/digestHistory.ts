@@ -1,11 +1,8 @@
-import type { CalendarDate, Timestamp } from '@iou/core';
+import type { DigestHistory } from '@iou/core';
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../../services/storage';
 import { parseStoredJson } from '../../store/parseStoredJson';
 import { getUserKeyPrefix } from '../../store/storageKeys';
-
-/** The time for which each date's digest was scheduled. The system keeps no record of past ones. */
-export type DigestHistory = Record<CalendarDate, Timestamp>;
 
 const historySchema = v.record(v.string(), v.number());
 

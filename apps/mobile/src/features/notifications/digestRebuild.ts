@@ -1,4 +1,11 @@
-import { buildDigests, buildReminderContext, getTier, type ReminderContext } from '@iou/core';
+import {
+  buildDigests,
+  buildReminderContext,
+  getTier,
+  planDigests,
+  type PlannedDigest,
+  type ReminderContext,
+} from '@iou/core';
 import { msg } from '@lingui/core/macro';
 import { shallow } from 'zustand/shallow';
 import { createLanguage, type Language } from '../../i18n/language';
@@ -7,7 +14,6 @@ import { getDeviceRegion, getProfile } from '../../session/profileDefaults';
 import type { Account } from '../../session/session';
 import { buildDigestContent } from './digestContent';
 import { readDigestHistory, writeDigestHistory } from './digestHistory';
-import { planDigests, type PlannedDigest } from './planDigests';
 
 /**
  * Returns the function that makes the pending notifications match the account's data. Its calls

@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from '../support/fixtures';
+import { chooseImportFile } from '../support/importFile';
+import { getEffects, press, signIn } from '../support/previewApp';
+
+const STREAM_TIMEOUT_MS = 10_000;
+
+const INVOICE_LINES = [
+  'Invoices;;;',
+  'Client;Project;Amount;Invoice date',
+  'Atlas Books;Cover design;1.200,00;15/09/2025',
+  'Atlas Books;Typesetting;450,00;02/10/2025',
+  'atlas books;Proofreading;350,00;20/10/2025',
+  'Pine Café;Menu;150,00;21/10/2025',
+  'Total;;2.150,00;',
+];
+
+async function openSetting(page: Page, name: RegExp) {
+  await press(page, 'Settings', 'tab');
+  await press(page, name);
+}
+
+test("a freelancer's week, from a spreadsheet to an export", async ({ page, secondPage }) => {
+  test.slow();
+  await signIn(page, { account: 'pro' });
+
+  await test.step('set up a workspace and payment details', async () => {
+    await openSetting(page, /^Workspaces/);
+    await press(page, 'New workspace');
+    await page.getByPlaceholder('Client or project').fill('Studio');
+    await page.keyboard.press('Enter');
+    await expect(page.getByText('Workspace created')).toBeVisible();
+    await press(page, 'Back');
+    await openSetting(page, /^How to pay/);
+    await page.getByRole('textbox', { name: 'PayPal.Me' }).fill('aishakhan');
+    await press(page, 'Save');
+  });
+
+  await test.step('import a spreadsheet', async () => {
+    await openSetting(page, /^Import/);
+    await chooseImportFile(page, 'invoices.csv', INVOICE_LINES);
+    await press(page, /^Workspace ?Personal/);
+    await press(page, 'Studio', 'radio');
+    await press(page, 'Import 4 items');
+  });
+
+  await test.step('see the total per client', async () => {
+    await press(page, 'See totals per person');
+    await press(page, /Atlas Books.*3 open.*\$2,000\.00/i);
+  });
+
+  await test.step('send one nudge for three invoices', async () => {
+    await press(page, /^Cover design/);
+    await press(page, 'Payback link');
+    await page.getByRole('switch', { name: 'Show how to pay' }).click();
+    await press(page, 'Close');
+    await press(page, 'Back');
+    await press(page, 'Nudge about 3 items');
+    await press(page, 'Send via…');
+    await expect(page.getByText('Nudge logged')).toBeVisible();
+  });
+
+  await test.step('get an answer through a link with payment details', async () => {
+    const [message] = await getEffects(page, 'share');
+    const urls = message.match(/http\S+/g)!;
+    expect(urls).toHaveLength(3);
+    await secondPage.goto(urls[0]);
+    await expect(secondPage.getByRole('link', { name: 'Pay', exact: true })).toHaveAttribute(
+      'href',
+      'https://paypal.me/aishakhan/1200USD',
+    );
+
+    await secondPage.getByText('Reply', { exact: true }).click();
+    await secondPage.getByLabel('Your message').fill('Sending 1,400 today');
+    await press(secondPage, 'Send reply');
+
+    await press(page, /^Cover design/);
+    await expect(page.getByText('Sending 1,400 today').last()).toBeVisible({
+      timeout: STREAM_TIMEOUT_MS,
+    });
+    await press(page, 'Back');
+  });
+
+  await test.step('log one payment across two invoices', async () => {
+    await press(page, 'Add payment');
+    await page.getByRole('textbox', { name: 'Amount' }).fill('1400');
+    await expect(page.getByText('$250.00 left')).toBeVisible();
+    await press(page, 'Save payment');
+    await expect(page.getByRole('button', { name: 'Nudge about 2 items' })).toBeVisible();
+    await press(page, 'Back');
+  });
+
+  await test.step('export the workspace', async () => {
+    await openSetting(page, /^Workspaces/);
+    await press(page, /Studio/);
+    await press(page, /^Export CSV/);
+
+    const [file] = await getEffects(page, 'file');
+    expect(file.split('\r\n').slice(1)).toEqual([
+      'Cover design,Atlas Books,1200.00,USD,0.00,resolved,2025-09-15,receivable,money,',
+      'Typesetting,Atlas Books,450.00,USD,250.00,waiting,2025-10-02,receivable,money,',
+      'Proofreading,atlas books,350.00,USD,350.00,waiting,2025-10-20,receivable,money,',
+      'Menu,Pine Café,150.00,USD,150.00,waiting,2025-10-21,receivable,money,',
+    ]);
+  });
+});

@@ -23,6 +23,10 @@
       textarea {
         field-sizing: content;
       }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        background: #fff !important;
+      }
       #panel {
         display: none;
       }

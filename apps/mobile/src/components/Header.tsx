@@ -19,9 +19,10 @@ function HeaderBar({
   title,
   actions,
   isLarge = false,
-}: HeaderProps & { leading?: ReactNode; isLarge?: boolean }): ReactNode {
+  isTopAligned = false,
+}: HeaderProps & { leading?: ReactNode; isLarge?: boolean; isTopAligned?: boolean }): ReactNode {
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isTopAligned && styles.topAligned]}>
       {leading}
       <View style={styles.title}>
         {typeof title === 'string' ? (
@@ -60,6 +61,7 @@ export function CloseHeader({
   return (
     <HeaderBar
       title={title}
+      isTopAligned
       actions={
         <>
           {actions}
@@ -79,5 +81,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.md,
   },
+  topAligned: { alignItems: 'flex-start' },
   title: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../i18n/language';
 import { useServices } from '../services/useServices';
 import { SCREEN_MARGIN, SPACING } from '../theme/metrics';
 import { goBack } from './goBack';
 import { CloseHeader, type HeaderProps } from './Header';
+
+/** The header, and the strip of the previous screen that stays visible. */
+const MENU_CHROME_HEIGHT = 130;
 
 interface SheetProps extends HeaderProps {
   children: ReactNode;
@@ -27,12 +30,23 @@ export function Sheet({ children, ...headerProps }: SheetProps): ReactNode {
 /** The root of a route in `(menus)`: a few choices without a text input, as tall as they need. */
 export function MenuSheet({ children, ...headerProps }: SheetProps): ReactNode {
   const { sheetPresenter, layoutDirection } = useServices();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   return (
     <sheetPresenter.SheetFrame size="fitted">
       <layoutDirection.DirectionView direction={useLanguage().direction}>
         <CloseHeader {...headerProps} onClose={goBack} />
-        <View style={[styles.menuContent, { paddingBottom: bottom + SPACING.lg }]}>{children}</View>
+        {/* Kept as a native view, because a form sheet stretches a scroll view that is its direct child. */}
+        <View collapsable={false}>
+          <ScrollView
+            nestedScrollEnabled
+            alwaysBounceVertical={false}
+            style={{ maxHeight: height - top - MENU_CHROME_HEIGHT }}
+            contentContainerStyle={[styles.menuContent, { paddingBottom: bottom + SPACING.lg }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
       </layoutDirection.DirectionView>
     </sheetPresenter.SheetFrame>
   );

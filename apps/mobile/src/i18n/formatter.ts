@@ -1,7 +1,6 @@
 import {
   countDaysBetween,
   formatMoney,
-  getDateParts,
   isolateText,
   type CalendarDate,
   type Money,
@@ -12,6 +11,9 @@ import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
 const RTL_LETTER = /[\u0590-\u08ff]/;
+
+/** Less than half a year, so that the nearest such day is the one meant. */
+const MAX_DAYS_WITHOUT_YEAR = 180;
 
 const DATE_STYLES = {
   day: { month: 'short', day: 'numeric' },
@@ -32,7 +34,7 @@ export interface Formatter {
   formatNumber: (value: number) => string;
   formatTime: (time: TimeOfDay) => string;
   formatDateAs: (date: CalendarDate, style: Exclude<DateStyle, 'time'>) => string;
-  /** "Jan 15", with the year when it is not the year of `today`. */
+  /** "Jan 15", with the year when it is far from `today`. */
   formatDate: (date: CalendarDate, today: CalendarDate) => string;
   /** A stand-alone value: "Today", "Tomorrow", "Yesterday" or "Fri, Jan 15". */
   formatRelativeDate: (date: CalendarDate, today: CalendarDate) => string;
@@ -66,8 +68,8 @@ export function createFormatter(
     today: CalendarDate,
     style: DateStyle,
   ): string {
-    const isSameYear = getDateParts(date).year === getDateParts(today).year;
-    return formatUtc(date, isSameYear ? style : 'dayWithYear');
+    const isNear = Math.abs(countDaysBetween(today, date)) <= MAX_DAYS_WITHOUT_YEAR;
+    return formatUtc(date, isNear ? style : 'dayWithYear');
   }
 
   return {

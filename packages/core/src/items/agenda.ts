@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendar';
+import { toDayNumber } from '../calendar';
 import type { Direction } from '../contracts';
 import { sumByCurrency, type CurrencyCode, type Money } from '../money';
 import { getReminderState, type ReminderContext, type ReminderState } from '../reminders';
@@ -17,9 +17,12 @@ export interface AgendaEntry {
   section: AgendaSection;
   reminderState: ReminderState;
   remainingMoney: Money | null;
-  /** Orders the entries of a section. */
-  sortKey: string;
+  /** Orders by section, then by date. A number, because it is compared on every rebuild. */
+  sortKey: number;
 }
+
+/** Exceeds the number of days between any two calendar dates. */
+const DAY_NUMBER_RANGE = 1_000_000;
 
 const entryCache = new WeakMap<Item, { context: ReminderContext; entry: AgendaEntry }>();
 
@@ -29,6 +32,25 @@ function getSection(item: Item, reminderState: ReminderState): AgendaSection {
   return reminderState.nextReminderDate === null ? 'noReminder' : 'upcoming';
 }
 
+function getSortKey(
+  item: Item,
+  section: AgendaSection,
+  { nextReminderDate }: ReminderState,
+): number {
+  const reminderDay =
+    section === 'upcoming' && nextReminderDate ? toDayNumber(nextReminderDate) : 0;
+  const sectionKey = AGENDA_SECTIONS.indexOf(section) * DAY_NUMBER_RANGE + reminderDay;
+  return sectionKey * DAY_NUMBER_RANGE + toDayNumber(item.startedAt);
+}
+
+function compareEntries(first: AgendaEntry, second: AgendaEntry): number {
+  return (
+    first.sortKey - second.sortKey ||
+    first.item.createdAt - second.item.createdAt ||
+    (first.item.id < second.item.id ? -1 : 1)
+  );
+}
+
 /** Returns the same entry for the same `item` and `context` objects. */
 export function getAgendaEntry(item: Item, context: ReminderContext): AgendaEntry {
   const cached = entryCache.get(item);
@@ -36,9 +58,7 @@ export function getAgendaEntry(item: Item, context: ReminderContext): AgendaEntr
 
   const reminderState = getReminderState(item, context);
   const section = getSection(item, reminderState);
-  const reminderDate: CalendarDate | null =
-    section === 'upcoming' ? reminderState.nextReminderDate : null;
-  const sortKey = `${reminderDate ?? ''}${item.startedAt}${item.createdAt}${item.id}`;
+  const sortKey = getSortKey(item, section, reminderState);
   const entry = { item, section, reminderState, remainingMoney: getRemainingMoney(item), sortKey };
   entryCache.set(item, { context, entry });
   return entry;
@@ -50,11 +70,7 @@ export function buildAgenda(items: Iterable<Item>, context: ReminderContext): Ag
   for (const item of items) {
     if (isOpen(item)) entries.push(getAgendaEntry(item, context));
   }
-  return AGENDA_SECTIONS.flatMap((section) =>
-    entries
-      .filter((entry) => entry.section === section)
-      .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1)),
-  );
+  return entries.sort(compareEntries);
 }
 
 export function matchesAgendaFilter(entry: AgendaEntry, filter: AgendaFilter): boolean {

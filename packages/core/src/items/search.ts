@@ -12,6 +12,14 @@ function getSearchText(item: Item): string {
   return searchText;
 }
 
+/** The number of items that `indexItemsForSearch` processes within one frame. */
+export const SEARCH_INDEX_SLICE_SIZE = 400;
+
+/** Normalizes the text of `items` ahead of the first search. */
+export function indexItemsForSearch(items: readonly Item[]): void {
+  for (const item of items) getSearchText(item);
+}
+
 /** The items whose person, title or notes contain every word of `query`, open ones first. */
 export function searchItems(items: readonly Item[], query: string): Item[] {
   let matches = items;

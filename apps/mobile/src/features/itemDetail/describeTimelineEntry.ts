@@ -35,6 +35,8 @@ export interface EntryDescription {
   money?: Money;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const NUDGE_TITLES = {
   friendly: msg`Friendly nudge`,
   polite: msg`Polite nudge`,
@@ -141,5 +143,5 @@ export function formatEntryCaption(
 ): string {
   const date = formatter.formatDate(description.date ?? getLocalDate(entry.at), today);
   const details = (description.details ?? []).filter((detail) => detail !== null);
-  return [...details.map(formatter.isolateText), date].join(' · ');
+  return [...details.map(formatter.isolateText), date.replaceAll(' ', NO_BREAK_SPACE)].join(' · ');
 }

@@ -54,39 +54,38 @@ function QuickAddForm({
     router.replace({ pathname: '/items/new', params: { values: JSON.stringify(form.values) } });
   }
 
-  const actions = (
-    <>
+  const sentenceInput = (
+    <TextInput
+      aria-label={t`What are you waiting on?`}
+      placeholder={t`Sam owes me 50 Friday`}
+      variant="prompt"
+      value={text}
+      maxLength={MAX_LENGTHS.quickAddText}
+      autoFocus
+      multiline
+      returnKeyType="done"
+      submitBehavior="submit"
+      onChangeText={setText}
+      onSubmitEditing={save}
+      style={styles.sentence}
+    />
+  );
+  const footer = (
+    <View style={styles.buttons}>
       <DictationButton onText={setText} />
       <IconButton
         icon={ScanText}
         label={t`Add from a chat or screenshot`}
         onPress={() => router.replace('/share-import')}
       />
-    </>
-  );
-  const footer = (
-    <View style={styles.buttons}>
-      <Button label={t`More`} variant="surface" onPress={openFullForm} style={styles.moreButton} />
+
+      <Button label={t`More`} variant="surface" onPress={openFullForm} />
       <Button label={t`Save`} isLoading={isPending} onPress={save} style={styles.saveButton} />
     </View>
   );
   return (
-    <Sheet title={t`Quick Add`} actions={actions}>
+    <Sheet title={sentenceInput}>
       <ScrollBody footer={footer}>
-        <TextInput
-          aria-label={t`What are you waiting on?`}
-          placeholder={t`Sam owes me 50 Friday`}
-          variant="prompt"
-          value={text}
-          maxLength={MAX_LENGTHS.quickAddText}
-          autoFocus
-          multiline
-          returnKeyType="done"
-          submitBehavior="submit"
-          onChangeText={setText}
-          onSubmitEditing={save}
-          style={styles.sentence}
-        />
         <ClassificationChips form={form} />
         <MainFields
           form={form}
@@ -115,8 +114,7 @@ export function QuickAddScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sentence: { minHeight: 60, maxHeight: 180, paddingHorizontal: SPACING.xs },
-  buttons: { flexDirection: 'row', gap: SPACING.md },
-  moreButton: { minWidth: 104 },
+  sentence: { minHeight: 60, maxHeight: 150, paddingHorizontal: SPACING.xs },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   saveButton: { flex: 1 },
 });

@@ -10,10 +10,12 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SearchField } from '../../components/SearchField';
 import { useItems } from '../../state/useLocalState';
 import { ItemList } from './ItemList';
+import { useSearchIndex } from './useSearchIndex';
 
 function SearchResults({ query }: { query: string }): ReactNode {
   const { t } = useLingui();
   const items = useItems();
+  useSearchIndex(items);
   const matches = useMemo(() => (query === '' ? [] : searchItems(items, query)), [items, query]);
   if (matches.length > 0) return <ItemList items={matches} />;
   return (

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
+import { InlineInput, type InlineInputProps } from './InlineInput';
 import { ROW_MIN_HEIGHT } from './Row';
 import { Text } from './Text';
-import { TextInput, type TextInputProps } from './TextInput';
+import { TextInput } from './TextInput';
 
-export interface FieldRowProps extends Omit<TextInputProps, 'aria-label'> {
+export interface FieldRowProps extends Omit<InlineInputProps, 'aria-label'> {
   label: string;
   icon?: LucideIcon;
   error?: string;
@@ -39,16 +40,7 @@ export function FieldRow({
         >
           {label}
         </Text>
-        {!multiline && (
-          <TextInput
-            aria-label={label}
-            variant={inputProps.value ? 'strong' : 'body'}
-            fontSize={16}
-            align="end"
-            style={styles.input}
-            {...inputProps}
-          />
-        )}
+        {!multiline && <InlineInput aria-label={label} {...inputProps} />}
         {trailing}
       </View>
       {multiline && <TextInput aria-label={label} style={styles.multilineInput} {...inputProps} />}
@@ -65,7 +57,6 @@ export function FieldRow({
 const styles = StyleSheet.create({
   row: { minHeight: ROW_MIN_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   label: { maxWidth: '45%' },
-  input: { flex: 1, minHeight: ROW_MIN_HEIGHT },
   multilineInput: { minHeight: ROW_MIN_HEIGHT, marginTop: -SPACING.sm, marginBottom: SPACING.md },
   message: { marginTop: -SPACING.sm, marginBottom: SPACING.md },
 });

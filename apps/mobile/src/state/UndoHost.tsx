@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useSegments } from 'expo-router';
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 import { Snackbar } from '../components/Snackbar';
@@ -13,15 +14,18 @@ function UndoSnackbar(): ReactNode {
   const offer = useStore(store, (state) => state.offer);
   const { foreground } = useServices();
   const isForeground = useSyncExternalStore(foreground.subscribe, foreground.getValue);
+  const segments: string[] = useSegments();
+  const isCoveredBySheet = segments.includes('(sheets)') || segments.includes('(menus)');
+  const isVisible = isForeground && !isCoveredBySheet;
 
-  // A nudge is logged as another app opens, and its offer must outlast the time spent there.
+  // The offer must outlast the time spent in a sheet, or in the app that a nudge opens.
   useEffect(() => {
-    if (!offer || !isForeground) return undefined;
+    if (!offer || !isVisible) return undefined;
     const timer = setTimeout(() => store.setState({ offer: null }), OFFER_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [offer, isForeground, store]);
+  }, [offer, isVisible, store]);
 
-  if (!offer) return null;
+  if (!offer || isCoveredBySheet) return null;
   const undo = async (): Promise<void> => {
     store.setState({ offer: null });
     await offer.undo();

@@ -38,12 +38,12 @@ export function AmountField({
         label={t`Amount`}
         icon={Banknote}
         placeholder={formatNumber(0)}
-        value={isFocused ? amountText : (reading ?? amountText)}
+        value={amountText}
+        formattedValue={reading}
         hint={isFocused ? reading : undefined}
         error={form.errors.amountText}
         inputMode="decimal"
-        maxLength={isFocused ? MAX_AMOUNT_TEXT_LENGTH : undefined}
-        selectTextOnFocus
+        maxLength={MAX_AMOUNT_TEXT_LENGTH}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         onChangeText={(text) => form.setValues({ amountText: text })}

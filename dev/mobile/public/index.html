@@ -27,6 +27,11 @@
       div:has(> input[role='switch']) > div:nth-child(2) {
         background: #fff !important;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, FlashList renders every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #panel {
         display: none;
       }

@@ -1,5 +1,6 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { limitRequests } from './accounts/limitRequests';
 import { createAccountFeature } from './features/account';
 import { createAttachmentsFeature } from './features/attachments';
 import { createAuthFeature } from './features/auth';
@@ -49,6 +50,7 @@ export function createApp(services: Services): App {
     response.set('Cache-Control', 'no-store');
     next();
   });
+  handler.use(limitRequests(services));
   for (const { router } of features) handler.use(router);
   handler.use(() => {
     throw new HttpError(404, 'not_found', 'No route matches the method and path');

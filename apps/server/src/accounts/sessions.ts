@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, idSchema } from '@iou/core';
-import type { RequestHandler, Response } from 'express';
+import type { Request, RequestHandler, Response } from 'express';
 import jwt from 'jsonwebtoken';
 import * as v from 'valibot';
 import { HttpError } from '../http/httpError';
 import type { Services } from '../services/services';
 
-const SESSION_LIFETIME_MS = 365 * DAY_MS;
+export const SESSION_LIFETIME_MS = 365 * DAY_MS;
 const SESSION_AUDIENCE = 'iou-session';
 
 export interface Session {
@@ -34,7 +34,10 @@ export function buildSessionError(): HttpError {
   return new HttpError(401, 'invalid_session', 'The session token is missing, expired or revoked');
 }
 
-function verifySessionToken({ settings, clock }: Services, token: string): Session {
+/** Returns `null` unless the bearer token is signed and unexpired. It can still be revoked. */
+export function readSessionToken({ settings, clock }: Services, request: Request): Session | null {
+  const token = request.get('Authorization')?.replace(/^Bearer /, '');
+  if (!token) return null;
   try {
     const payload = jwt.verify(token, settings.sessionKey, {
       algorithms: ['HS256'],
@@ -44,15 +47,15 @@ function verifySessionToken({ settings, clock }: Services, token: string): Sessi
     const claims = v.parse(claimsSchema, payload);
     return { userId: claims.sub, sessionId: claims.jti };
   } catch {
-    throw buildSessionError();
+    return null;
   }
 }
 
 /** Responds with 401 unless the request has a valid session. Place it before the body parser. */
 export function requireSession(services: Services): RequestHandler {
   return async (request, response, next) => {
-    const token = request.get('Authorization')?.replace(/^Bearer /, '') ?? '';
-    const session = verifySessionToken(services, token);
+    const session = readSessionToken(services, request);
+    if (!session) throw buildSessionError();
     const row = await services.database.kysely
       .selectFrom('sessions')
       .select('id')

@@ -1,9 +1,12 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { prepareStatements } from './prepareStatements';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Releases the user's row lock that a process held when its host or its network failed. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 /** The connection pool or a transaction. */
 export type QueryExecutor = Kysely<Tables>;
@@ -25,6 +28,7 @@ export function connectDatabase(url: string, logger: Logger): Database {
     connectionString: url,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types,
   });
   // Without these listeners, a lost connection is an uncaught exception.
@@ -35,7 +39,7 @@ export function connectDatabase(url: string, logger: Logger): Database {
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   const kysely = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: prepareStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { url, pool, kysely };

@@ -21,7 +21,10 @@ function buildUnionSql(getClauses: (table: RecordTable) => string): string {
   return selects.join(' union all ');
 }
 
-const SELECT_BY_PARENT_SQL = buildUnionSql((table) => `${table.parentColumn} = any($2::uuid[])`);
+/** One index lookup per id. With `= any($2)`, the planner scans all rows of a large account. */
+const SELECT_BY_PARENT_SQL = `
+  select records.* from unnest($2::uuid[]) as parents (parent),
+  lateral (${buildUnionSql((table) => `${table.parentColumn} = parent`)} offset 0) as records`;
 
 const SELECT_BY_VERSION_SQL = `
   ${buildUnionSql(() => 'version > $2 order by version limit $3')}
@@ -36,7 +39,7 @@ export async function loadDataset(
   userId: string,
   parentIds: readonly string[],
 ): Promise<Dataset> {
-  const query = CompiledQuery.raw(SELECT_BY_PARENT_SQL, [userId, parentIds]);
+  const query = CompiledQuery.raw(SELECT_BY_PARENT_SQL, [userId, [...new Set(parentIds)]]);
   const { rows } = await executor.executeQuery<Change>(query);
   const dataset = createDataset(userId);
   applyChanges(dataset, rows);

@@ -2,25 +2,32 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+/** Above the 60 s after which common reverse proxies drop an idle connection, so they end it first. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** Below the 30 s that common process managers wait before they kill the process. */
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
 export interface HttpListener {
   port: number;
-  /** Stops accepting connections, and resolves when the active requests have ended. */
-  close: () => Promise<void>;
+  /** Stops accepting connections, and waits up to `timeoutMs` for the active requests. */
+  close: (timeoutMs?: number) => Promise<void>;
 }
 
 export async function listen(
   handler: RequestListener,
   address: { host: string; port: number },
 ): Promise<HttpListener> {
-  const server = createServer(handler).listen(address);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, handler).listen(address);
   await once(server, 'listening');
   return {
     port: (server.address() as AddressInfo).port,
-    async close() {
+    async close(timeoutMs = SHUTDOWN_TIMEOUT_MS) {
       // `close` ends only the connections that are idle at the time of the call.
-      const timer = setInterval(() => server.closeIdleConnections(), 50);
+      const idleTimer = setInterval(() => server.closeIdleConnections(), 50);
+      const deadlineTimer = setTimeout(() => server.closeAllConnections(), timeoutMs);
       await once(server.close(), 'close');
-      clearInterval(timer);
+      clearInterval(idleTimer);
+      clearTimeout(deadlineTimer);
     },
   };
 }

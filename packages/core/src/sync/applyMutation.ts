@@ -3,13 +3,13 @@ import type { Item } from '../items/item';
 import { mergeProfile, mergeWorkspace } from './accountMerge';
 import { applyChanges } from './applyChanges';
 import type { Dataset } from './dataset';
-import { getGroupUpdatedAt } from './fieldMerge';
 import {
   deactivateLinks,
   hasCurrencyMismatch,
   insertItem,
   mergeAppendOnlyRecord,
   mergeItem,
+  mergeItemRecord,
 } from './itemMerge';
 import { acceptMutation, rejectMutation, type MutationOutcome } from './mutationOutcome';
 
@@ -91,8 +91,7 @@ function evaluateMutation(dataset: Dataset, mutation: Mutation): MutationOutcome
   const item = dataset.items.get(targetId);
   switch (mutation.type) {
     case 'putItem':
-      if (!item) return insertItem(mutation.item);
-      return mergeItem(item, mutation.item, (group) => getGroupUpdatedAt(mutation.item, group));
+      return item ? mergeItemRecord(item, mutation.item) : insertItem(dataset, mutation.item);
     case 'deleteItem':
       return deleteRecord(dataset, { id: targetId, recordType: 'item', parentId: targetId });
     case 'putWorkspace':

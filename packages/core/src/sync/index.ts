@@ -5,3 +5,4 @@ export * from './dataset';
 export * from './fieldMerge';
 export type { MutationOutcome } from './mutationOutcome';
 export * from './recoveryMutations';
+export * from './recordLimits';

@@ -10,8 +10,10 @@ import {
 } from '../contracts';
 import { isCurrencyLocked } from '../items/balance';
 import { toItemRecord, type Item } from '../items/item';
-import { hasCompleteGroups, mergeFields } from './fieldMerge';
+import type { Dataset } from './dataset';
+import { getGroupUpdatedAt, hasCompleteGroups, mergeFields } from './fieldMerge';
 import { acceptMutation, rejectMutation, type MutationOutcome } from './mutationOutcome';
+import { MAX_RECORD_COUNTS_PER_ACCOUNT, MAX_RECORD_COUNTS_PER_ITEM } from './recordLimits';
 
 type AppendOnlyChange = Extract<Change, { type: 'payment' | 'amountIncrease' | 'event' }>;
 
@@ -31,7 +33,10 @@ export function deactivateLinks(links: readonly PaybackLink[]): Change[] {
     .map((link) => ({ type: 'paybackLink', record: { ...link, isActive: false } }));
 }
 
-export function insertItem(record: ItemRecord): MutationOutcome {
+export function insertItem(dataset: Dataset, record: ItemRecord): MutationOutcome {
+  if (dataset.items.size >= MAX_RECORD_COUNTS_PER_ACCOUNT.item) {
+    return rejectMutation('limit_exceeded');
+  }
   if (!hasConsistentFields(record)) return rejectMutation('invalid_mutation');
   return acceptMutation({ type: 'item', record });
 }
@@ -52,6 +57,13 @@ export function mergeItem(
   return acceptMutation({ type: 'item', record: toItemRecord(merged) }, ...linkChanges);
 }
 
+/** Skips an amount whose currency is locked, so that the other groups of `record` still merge. */
+export function mergeItemRecord(item: Item, record: ItemRecord): MutationOutcome {
+  const { amountMinorUnits, currency, ...otherFields } = record;
+  const patch = currency !== item.currency && isCurrencyLocked(item) ? otherFields : record;
+  return mergeItem(item, patch, (groupName) => getGroupUpdatedAt(record, groupName));
+}
+
 /** The first record with an id stays, except that a non-null `voidedAt` always wins. */
 export function mergeAppendOnlyRecord<Incoming extends AppendOnlyChange>(
   storedRecords: readonly Incoming['record'][],
@@ -59,7 +71,10 @@ export function mergeAppendOnlyRecord<Incoming extends AppendOnlyChange>(
 ): MutationOutcome {
   const { id, voidedAt } = incoming.record;
   const stored = storedRecords.find((record) => record.id === id);
-  if (!stored) return acceptMutation(incoming);
+  if (!stored) {
+    const isFull = storedRecords.length >= MAX_RECORD_COUNTS_PER_ITEM[incoming.type];
+    return isFull ? rejectMutation('limit_exceeded') : acceptMutation(incoming);
+  }
   if (stored.voidedAt !== null || voidedAt === null) return acceptMutation();
   const voided: Incoming = { ...incoming, record: { ...stored, voidedAt } };
   return acceptMutation(voided);

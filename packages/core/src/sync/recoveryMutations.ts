@@ -26,14 +26,21 @@ function rebuildLedger(item: Item, isVoided: boolean): Mutation[] {
   ];
 }
 
-/** The second `putItem` applies a currency change that was locked until the voids had merged. */
-function rebuildItem(item: Item): Mutation[] {
-  const putItem: Mutation = { type: 'putItem', item: toItemRecord(item) };
-  const voidedLedger = rebuildLedger(item, true);
+function rebuildAmountEdit(item: Item): Mutation[] {
+  const { amountMinorUnits, currency } = item;
+  const updatedAt = item.groupUpdatedAt.amount;
+  if (updatedAt === undefined) return [];
   return [
-    putItem,
-    ...voidedLedger,
-    ...(voidedLedger.length > 0 ? [putItem] : []),
+    { type: 'updateItem', itemId: item.id, fields: { amountMinorUnits, currency }, updatedAt },
+  ];
+}
+
+/** The voids unlock the currency for the amount edit, which the unvoided entries must match. */
+function rebuildItem(item: Item): Mutation[] {
+  return [
+    { type: 'putItem', item: toItemRecord(item) },
+    ...rebuildLedger(item, true),
+    ...rebuildAmountEdit(item),
     ...rebuildLedger(item, false),
     ...item.events.map((event): Mutation => ({ type: 'putEvent', event })),
     ...item.paybackLinks

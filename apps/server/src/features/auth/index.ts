@@ -3,6 +3,7 @@ import { Router } from 'express';
 import { getSession, requireSession } from '../../accounts/sessions';
 import { signIn } from '../../accounts/signIn';
 import type { Feature } from '../../http/feature';
+import { getClientAddress } from '../../http/getClientAddress';
 import { parseInput, readJsonBody } from '../../http/parseInput';
 import { createRateLimit } from '../../http/rateLimit';
 import type { Services } from '../../services/services';
@@ -16,14 +17,14 @@ export function createAuthFeature(services: Services): Feature {
   const limitSignIns = createRateLimit(services.database, SIGN_IN_RATE_LIMIT);
 
   router.post('/auth/apple', readJsonBody, async (request, response) => {
-    await limitSignIns(request.ip ?? '');
+    await limitSignIns(getClientAddress(request));
     const input = parseInput(appleSignInRequestSchema, request.body);
     const identity = await verifyAppleIdentity(services, input);
     response.json(await signIn(services, identity, input.profileDefaults));
   });
 
   router.post('/auth/google', readJsonBody, async (request, response) => {
-    await limitSignIns(request.ip ?? '');
+    await limitSignIns(getClientAddress(request));
     const input = parseInput(googleSignInRequestSchema, request.body);
     const identity = await verifyGoogleIdentity(services, input);
     response.json(await signIn(services, identity, input.profileDefaults));

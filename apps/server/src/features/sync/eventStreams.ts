@@ -5,13 +5,17 @@ import type { UserNotification } from '../../database/userNotifications';
 import { HttpError } from '../../http/httpError';
 import type { Services } from '../../services/services';
 import { createNotificationListener } from './notificationListener';
+import { loadSessionVersions } from './sessionVersions';
 
-/** Below the idle timeout of common reverse proxies. */
-const HEARTBEAT_INTERVAL_MS = 25_000;
-const MAX_STREAM_COUNT_PER_USER = 20;
+const DEFAULT_OPTIONS = {
+  /** Below the idle timeout of common reverse proxies. */
+  heartbeatIntervalMs: 25_000,
+  maxCountPerUser: 20,
+  maxCountPerProcess: 15_000,
+};
+const RETRY_HEADERS = { 'Retry-After': '30' };
 
-interface EventStream {
-  sessionId: string;
+interface EventStream extends Session {
   response: Response;
 }
 
@@ -20,23 +24,21 @@ export interface EventStreams {
   close: () => Promise<void>;
 }
 
-function writeToStream({ response }: EventStream, text: string): void {
-  if (!response.writableEnded) response.write(text);
+/** Drops a client that has stopped reading, whose messages would pile up in memory. */
+function sendMessage({ response }: EventStream, message: StreamMessage): void {
+  if (response.writableNeedDrain) response.destroy();
+  else if (!response.writableEnded) response.write(`data: ${JSON.stringify(message)}\n\n`);
 }
 
-function formatMessage(message: StreamMessage): string {
-  return `data: ${JSON.stringify(message)}\n\n`;
-}
-
-export function createEventStreams(services: Services): EventStreams {
+export function createEventStreams(services: Services, options = DEFAULT_OPTIONS): EventStreams {
+  const allStreams = new Set<EventStream>();
   const streamsByUserId = new Map<string, Set<EventStream>>();
-  const getAllStreams = (): EventStream[] =>
-    [...streamsByUserId.values()].flatMap((set) => [...set]);
+  let isClosed = false;
 
   function deliver(notification: UserNotification): void {
     for (const stream of streamsByUserId.get(notification.userId) ?? []) {
       if (notification.type === 'changed') {
-        writeToStream(stream, formatMessage(notification.message));
+        sendMessage(stream, notification.message);
       } else if (notification.sessionId === null || notification.sessionId === stream.sessionId) {
         stream.response.end();
       }
@@ -45,7 +47,43 @@ export function createEventStreams(services: Services): EventStreams {
 
   /** Each client then reconnects and pulls, which covers the notifications that were lost. */
   function endAllStreams(): void {
-    for (const stream of getAllStreams()) stream.response.end();
+    for (const { response } of allStreams) response.end();
+  }
+
+  /** Reads the database, so that a write or a revocation whose notification was lost still arrives. */
+  async function sendHeartbeats(): Promise<void> {
+    const streams = [...allStreams];
+    if (streams.length === 0) return;
+    const versions = await loadSessionVersions(services, streams);
+    for (const stream of streams) {
+      const version = versions.get(stream.sessionId);
+      if (version === undefined) stream.response.end();
+      else sendMessage(stream, { version, events: [] });
+    }
+  }
+
+  function requireCapacity(userId: string): void {
+    const { maxCountPerUser, maxCountPerProcess } = options;
+    if (isClosed) throw new HttpError(503, 'shutting_down', 'The server is shutting down');
+    if (allStreams.size >= maxCountPerProcess) {
+      const message = `The limit is ${maxCountPerProcess} open streams per server process`;
+      throw new HttpError(503, 'too_many_streams', message, RETRY_HEADERS);
+    }
+    if ((streamsByUserId.get(userId)?.size ?? 0) >= maxCountPerUser) {
+      const message = `The limit is ${maxCountPerUser} open streams per account`;
+      throw new HttpError(429, 'too_many_streams', message, RETRY_HEADERS);
+    }
+  }
+
+  function addStream(stream: EventStream): void {
+    const userStreams = streamsByUserId.get(stream.userId) ?? new Set();
+    streamsByUserId.set(stream.userId, userStreams.add(stream));
+    allStreams.add(stream);
+    stream.response.once('close', () => {
+      allStreams.delete(stream);
+      userStreams.delete(stream);
+      if (userStreams.size === 0) streamsByUserId.delete(stream.userId);
+    });
   }
 
   const listener = createNotificationListener(services, {
@@ -53,29 +91,23 @@ export function createEventStreams(services: Services): EventStreams {
     onDisconnect: endAllStreams,
   });
   const heartbeatTimer = setInterval(() => {
-    for (const stream of getAllStreams()) writeToStream(stream, ': heartbeat\n\n');
-  }, HEARTBEAT_INTERVAL_MS);
+    sendHeartbeats().catch((error: unknown) => {
+      services.logger.warn({ err: error }, 'heartbeat failed');
+      endAllStreams();
+    });
+  }, options.heartbeatIntervalMs);
 
   return {
-    async open({ userId, sessionId }, response) {
-      await listener.connect();
+    async open(session, response) {
+      if (!isClosed) await listener.connect();
+      requireCapacity(session.userId);
       if (response.closed) return;
-      const streams = streamsByUserId.get(userId) ?? new Set();
-      if (streams.size >= MAX_STREAM_COUNT_PER_USER) {
-        const message = `The limit is ${MAX_STREAM_COUNT_PER_USER} open streams per account`;
-        throw new HttpError(429, 'too_many_streams', message);
-      }
-
-      const stream = { sessionId, response };
-      streamsByUserId.set(userId, streams.add(stream));
-      response.once('close', () => {
-        streams.delete(stream);
-        if (streams.size === 0) streamsByUserId.delete(userId);
-      });
+      addStream({ ...session, response });
       response.writeHead(200, { 'Content-Type': 'text/event-stream', 'X-Accel-Buffering': 'no' });
-      writeToStream(stream, ': connected\n\n');
+      response.write(': connected\n\n');
     },
     async close() {
+      isClosed = true;
       clearInterval(heartbeatTimer);
       endAllStreams();
       await listener.close();

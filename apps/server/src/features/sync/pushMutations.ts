@@ -1,5 +1,4 @@
 import {
-  applyMutation,
   clampMutation,
   getMutationTargetId,
   mutationSchema,
@@ -12,12 +11,13 @@ import {
   type Timestamp,
 } from '@iou/core';
 import * as v from 'valibot';
-import { formatCheckpoint, verifyCheckpoint } from '../../database/checkpoints';
+import { formatCheckpoint, verifyCheckpoint, type Checkpoint } from '../../database/checkpoints';
 import type { QueryExecutor } from '../../database/connect';
 import { loadDataset } from '../../database/readRecords';
 import { writeUserRecords, type UserWrite } from '../../database/writeUserRecords';
 import type { Services } from '../../services/services';
 import { loadMutationResults, saveMutationResults } from './mutationResults';
+import { applyWithinQuota, loadRecordQuota } from './recordQuota';
 
 interface ParsedMutation {
   id: string;
@@ -35,20 +35,21 @@ function parseMutations(request: PushRequest): ParsedMutation[] {
 async function applyBatch(
   transaction: QueryExecutor,
   userId: string,
+  latest: Checkpoint,
   batch: ParsedMutation[],
   now: Timestamp,
 ): Promise<UserWrite<MutationResult[]>> {
   const mutationIds = batch.map(({ id }) => id);
-  const targetIds = batch.flatMap(({ mutation }) =>
-    mutation ? [getMutationTargetId(mutation, userId)] : [],
-  );
+  const mutations = batch.flatMap(({ mutation }) => mutation ?? []);
+  const targetIds = mutations.map((mutation) => getMutationTargetId(mutation, userId));
   const knownResults = await loadMutationResults(transaction, userId, mutationIds);
   const dataset = await loadDataset(transaction, userId, targetIds);
+  const quota = await loadRecordQuota(transaction, userId, latest.version, mutations);
   const changes: Change[] = [];
 
   function applyOrReject(mutation: Mutation | null): RejectionReason | null {
     if (!mutation) return 'invalid_mutation';
-    const outcome = applyMutation(dataset, clampMutation(mutation, now));
+    const outcome = applyWithinQuota(dataset, clampMutation(dataset, mutation, now), quota);
     if (!outcome.isAccepted) return outcome.reason;
     changes.push(...outcome.changes);
     return null;
@@ -72,7 +73,7 @@ export async function pushMutations(
   const batch = parseMutations(request);
   const write = await writeUserRecords(services, userId, async (transaction, latest) => {
     await verifyCheckpoint(transaction, userId, latest, request.checkpoint);
-    return applyBatch(transaction, userId, batch, services.clock.getTime());
+    return applyBatch(transaction, userId, latest, batch, services.clock.getTime());
   });
   return {
     results: write.result,

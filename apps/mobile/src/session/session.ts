@@ -1,22 +1,13 @@
 import type { SignInResponse } from '@iou/core';
-import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SyncServices } from '../services/syncServices';
 import { openLocalStore, type LocalStore } from '../store/localStore';
-import { parseStoredJson } from '../store/parseStoredJson';
+import { removeUserData } from '../store/removeUserData';
+import { createTaskQueue } from '../store/taskQueue';
 import { createApiClient, type ApiClient } from '../sync/apiClient';
 import { createSyncClient, type SyncClient } from '../sync/syncClient';
-import { addTokenToRevoke, revokePendingTokens } from './sessionRevocation';
-
-const CREDENTIALS_KEY = 'iou.credentials';
-
-const credentialsSchema = v.object({
-  sessionToken: v.string(),
-  userId: v.string(),
-  provider: v.picklist(['apple', 'google', 'email']),
-  email: v.nullable(v.string()),
-  isExpired: v.optional(v.boolean()),
-});
+import { createTokenRevoker } from './sessionRevocation';
+import { readCredentials, removeCredentials, writeCredentials } from './storedCredentials';
 
 export interface Account extends SignInResponse {
   store: LocalStore;
@@ -42,31 +33,20 @@ export interface Session {
 }
 
 export function createSession(services: SyncServices): Session {
-  const { secureStorage, network, connectivity, reportError } = services;
+  const { storage, secureStorage, network, reportError } = services;
   const state = createStore<SessionState>(() => ({ status: 'loading', account: null }));
-  let restoration: Promise<void> | null = null;
-  let deletion: Promise<boolean> | null = null;
-
-  async function expireSession(credentials: SignInResponse): Promise<void> {
-    // The server can refuse a sync request before its response to the deletion arrives.
-    if (deletion) await Promise.allSettled([deletion]);
-    const { account } = state.getState();
-    if (account?.sessionToken !== credentials.sessionToken) return;
-    state.setState({ status: 'expired', account: null });
-    await account.sync.stop();
-    await secureStorage.writeValue(
-      CREDENTIALS_KEY,
-      JSON.stringify({ ...credentials, isExpired: true }),
-    );
-  }
+  const revoker = createTokenRevoker(services);
+  const enqueue = createTaskQueue();
 
   async function openAccount(credentials: SignInResponse): Promise<Account> {
+    const { sessionToken, userId, provider, email } = credentials;
     const api = createApiClient(network, {
-      sessionToken: credentials.sessionToken,
-      onSessionRefused: () => void expireSession(credentials).catch(reportError),
+      sessionToken,
+      onSessionRefused: () => void enqueue(() => expireSession(sessionToken)).catch(reportError),
     });
-    const store = await openLocalStore(services, credentials.userId);
-    return { ...credentials, api, store, sync: createSyncClient(services, store, api) };
+    const store = await openLocalStore(services, userId);
+    const sync = createSyncClient(services, store, api);
+    return { sessionToken, userId, provider, email, api, store, sync };
   }
 
   function activateAccount(account: Account): void {
@@ -74,61 +54,77 @@ export function createSession(services: SyncServices): Session {
     account.sync.start();
   }
 
-  async function openStoredAccount(): Promise<void> {
+  async function closeAccount(account: Account, status: 'signedOut' | 'expired'): Promise<void> {
+    state.setState({ status, account: null });
+    account.sync.stop();
+    await account.store.close();
+  }
+
+  async function expireSession(sessionToken: string): Promise<void> {
+    const { account } = state.getState();
+    if (account?.sessionToken !== sessionToken) return;
+    await closeAccount(account, 'expired');
+    await writeCredentials(secureStorage, account, 'expired');
+  }
+
+  async function finishSignOut(userId: string): Promise<void> {
+    await removeUserData(storage, userId);
+    await removeCredentials(secureStorage);
+  }
+
+  async function removeAccount(account: Account): Promise<void> {
+    await writeCredentials(secureStorage, account, 'signedOut');
+    await closeAccount(account, 'signedOut');
+    await finishSignOut(account.userId).catch(reportError);
+  }
+
+  async function restore(): Promise<Account | null> {
+    const { status, account } = state.getState();
+    if (status !== 'loading' && status !== 'unreadable') return account;
     try {
-      const stored = parseStoredJson(
-        credentialsSchema,
-        await secureStorage.readValue(CREDENTIALS_KEY),
-      );
-      if (stored && !stored.isExpired) activateAccount(await openAccount(stored));
-      else state.setState({ status: stored ? 'expired' : 'signedOut', account: null });
-      retryRevocations();
+      const stored = await readCredentials(secureStorage);
+      if (stored?.status === 'signedOut') await finishSignOut(stored.userId).catch(reportError);
+      if (stored?.status === 'signedIn') activateAccount(await openAccount(stored));
+      else state.setState({ status: stored?.status ?? 'signedOut', account: null });
+      revoker.revokePendingTokens();
     } catch (error) {
       reportError(error);
-      restoration = null;
       state.setState({ status: 'unreadable', account: null });
     }
+    return state.getState().account;
   }
 
-  function retryRevocations(): void {
-    if (connectivity.getValue()) revokePendingTokens(services).catch(reportError);
-  }
-  connectivity.subscribe(retryRevocations);
-
-  async function closeAccount(account: Account): Promise<void> {
-    await secureStorage.removeValue(CREDENTIALS_KEY);
-    state.setState({ status: 'signedOut', account: null });
-    await account.sync.stop();
-    await account.store.removeStoredData();
+  async function signIn(credentials: SignInResponse): Promise<void> {
+    const previousAccount = state.getState().account;
+    if (previousAccount) await closeAccount(previousAccount, 'expired');
+    const account = await openAccount(credentials);
+    await writeCredentials(secureStorage, credentials, 'signedIn');
+    await account.sync.syncNow();
+    activateAccount(account);
   }
 
-  async function runDeletion(): Promise<boolean> {
+  async function signOut(): Promise<void> {
+    const { account } = state.getState();
+    if (!account) return;
+    await revoker.addToken(account.sessionToken);
+    await removeAccount(account);
+    revoker.revokePendingTokens();
+  }
+
+  async function deleteAccount(): Promise<boolean> {
     const { account } = state.getState();
     if (!account) return false;
     const { isOk } = await account.api.request('DELETE', '/account');
-    if (isOk) await closeAccount(account);
+    if (isOk) await removeAccount(account);
     return isOk;
   }
 
+  // One transition runs at a time, so two stores never write the keys of the same account.
   return {
     state,
-    async restore() {
-      await (restoration ??= openStoredAccount());
-      return state.getState().account;
-    },
-    async signIn(credentials) {
-      const account = await openAccount(credentials);
-      await secureStorage.writeValue(CREDENTIALS_KEY, JSON.stringify(credentials));
-      await account.sync.syncNow();
-      activateAccount(account);
-    },
-    async signOut() {
-      const { account } = state.getState();
-      if (!account) return;
-      await addTokenToRevoke(services, account.sessionToken);
-      await closeAccount(account);
-      retryRevocations();
-    },
-    deleteAccount: () => (deletion = runDeletion()),
+    restore: () => enqueue(restore),
+    signIn: (credentials) => enqueue(() => signIn(credentials)),
+    signOut: () => enqueue(signOut),
+    deleteAccount: () => enqueue(deleteAccount),
   };
 }

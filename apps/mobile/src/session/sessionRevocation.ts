@@ -1,31 +1,51 @@
 import * as v from 'valibot';
 import type { SyncServices } from '../services/syncServices';
 import { parseStoredJson } from '../store/parseStoredJson';
+import { createTaskQueue } from '../store/taskQueue';
 import { createApiClient } from '../sync/apiClient';
 
 const PENDING_TOKENS_KEY = 'iou.tokensToRevoke';
 
-async function readPendingTokens({ secureStorage }: SyncServices): Promise<string[]> {
-  return (
-    parseStoredJson(v.array(v.string()), await secureStorage.readValue(PENDING_TOKENS_KEY)) ?? []
-  );
-}
-
 /** Keeps the token of an offline sign-out, because its session receives pushes until revoked. */
-export async function addTokenToRevoke(
-  services: SyncServices,
-  sessionToken: string,
-): Promise<void> {
-  const tokens = [...(await readPendingTokens(services)), sessionToken];
-  await services.secureStorage.writeValue(PENDING_TOKENS_KEY, JSON.stringify(tokens));
+interface TokenRevoker {
+  addToken: (sessionToken: string) => Promise<void>;
+  /** Also runs at each reconnection and foreground. */
+  revokePendingTokens: () => void;
 }
 
-export async function revokePendingTokens(services: SyncServices): Promise<void> {
-  for (const sessionToken of await readPendingTokens(services)) {
-    const api = createApiClient(services.network, { sessionToken });
-    const result = await api.request('DELETE', '/auth/session');
-    if (!result.isOk && result.code !== 'invalid_session') return;
-    const tokens = (await readPendingTokens(services)).filter((token) => token !== sessionToken);
-    await services.secureStorage.writeValue(PENDING_TOKENS_KEY, JSON.stringify(tokens));
+export function createTokenRevoker(services: SyncServices): TokenRevoker {
+  const { secureStorage, network, connectivity, foreground, reportError } = services;
+  const enqueue = createTaskQueue();
+
+  async function readTokens(): Promise<string[]> {
+    const text = await secureStorage.readValue(PENDING_TOKENS_KEY);
+    return parseStoredJson(v.array(v.string()), text) ?? [];
   }
+
+  function updateTokens(getNextTokens: (tokens: string[]) => string[]): Promise<void> {
+    return enqueue(async () => {
+      const tokens = getNextTokens(await readTokens());
+      await secureStorage.writeValue(PENDING_TOKENS_KEY, JSON.stringify(tokens));
+    });
+  }
+
+  async function sendRevocations(): Promise<void> {
+    for (const sessionToken of await readTokens()) {
+      const api = createApiClient(network, { sessionToken });
+      const result = await api.request('DELETE', '/auth/session');
+      if (!result.isOk && result.code !== 'invalid_session') return;
+      await updateTokens((tokens) => tokens.filter((token) => token !== sessionToken));
+    }
+  }
+
+  function revokePendingTokens(): void {
+    if (connectivity.getValue() && foreground.getValue()) sendRevocations().catch(reportError);
+  }
+
+  connectivity.subscribe(revokePendingTokens);
+  foreground.subscribe(revokePendingTokens);
+  return {
+    addToken: (sessionToken) => updateTokens((tokens) => [...tokens, sessionToken]),
+    revokePendingTokens,
+  };
 }

@@ -1,4 +1,4 @@
-import { mutationSchema, type QueuedMutation, type RejectionReason } from '@iou/core';
+import { idSchema, mutationSchema, type QueuedMutation, type RejectionReason } from '@iou/core';
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../services/storage';
 import { parseStoredJson } from './parseStoredJson';
@@ -21,12 +21,15 @@ interface StoredOutbox {
   lastSequenceNumber: number;
 }
 
-const queuedMutationFields = { id: v.string(), mutation: mutationSchema };
+const queuedMutationFields = { id: idSchema, mutation: mutationSchema };
 export const outboxEntrySchema = v.array(v.object(queuedMutationFields));
 const rejectionSchema = v.object({
   ...queuedMutationFields,
   reason: v.custom<RejectionReason>((reason) => typeof reason === 'string'),
 });
+
+/** At up to 3 bytes per code unit, an entry stays below the 2 MB that Android can read back. */
+export const MAX_OUTBOX_ENTRY_LENGTH = 650_000;
 
 const SEQUENCE_DIGIT_COUNT = 12;
 

@@ -1,16 +1,7 @@
-import {
-  createDataset,
-  getChangeParentId,
-  type Change,
-  type Dataset,
-  type Entitlement,
-  type Item,
-  type Profile,
-  type Tombstone,
-  type Workspace,
-} from '@iou/core';
+import { createDataset, getChangeParentId, type Change, type Dataset } from '@iou/core';
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../services/storage';
+import { addBucket, bucketSchema, buildBuckets, getBucketName } from './buckets';
 import { parseStoredJson } from './parseStoredJson';
 import { getUserKeyPrefix } from './storageKeys';
 
@@ -21,34 +12,29 @@ const cursorSchema = v.object({
 });
 export type Cursor = v.InferOutput<typeof cursorSchema>;
 
-/** The server's records as of `cursor`, which is `null` before the first pull. */
+/** The server's records as of `cursor`. */
 export interface Snapshot {
   dataset: Dataset;
+  /** `null` while `dataset` is incomplete: before the first pull, or with an unreadable bucket. */
   cursor: Cursor | null;
+  /** No record of `dataset` is newer than this server write, even when `cursor` is `null`. */
+  checkpoint: string | null;
 }
 
-interface Bucket {
-  profile?: Profile | null;
-  entitlement?: Entitlement | null;
-  workspaces: Workspace[];
-  items: Item[];
-  tombstones: Tombstone[];
+export interface PulledChanges {
+  changes: readonly Change[];
+  cursor: Cursor;
+  /** True when the pull started from version 0, so that `changes` replace the snapshot. */
+  isFullPull: boolean;
 }
 
-/** Checks only the outline, because validating every record would dominate the start-up time. */
-const bucketSchema = v.custom<Bucket>((value) => {
-  const { workspaces, items, tombstones } = Object(value) as Partial<Bucket>;
-  return [workspaces, items, tombstones].every(Array.isArray);
-});
-
-/** 256 buckets keep each value far below Android's row limit of 2 MB. */
-function getBucketName(parentId: string): string {
-  return parentId.slice(0, 2);
-}
-
-function getKeys(userId: string): { cursorKey: string; bucketPrefix: string } {
+function getKeys(userId: string): Record<'cursorKey' | 'checkpointKey' | 'bucketPrefix', string> {
   const prefix = getUserKeyPrefix(userId);
-  return { cursorKey: `${prefix}cursor`, bucketPrefix: `${prefix}bucket/` };
+  return {
+    cursorKey: `${prefix}cursor`,
+    checkpointKey: `${prefix}checkpoint`,
+    bucketPrefix: `${prefix}bucket/`,
+  };
 }
 
 async function listBucketKeys(storage: KeyValueStorage, userId: string): Promise<string[]> {
@@ -56,63 +42,51 @@ async function listBucketKeys(storage: KeyValueStorage, userId: string): Promise
   return (await storage.getKeys()).filter((key) => key.startsWith(bucketPrefix));
 }
 
-function buildBuckets(dataset: Dataset, bucketNames: Set<string>): Map<string, Bucket> {
-  const buckets = new Map<string, Bucket>();
-  for (const name of bucketNames) buckets.set(name, { workspaces: [], items: [], tombstones: [] });
-  const findBucket = (parentId: string): Bucket | undefined => buckets.get(getBucketName(parentId));
-
-  for (const item of dataset.items.values()) findBucket(item.id)?.items.push(item);
-  for (const entry of dataset.workspaces.values()) findBucket(entry.id)?.workspaces.push(entry);
-  for (const entry of dataset.tombstones.values())
-    findBucket(entry.parentId)?.tombstones.push(entry);
-  const userBucket = findBucket(dataset.userId);
-  if (userBucket) {
-    userBucket.profile = dataset.profile;
-    userBucket.entitlement = dataset.entitlement;
-  }
-  return buckets;
-}
-
-function addBucket(dataset: Dataset, bucket: Bucket): void {
-  dataset.profile ??= bucket.profile ?? null;
-  dataset.entitlement ??= bucket.entitlement ?? null;
-  for (const workspace of bucket.workspaces) dataset.workspaces.set(workspace.id, workspace);
-  for (const item of bucket.items) dataset.items.set(item.id, item);
-  for (const tombstone of bucket.tombstones) dataset.tombstones.set(tombstone.id, tombstone);
-}
-
 /** An unreadable bucket gives a `null` cursor, so that the next pull replaces the snapshot. */
 export async function readSnapshot(storage: KeyValueStorage, userId: string): Promise<Snapshot> {
   const bucketKeys = await listBucketKeys(storage, userId);
-  const { cursorKey } = getKeys(userId);
-  const values = new Map(await storage.readValues([cursorKey, ...bucketKeys]));
+  const { cursorKey, checkpointKey } = getKeys(userId);
+  const values = new Map(await storage.readValues([cursorKey, checkpointKey, ...bucketKeys]));
   const dataset = createDataset(userId);
   let cursor = parseStoredJson(cursorSchema, values.get(cursorKey));
+  const checkpoint =
+    parseStoredJson(v.string(), values.get(checkpointKey)) ?? cursor?.checkpoint ?? null;
   for (const key of bucketKeys) {
     const bucket = parseStoredJson(bucketSchema, values.get(key));
     if (bucket) addBucket(dataset, bucket);
     else cursor = null;
   }
-  return { dataset, cursor };
+  return { dataset, cursor, checkpoint };
 }
 
-/** The cursor goes first, so that it never describes buckets that are missing. */
-export async function removeSnapshot(storage: KeyValueStorage, userId: string): Promise<void> {
-  await storage.removeValues([getKeys(userId).cursorKey]);
-  await storage.removeValues(await listBucketKeys(storage, userId));
+/** The cursor must never describe buckets that are missing, so this precedes their removal. */
+export function removeCursor(storage: KeyValueStorage, userId: string): Promise<void> {
+  return storage.removeValues([getKeys(userId).cursorKey]);
 }
 
-/** Writes the buckets that `changes` touched, then the cursor, so a failure only repeats a pull. */
+/**
+ * Writes the checkpoint, the buckets that `changes` touched, then the cursor. A failure between
+ * two writes only repeats the pull, and the checkpoint covers every bucket that was written.
+ */
 export async function writeSnapshot(
   storage: KeyValueStorage,
-  { dataset, cursor }: Snapshot,
-  changes: readonly Change[],
+  dataset: Dataset,
+  { changes, cursor, isFullPull }: PulledChanges,
 ): Promise<void> {
-  const { cursorKey, bucketPrefix } = getKeys(dataset.userId);
+  const { cursorKey, checkpointKey, bucketPrefix } = getKeys(dataset.userId);
   const bucketNames = new Set(changes.map((change) => getBucketName(getChangeParentId(change))));
   const buckets = [...buildBuckets(dataset, bucketNames)];
+
+  if (isFullPull) await removeCursor(storage, dataset.userId);
+  await storage.writeValues([[checkpointKey, JSON.stringify(cursor.checkpoint)]]);
   await storage.writeValues(
     buckets.map(([name, bucket]) => [bucketPrefix + name, JSON.stringify(bucket)]),
   );
+  if (isFullPull) {
+    const storedKeys = await listBucketKeys(storage, dataset.userId);
+    await storage.removeValues(
+      storedKeys.filter((key) => !bucketNames.has(key.slice(bucketPrefix.length))),
+    );
+  }
   await storage.writeValues([[cursorKey, JSON.stringify(cursor)]]);
 }

@@ -1,5 +1,6 @@
 import type { ErrorResponse } from '@iou/core';
 import type { HttpResponse, Network } from '../services/network';
+import { readRetryAfterMs } from './backoff';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 
@@ -9,6 +10,8 @@ export interface ApiFailure {
   status: number | null;
   /** The server's error code, or else `network_failure`, `timeout` or `unexpected_response`. */
   code: string;
+  /** From the `Retry-After` header of a 429 or 503 response. */
+  retryAfterMs?: number;
 }
 
 export type ApiResult<Data> = { isOk: true; data: Data } | ApiFailure;
@@ -71,7 +74,8 @@ export function createApiClient(network: Network, credentials?: ApiCredentials):
       }
       const code = await readErrorCode(response);
       if (code === 'invalid_session') credentials?.onSessionRefused?.();
-      return { isOk: false, status: response.status, code };
+      const retryAfterMs = readRetryAfterMs(response);
+      return { isOk: false, status: response.status, code, retryAfterMs };
     } catch {
       const code = controller.signal.aborted ? 'timeout' : 'network_failure';
       return { isOk: false, status: null, code };

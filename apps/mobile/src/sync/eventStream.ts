@@ -3,7 +3,7 @@ import { createParser } from 'eventsource-parser';
 import type { Unsubscribe } from '../services/device';
 import type { Network } from '../services/network';
 import type { ApiClient } from './apiClient';
-import { getRetryDelayMs } from './backoff';
+import { getRetryDelayMs, readRetryAfterMs } from './backoff';
 
 /** The server sends a heartbeat every 25 s, so a longer silence means a dead connection. */
 const IDLE_TIMEOUT_MS = 60_000;
@@ -31,7 +31,8 @@ export function openEventStream(
     if (!isClosed) timer = setTimeout(callback, delayMs);
   }
 
-  async function readStream(): Promise<void> {
+  /** Resolves to the delay that a refusal asks for, if any. */
+  async function readStream(): Promise<number | undefined> {
     controller = new AbortController();
     setTimer(() => controller.abort(), IDLE_TIMEOUT_MS);
     const response = await network.fetch(`${api.baseUrl}/sync/events`, {
@@ -40,12 +41,15 @@ export function openEventStream(
       signal: controller.signal,
     });
     if (response.status === 401) handlers.onUnauthorized();
-    if (!response.ok || !response.body) return;
-    failureCount = 0;
+    if (!response.ok || !response.body) return readRetryAfterMs(response);
     handlers.onConnect();
 
     const parser = createParser({
-      onEvent: ({ data }) => handlers.onMessage(JSON.parse(data) as StreamMessage),
+      onEvent({ data }) {
+        // Not at the connection, or a stream that ends at once would reconnect without backoff.
+        failureCount = 0;
+        handlers.onMessage(JSON.parse(data) as StreamMessage);
+      },
     });
     const reader = response.body.getReader();
     const decoder = new TextDecoder();
@@ -53,17 +57,18 @@ export function openEventStream(
       setTimer(() => controller.abort(), IDLE_TIMEOUT_MS);
       parser.feed(decoder.decode(chunk.value, { stream: true }));
     }
+    return undefined;
   }
 
-  function scheduleReconnection(): void {
+  function scheduleReconnection(retryAfterMs?: number): void {
     controller.abort();
     failureCount += 1;
-    setTimer(connect, getRetryDelayMs(failureCount));
+    setTimer(connect, getRetryDelayMs(failureCount, retryAfterMs));
   }
 
   /** A stream that ends and a stream that fails need the same response. */
   function connect(): void {
-    readStream().then(scheduleReconnection, scheduleReconnection);
+    readStream().then(scheduleReconnection, () => scheduleReconnection());
   }
 
   connect();

@@ -21,8 +21,8 @@ export interface SyncClient {
   syncNow: () => Promise<boolean>;
   /** Syncs after each commit, stream message, reconnection and foreground, and retries forever. */
   start: () => void;
-  /** Nothing is written to the store after the returned promise resolves. */
-  stop: () => Promise<void>;
+  /** Final. A cycle that is active can still save its result, unless the store is closed. */
+  stop: () => void;
 }
 
 export function createSyncClient(
@@ -37,35 +37,38 @@ export function createSyncClient(
     lastSyncedAt: null,
   }));
   let isStopped = false;
-  let lastSave: Promise<unknown> = Promise.resolve();
+  /** True from a response with `Retry-After` until its retry. Only `syncNow` overrides it. */
+  let isThrottled = false;
   let activeCycle = Promise.resolve(true);
   let queuedCycle: Promise<boolean> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let closeStream: Unsubscribe | undefined;
   let subscriptions: Unsubscribe[] = [];
 
-  const runSyncCycle = createSyncCycle(services, api, store.state, async (result) => {
-    if (isStopped) return;
-    const save = store.saveSyncResult(result);
-    lastSave = Promise.allSettled([save]);
-    await save;
-  });
+  const runSyncCycle = createSyncCycle(services, api, store);
+
+  function scheduleRetry(failureCount: number, retryAfterMs: number | undefined): void {
+    if (subscriptions.length === 0) return;
+    isThrottled = retryAfterMs !== undefined;
+    retryTimer = setTimeout(() => void syncNow(), getRetryDelayMs(failureCount, retryAfterMs));
+  }
 
   async function runCycle(): Promise<boolean> {
     queuedCycle = null;
     if (isStopped) return false;
     clearTimeout(retryTimer);
+    isThrottled = false;
     state.setState({ isSyncing: true });
     try {
       await runSyncCycle();
       state.setState({ isSyncing: false, failureCount: 0, lastSyncedAt: clock.getTime() });
       return true;
     } catch (error) {
-      if (!(error instanceof SyncRequestError)) reportError(error);
+      const failure = error instanceof SyncRequestError ? error.failure : null;
+      if (!failure) reportError(error);
       const failureCount = state.getState().failureCount + 1;
       state.setState({ isSyncing: false, failureCount });
-      if (subscriptions.length > 0)
-        retryTimer = setTimeout(requestSync, getRetryDelayMs(failureCount));
+      scheduleRetry(failureCount, failure?.retryAfterMs);
       return false;
     }
   }
@@ -77,13 +80,13 @@ export function createSyncClient(
   }
 
   function requestSync(): void {
-    void syncNow();
+    if (!isThrottled) void syncNow();
   }
 
   /** Waits for the active cycle, whose own push causes a message that needs no further pull. */
   async function pullUpTo(version: number): Promise<void> {
     await activeCycle;
-    if (version !== store.state.getState().snapshot.cursor?.version) await syncNow();
+    if (version !== store.state.getState().snapshot.cursor?.version) requestSync();
   }
 
   function reconnect(): void {
@@ -111,12 +114,11 @@ export function createSyncClient(
       ];
       reconnect();
     },
-    async stop() {
+    stop() {
       isStopped = true;
       for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
       closeStream?.();
       clearTimeout(retryTimer);
-      await lastSave;
     },
   };
 }

@@ -7,18 +7,17 @@ import {
   type QueuedMutation,
   type RejectionReason,
 } from '@iou/core';
-import type { StoreApi } from 'zustand/vanilla';
 import type { SyncServices } from '../services/syncServices';
-import type { LocalState, SyncResult } from '../store/localStore';
+import type { LocalStore } from '../store/localStore';
 import type { Cursor } from '../store/snapshotStorage';
-import type { ApiClient, ApiResult } from './apiClient';
+import type { ApiClient, ApiFailure, ApiResult } from './apiClient';
 
 /** Long enough for a full batch or page on a slow mobile connection. */
 const SYNC_TIMEOUT_MS = 120_000;
 
 export class SyncRequestError extends Error {
-  constructor(readonly code: string) {
-    super(`A sync request failed with code "${code}"`);
+  constructor(readonly failure: ApiFailure) {
+    super(`A sync request failed with code "${failure.code}"`);
   }
 }
 
@@ -32,7 +31,7 @@ interface Progress {
 }
 
 function unwrapResult<Data>(result: ApiResult<Data>): Data {
-  if (!result.isOk) throw new SyncRequestError(result.code);
+  if (!result.isOk) throw new SyncRequestError(result);
   return result.data;
 }
 
@@ -40,27 +39,36 @@ function unwrapResult<Data>(result: ApiResult<Data>): Data {
 export function createSyncCycle(
   { clock, idGenerator }: Pick<SyncServices, 'clock' | 'idGenerator'>,
   api: ApiClient,
-  localState: StoreApi<LocalState>,
-  saveResult: (result: SyncResult) => Promise<void>,
+  store: LocalStore,
 ): () => Promise<void> {
-  let progress = startProgress(localState.getState().snapshot.cursor?.checkpoint ?? null);
+  let progress = startProgress(store.state.getState().snapshot.checkpoint);
 
   function startProgress(checkpoint: string | null): Progress {
     return { checkpoint, resultsByMutationId: new Map(), recoveryMutations: null };
   }
 
+  /** Halves a batch that is too large, because a reverse proxy can have a lower body limit. */
+  async function pushBatch(mutations: QueuedMutation[]): Promise<void> {
+    const body = { checkpoint: progress.checkpoint, mutations };
+    const options = { body, timeoutMs: SYNC_TIMEOUT_MS };
+    const result = await api.request<PushResponse>('POST', '/sync/push', options);
+    if (!result.isOk && result.status === 413 && mutations.length > 1) {
+      const middleIndex = Math.floor(mutations.length / 2);
+      await pushBatch(mutations.slice(0, middleIndex));
+      await pushBatch(mutations.slice(middleIndex));
+      return;
+    }
+    const { checkpoint, results } = unwrapResult(result);
+    progress.checkpoint = checkpoint;
+    for (const { id, rejectionReason } of results) {
+      progress.resultsByMutationId.set(id, rejectionReason);
+    }
+  }
+
   async function pushMutations(mutations: readonly QueuedMutation[]): Promise<void> {
     const unconfirmed = mutations.filter(({ id }) => !progress.resultsByMutationId.has(id));
     for (let index = 0; index < unconfirmed.length; index += MAX_PUSH_MUTATION_COUNT) {
-      const batch = unconfirmed.slice(index, index + MAX_PUSH_MUTATION_COUNT);
-      const body = { checkpoint: progress.checkpoint, mutations: batch };
-      const { checkpoint, results } = unwrapResult(
-        await api.request<PushResponse>('POST', '/sync/push', { body, timeoutMs: SYNC_TIMEOUT_MS }),
-      );
-      progress.checkpoint = checkpoint;
-      for (const { id, rejectionReason } of results) {
-        progress.resultsByMutationId.set(id, rejectionReason);
-      }
+      await pushBatch(unconfirmed.slice(index, index + MAX_PUSH_MUTATION_COUNT));
     }
   }
 
@@ -84,9 +92,12 @@ export function createSyncCycle(
   }
 
   async function pushAndPull(): Promise<void> {
-    const { outbox: pushedEntries, snapshot } = localState.getState();
-    const mutations = pushedEntries.flatMap((entry) => entry.mutations);
-    await pushMutations([...(progress.recoveryMutations ?? []), ...mutations]);
+    const { outbox: pushedEntries, snapshot } = store.state.getState();
+    const mutations = [
+      ...(progress.recoveryMutations ?? []),
+      ...pushedEntries.flatMap((entry) => entry.mutations),
+    ];
+    await pushMutations(mutations);
 
     const afterVersion = progress.recoveryMutations ? 0 : (snapshot.cursor?.version ?? 0);
     const { changes, cursor } = await pullChanges(afterVersion);
@@ -94,7 +105,7 @@ export function createSyncCycle(
       const reason = progress.resultsByMutationId.get(queued.id);
       return reason ? [{ ...queued, reason }] : [];
     });
-    await saveResult({
+    await store.saveSyncResult({
       pushedEntries,
       rejections,
       changes,
@@ -104,9 +115,9 @@ export function createSyncCycle(
     progress = startProgress(cursor.checkpoint);
   }
 
-  /** The stored cursor stays invalid until the recovery is saved, so a restart repeats it. */
+  /** The stored checkpoint stays invalid until the recovery is saved, so a restart repeats it. */
   function startRecovery(): void {
-    const recoveryMutations = buildRecoveryMutations(localState.getState().snapshot.dataset).map(
+    const recoveryMutations = buildRecoveryMutations(store.state.getState().snapshot.dataset).map(
       (mutation) => ({ id: idGenerator.createId(), mutation }),
     );
     progress = { ...startProgress(null), recoveryMutations };
@@ -116,7 +127,8 @@ export function createSyncCycle(
     try {
       await pushAndPull();
     } catch (error) {
-      if (!(error instanceof SyncRequestError) || error.code !== 'unknown_checkpoint') throw error;
+      const code = error instanceof SyncRequestError ? error.failure.code : null;
+      if (code !== 'unknown_checkpoint') throw error;
       startRecovery();
       await pushAndPull();
     }

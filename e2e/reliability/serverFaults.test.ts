@@ -1,0 +1,113 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { listen } from '../../apps/server/src/http/listen';
+import { startServerProcess } from '../../apps/server/test/startServerProcess';
+import { createTestUser } from '../../apps/server/test/testUser';
+import { startDatabaseProxy } from './support/databaseProxy';
+import { buildPaymentAction, pollUntil, startDevicePair } from './support/device';
+import { cloneDatabase, startLocalServer, suspendWrites } from './support/environment';
+
+async function startProcess(databaseUrl: string, port?: number) {
+  const serverProcess = await startServerProcess(databaseUrl, { port });
+  onTestFinished(serverProcess.kill);
+  return serverProcess;
+}
+
+test('stores a payment once when the server is killed in mid-push', async () => {
+  const databaseUrl = await cloneDatabase();
+  const server = await startLocalServer(databaseUrl);
+  const killed = await startProcess(databaseUrl);
+  const { phone, tablet, item } = await startDevicePair(server.services, killed.url, server.url);
+  const writes = await suspendWrites(databaseUrl);
+  await phone.commit(buildPaymentAction(item));
+  await writes.waitForWrite();
+
+  await killed.kill();
+  await writes.resume();
+  await startLocalServer(databaseUrl, killed.port);
+
+  await pollUntil(() => phone.getState().outbox).toEqual([]);
+  await pollUntil(() => tablet.getItem(item.id)?.payments).toHaveLength(1);
+});
+
+test('streams a change to a device on another server process', async () => {
+  const databaseUrl = await cloneDatabase();
+  const server = await startLocalServer(databaseUrl);
+  const other = await startProcess(databaseUrl);
+  const { phone, tablet, item } = await startDevicePair(server.services, server.url, other.url);
+
+  await phone.commit(buildPaymentAction(item));
+  await tablet.commit(buildPaymentAction(item));
+
+  await pollUntil(() => tablet.getItem(item.id)?.payments).toHaveLength(2);
+  await pollUntil(() => phone.getItem(item.id)?.payments).toHaveLength(2);
+});
+
+test('stores a payment once when the database connection is cut in mid-push', async () => {
+  const databaseUrl = await cloneDatabase();
+  const proxy = await startDatabaseProxy(databaseUrl);
+  const server = await startLocalServer(proxy.url);
+  const { phone, tablet, item } = await startDevicePair(server.services, server.url);
+  const writes = await suspendWrites(databaseUrl);
+  await phone.commit(buildPaymentAction(item));
+  await writes.waitForWrite();
+
+  proxy.cut();
+  await pollUntil(() => phone.getAccount().sync.state.getState().failureCount).toBeGreaterThan(1);
+  await writes.resume();
+  proxy.restore();
+
+  await pollUntil(() => phone.getState().outbox).toEqual([]);
+  await pollUntil(() => tablet.getItem(item.id)?.payments).toHaveLength(1);
+});
+
+test('delivers a change that was made while the LISTEN connection was cut', async () => {
+  const databaseUrl = await cloneDatabase();
+  const proxy = await startDatabaseProxy(databaseUrl);
+  const [server, cut] = [await startLocalServer(databaseUrl), await startLocalServer(proxy.url)];
+  const { phone, tablet, item } = await startDevicePair(server.services, server.url, cut.url);
+  await tablet.syncNow();
+
+  proxy.cut();
+  await phone.commit(buildPaymentAction(item));
+  await phone.syncNow();
+  proxy.restore();
+
+  await pollUntil(() => tablet.getItem(item.id)?.payments).toHaveLength(1);
+});
+
+test('runs jobs again after the database connection is restored', async () => {
+  const proxy = await startDatabaseProxy(await cloneDatabase());
+  const server = await startLocalServer(proxy.url);
+  const { request } = await createTestUser(server);
+  const recipients: string[] = [];
+  server.services.mailer.sendMail = async ({ to }) => void recipients.push(to);
+  proxy.cut();
+  await request.get('/health').expect(503);
+
+  proxy.restore();
+  await request.post('/auth/email/code').send({ email: 'a@example.com', locale: 'en' }).expect(204);
+
+  await pollUntil(() => recipients).toEqual(['a@example.com']);
+});
+
+test('finishes an active push at shutdown, with event streams open', async () => {
+  const databaseUrl = await cloneDatabase();
+  const server = await startLocalServer(databaseUrl);
+  const { item, subject } = await startDevicePair(server.services, server.url);
+  const user = await createTestUser(server, { subject });
+  const writes = await suspendWrites(databaseUrl);
+  const push = user.push([{ type: 'deleteItem', itemId: item.id }]);
+  await writes.waitForWrite();
+
+  const closing = server.close();
+  await writes.resume();
+  await closing;
+
+  expect((await push).results).toMatchObject([{ rejectionReason: null }]);
+});
+
+test('ends a request that outlasts the shutdown timeout', async () => {
+  const listener = await listen(() => void listener.close(10), { host: '127.0.0.1', port: 0 });
+
+  await expect(fetch(`http://127.0.0.1:${listener.port}`)).rejects.toThrow();
+});

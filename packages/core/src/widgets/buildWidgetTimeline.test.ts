@@ -34,6 +34,13 @@ test('lists upcoming items after due ones, by their next reminder', () => {
   expect(getDayCounts(buildWidgetTimeline(items, TODAY, 'pro')[0])).toEqual([4, 2, 40]);
 });
 
+test('schedules the same item again for another tier', () => {
+  const item = buildAgedItem(6, { events: [buildNudgeEvent(TODAY)] });
+  buildWidgetTimeline([item], TODAY, 'free');
+
+  expect(buildWidgetTimeline([item], TODAY, 'pro').at(-1).dueCount).toBe(1);
+});
+
 test('omits resolved items', () => {
   expect(buildWidgetTimeline([buildResolvedItem()], TODAY, 'pro')[0].topItems).toEqual([]);
 });

@@ -28,9 +28,18 @@ interface ScheduledItem {
   firstDueDate: CalendarDate;
 }
 
+/** The timeline is rebuilt after every change, which replaces few of the items. */
+const scheduleCache = new WeakMap<Item, ScheduledItem & { today: CalendarDate; tier: Tier }>();
+
 function scheduleItem(item: Item, today: CalendarDate, tier: Tier): ScheduledItem {
+  const cached = scheduleCache.get(item);
+  if (cached?.today === today && cached.tier === tier) return cached;
+
   const state = getReminderState(item, { today, tier, hasDigestTimePassed: true });
-  return { item, firstDueDate: state.isDue ? today : (state.nextReminderDate ?? NEVER) };
+  const firstDueDate = state.isDue ? today : (state.nextReminderDate ?? NEVER);
+  const scheduledItem = { item, firstDueDate, today, tier };
+  scheduleCache.set(item, scheduledItem);
+  return scheduledItem;
 }
 
 function compareAscending(first: string, second: string): number {

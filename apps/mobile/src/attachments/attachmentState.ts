@@ -25,7 +25,7 @@ export interface Photo {
   upload: UploadState | { status: 'waiting' } | null;
 }
 
-export function hasRecord(item: Item | undefined, attachmentId: string): boolean {
+function hasRecord(item: Item | undefined, attachmentId: string): boolean {
   return item?.attachments.some(({ id }) => id === attachmentId) ?? false;
 }
 

@@ -27,8 +27,8 @@ export function describeWaitingTime(item: Item, today: CalendarDate, language: L
   const dayCount = countWaitingDays(item, today);
   return language.i18n._(
     item.direction === 'payable'
-      ? msg`${plural(dayCount, { one: 'Open # day', other: 'Open # days' })}`
-      : msg`${plural(dayCount, { one: 'Waiting # day', other: 'Waiting # days' })}`,
+      ? msg({ message: plural(dayCount, { one: 'Open # day', other: 'Open # days' }) })
+      : msg({ message: plural(dayCount, { one: 'Waiting # day', other: 'Waiting # days' }) }),
   );
 }
 
@@ -67,7 +67,9 @@ function describeNudge(nudgeDate: CalendarDate, today: CalendarDate, { i18n }: L
   const dayCount = countDaysBetween(nudgeDate, today);
   if (dayCount <= 0) return i18n._(msg`Nudged today`);
   if (dayCount === 1) return i18n._(msg`Nudged yesterday`);
-  return i18n._(msg`${plural(dayCount, { one: 'Nudged # day ago', other: 'Nudged # days ago' })}`);
+  return i18n._(
+    msg({ message: plural(dayCount, { one: 'Nudged # day ago', other: 'Nudged # days ago' }) }),
+  );
 }
 
 /** The caption under the waiting time: what happens next, or why the item is due. */

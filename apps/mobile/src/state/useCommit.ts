@@ -1,4 +1,4 @@
-import { undoAction, type CompletedAction } from '@iou/core';
+import { undoAction } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import { useCallback } from 'react';
 import { useServices } from '../services/useServices';
@@ -38,7 +38,7 @@ export function useCommit(): Commit {
         return false;
       }
 
-      const action: CompletedAction = result.action;
+      const { action } = result;
       const undo = (): Promise<boolean> =>
         commit((context, dataset) => undoAction(action, dataset, context));
       if (confirmation ?? undoMessage) haptics.play('success');

@@ -22,7 +22,12 @@ export function SyncNotice(): ReactNode {
   );
 
   if (problemCount > 0) {
-    const message = t`${plural(problemCount, { one: '# change couldn’t be synced', other: '# changes couldn’t be synced' })}`;
+    const message = t({
+      message: plural(problemCount, {
+        one: '# change couldn’t be synced',
+        other: '# changes couldn’t be synced',
+      }),
+    });
     return (
       <Banner
         icon={CircleAlert}
@@ -35,12 +40,22 @@ export function SyncNotice(): ReactNode {
   if (!isOnline) {
     const message =
       changeCount > 0
-        ? t`${plural(changeCount, { one: 'Offline · # change will sync later', other: 'Offline · # changes will sync later' })}`
+        ? t({
+            message: plural(changeCount, {
+              one: 'Offline · # change will sync later',
+              other: 'Offline · # changes will sync later',
+            }),
+          })
         : t`Offline · changes will sync later`;
     return <Banner icon={CloudOff} tint="neutral" message={message} />;
   }
   if (!isFailing || changeCount === 0) return null;
-  const message = t`${plural(changeCount, { one: '# change not synced yet', other: '# changes not synced yet' })}`;
+  const message = t({
+    message: plural(changeCount, {
+      one: '# change not synced yet',
+      other: '# changes not synced yet',
+    }),
+  });
   return (
     <Banner
       icon={CloudOff}

@@ -25,7 +25,7 @@ function SnoozeMenu({ item }: { item: Item }): ReactNode {
           <Row
             key={dayCount}
             icon={AlarmClock}
-            label={t`${plural(dayCount, { one: '# day', other: '# days' })}`}
+            label={t({ message: plural(dayCount, { one: '# day', other: '# days' }) })}
             trailing={
               <Text variant="secondary" color="textSecondary">
                 {formatRelativeDate(addDays(today, dayCount), today)}

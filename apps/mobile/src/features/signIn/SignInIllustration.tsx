@@ -42,7 +42,7 @@ export function SignInIllustration(): ReactNode {
   const { t } = useLingui();
   const { formatMoney } = useFormatter();
   const describeWait = (dayCount: number): string =>
-    t`${plural(dayCount, { one: 'Waiting # day', other: 'Waiting # days' })}`;
+    t({ message: plural(dayCount, { one: 'Waiting # day', other: 'Waiting # days' }) });
   const loan = formatMoney({ amountMinorUnits: 60_00, currency: 'USD' });
   const refund = formatMoney({ amountMinorUnits: 249_99, currency: 'USD' });
   return (

@@ -1,10 +1,18 @@
 import { undoAction } from '@iou/core';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useCallback } from 'react';
 import { useServices } from '../services/useServices';
 import type { BuildMutations } from '../store/localStore';
 import { useAccount } from './contexts';
 import { useUndoOfferStore } from './undoOffer';
+
+const INVALID_INPUT_MESSAGE = msg`Not saved. Check the details and try again.`;
+const FAILURE_MESSAGES: Partial<Record<string, MessageDescriptor>> = {
+  storage_failure: msg`Not saved. Free up space and try again.`,
+  limit_exceeded: msg`Not saved. This is more than the app can store.`,
+};
 
 export interface CommitFeedback {
   /** Shown as a toast after the write. */
@@ -20,7 +28,7 @@ export type Commit = (
 ) => Promise<boolean>;
 
 export function useCommit(): Commit {
-  const { t } = useLingui();
+  const { i18n } = useLingui();
   const { store } = useAccount();
   const { toaster, haptics } = useServices();
   const undoOfferStore = useUndoOfferStore();
@@ -30,11 +38,7 @@ export function useCommit(): Commit {
       const result = await store.commit(buildMutations);
       if (!result.isSaved) {
         haptics.play('error');
-        toaster.showError(
-          result.reason === 'storage_failure'
-            ? t`Not saved. Free up space and try again.`
-            : t`Not saved. Check the details and try again.`,
-        );
+        toaster.showError(i18n._(FAILURE_MESSAGES[result.reason] ?? INVALID_INPUT_MESSAGE));
         return false;
       }
 
@@ -46,6 +50,6 @@ export function useCommit(): Commit {
       if (undoMessage) undoOfferStore.setState({ offer: { message: undoMessage, undo } });
       return true;
     },
-    [store, toaster, haptics, undoOfferStore, t],
+    [store, toaster, haptics, undoOfferStore, i18n],
   );
 }

@@ -42,7 +42,9 @@ export function ImportOutcome({ run, onUndo }: ImportOutcomeProps): ReactNode {
       <EmptyState
         icon={isComplete ? Check : TriangleAlert}
         tint={isComplete ? 'primary' : 'warning'}
-        title={t`${plural(itemCount, { one: '# item imported', other: '# items imported' })}`}
+        title={t({
+          message: plural(itemCount, { one: '# item imported', other: '# items imported' }),
+        })}
         message={
           isComplete
             ? t`We’ll remind you about the open ones.`

@@ -50,7 +50,7 @@ export function ImportPreview({ onImport, ...controls }: ImportPreviewProps): Re
   function getButtonLabel(): string {
     if (needsDateOrder) return t`Choose the date above`;
     if (itemCount === 0) return t`Nothing to import`;
-    return t`${plural(itemCount, { one: 'Import # item', other: 'Import # items' })}`;
+    return t({ message: plural(itemCount, { one: 'Import # item', other: 'Import # items' }) });
   }
 
   return (

@@ -58,7 +58,12 @@ function PreviewNotices({
         <Banner
           icon={Check}
           tint="primary"
-          message={t`${plural(duplicateCount, { one: 'Skipping # item you already have.', other: 'Skipping # items you already have.' })}`}
+          message={t({
+            message: plural(duplicateCount, {
+              one: 'Skipping # item you already have.',
+              other: 'Skipping # items you already have.',
+            }),
+          })}
         />
       )}
     </>

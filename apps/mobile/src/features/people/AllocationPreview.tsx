@@ -42,7 +42,7 @@ export function AllocationPreview({
         ))}
         {itemCount > 0 && (
           <Row
-            label={t`${plural(itemCount, { one: '# more item', other: '# more items' })}`}
+            label={t({ message: plural(itemCount, { one: '# more item', other: '# more items' }) })}
             color="textSecondary"
           />
         )}

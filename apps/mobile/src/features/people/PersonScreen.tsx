@@ -43,7 +43,12 @@ function PersonActions({ person }: { person: Person }): ReactNode {
           label={
             itemCount === 1
               ? t`Nudge`
-              : t`${plural(itemCount, { one: 'Nudge about # item', other: 'Nudge about # items' })}`
+              : t({
+                  message: plural(itemCount, {
+                    one: 'Nudge about # item',
+                    other: 'Nudge about # items',
+                  }),
+                })
           }
           icon={Send}
           onPress={() => router.push(`/nudge?itemIds=${itemIds.join(',')}`)}

@@ -15,7 +15,12 @@ export function describeSettlementTime(person: Person, { i18n }: Language): stri
   if (dayCount === null) return null;
   if (dayCount === 0) return i18n._(msg`Usually settles the same day`);
   return i18n._(
-    msg({ message: plural(dayCount, { one: 'Usually settles in # day', other: 'Usually settles in # days' }) }),
+    msg({
+      message: plural(dayCount, {
+        one: 'Usually settles in # day',
+        other: 'Usually settles in # days',
+      }),
+    }),
   );
 }
 
@@ -36,7 +41,7 @@ export function describeActivity(person: Person, today: CalendarDate, language: 
   return i18n._(
     itemCount === 1
       ? msg({ message: plural(dayCount, { one: '1 open · # day', other: '1 open · # days' }) })
-      : msg({ message: plural(itemCount, { one: '# open', other: '# open' })} · ${plural(dayCount, { one: 'longest # day', other: 'longest # days' }) }),
+      : msg`${plural(itemCount, { one: '# open', other: '# open' })} · ${plural(dayCount, { one: 'longest # day', other: 'longest # days' })}`,
   );
 }
 
@@ -53,9 +58,13 @@ export function describeBalances(
   const [payableText, ...otherPayables] = payableTexts;
   const describeFurtherAmount = (amount: string): string => i18n._(msg`and ${amount}`);
   const describeLent = (itemCount: number): string =>
-    i18n._(msg({ message: plural(itemCount, { one: '# item borrowed', other: '# items borrowed' }) }));
+    i18n._(
+      msg({ message: plural(itemCount, { one: '# item borrowed', other: '# items borrowed' }) }),
+    );
   const describeBorrowed = (itemCount: number): string =>
-    i18n._(msg({ message: plural(itemCount, { one: '# item to return', other: '# items to return' }) }));
+    i18n._(
+      msg({ message: plural(itemCount, { one: '# item to return', other: '# items to return' }) }),
+    );
   const lentCaptions = receivable.objectCount > 0 ? [describeLent(receivable.objectCount)] : [];
   const borrowedCaptions = payable.objectCount > 0 ? [describeBorrowed(payable.objectCount)] : [];
 

@@ -73,6 +73,10 @@ export default defineConfig(
           allowTypeImports: true,
           message: 'Import each icon from lucide-react-native/icons/<name>; the root adds 2 MB.',
         },
+        ...['zod', 'zod/mini', '@hookform/resolvers/zod'].map((name) => ({
+          name,
+          message: 'Use zod/v3 and standardSchemaResolver; Zod 4 adds over 1 MB of locales.',
+        })),
       ],
     },
   },

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { Button } from './Button';
 import { goBack } from './goBack';
 import { ScrollBody } from './ScrollBody';
@@ -14,7 +14,7 @@ interface NameSheetProps extends Pick<TextFieldProps, 'placeholder' | 'hint' | '
   title: string;
   initialName: string;
   maxLength: number;
-  schema: z.ZodString;
+  schema: z.ZodType<string>;
   /** Resolves to false when nothing was stored, which keeps the sheet open. */
   onSave: (name: string) => Promise<boolean>;
 }
@@ -30,7 +30,7 @@ export function NameSheet({
   const { t } = useLingui();
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { name: initialName },
-    resolver: zodResolver(z.object({ name: schema })),
+    resolver: standardSchemaResolver(z.object({ name: schema })),
   });
   const { field, fieldState } = useController({ control, name: 'name' });
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);

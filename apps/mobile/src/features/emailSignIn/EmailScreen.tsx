@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { isEmailAddress, removeBidiControls } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
 import { SignInStep } from './SignInStep';
@@ -15,12 +15,11 @@ export function EmailScreen(): ReactNode {
   const { requestCode } = useEmailSignIn();
   const emailSchema = z
     .string()
-    .overwrite(removeBidiControls)
-    .trim()
+    .transform((text) => removeBidiControls(text).trim())
     .refine(isEmailAddress, t`Enter an email address like name@example.com.`);
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { email: '' },
-    resolver: zodResolver(z.object({ email: emailSchema })),
+    resolver: standardSchemaResolver(z.object({ email: emailSchema })),
   });
   const { field, fieldState } = useController({ control, name: 'email' });
 

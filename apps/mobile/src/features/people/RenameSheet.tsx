@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   findPerson,
   getPersonKey,
@@ -11,7 +11,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { Button } from '../../components/Button';
 import { FieldRow } from '../../components/FieldRow';
 import { PickerSheet } from '../../components/PickerSheet';
@@ -35,10 +35,10 @@ export function RenameSheet({ person, onDismiss }: RenameSheetProps): ReactNode 
   const commitInChunks = useChunkedCommit();
   const nameSchema = z
     .string()
-    .overwrite((name) => removeUnstorableCharacters(name).trim())
+    .transform((name) => removeUnstorableCharacters(name).trim())
     .refine((name) => getPersonKey(name) !== '', t`Enter a name.`);
   const form = useForm({
-    resolver: zodResolver(z.object({ name: nameSchema })),
+    resolver: standardSchemaResolver(z.object({ name: nameSchema })),
     defaultValues: { name: person.name },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'name' });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   addAllocatedPayments,
   allocatePayment,
@@ -14,7 +14,7 @@ import {
 } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { goBack } from '../../components/goBack';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useLanguage } from '../../i18n/language';
@@ -64,7 +64,7 @@ export function usePersonPaymentForm(
     if (message) context.addIssue({ code: 'custom', path: ['amountText'], message });
   });
   const form = useForm<PaymentValues>({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: {
       amountText: '',
       currency: initialCurrency,

@@ -1,12 +1,12 @@
 import { MAX_LENGTHS, removeUnstorableCharacters } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { NameSheet } from '../../components/NameSheet';
 import { useProfile } from '../../state/useLocalState';
 import { useUpdateProfile } from './useUpdateProfile';
 
-const displayNameSchema = z.string().overwrite(removeUnstorableCharacters).trim();
+const displayNameSchema = z.string().transform((text) => removeUnstorableCharacters(text).trim());
 
 export function DisplayNameSheet(): ReactNode {
   const { t } = useLingui();

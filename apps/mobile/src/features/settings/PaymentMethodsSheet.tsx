@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   MAX_LENGTHS,
   parsePaymentIdentifier,
@@ -64,7 +64,7 @@ export function PaymentMethodsSheet(): ReactNode {
   const updateProfile = useUpdateProfile();
   const { control, formState, handleSubmit } = useForm({
     defaultValues: toFormValues(useProfile().paymentMethods),
-    resolver: zodResolver(buildFormSchema(i18n)),
+    resolver: standardSchemaResolver(buildFormSchema(i18n)),
     mode: 'onTouched',
   });
   const { field: bankDetailsField } = useController({ control, name: 'bankDetails' });

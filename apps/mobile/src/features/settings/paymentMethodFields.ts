@@ -6,7 +6,7 @@ import {
 } from '@iou/core';
 import type { I18n, MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export type PaymentMethodValues = Record<keyof PaymentMethods, string>;
 
@@ -57,8 +57,12 @@ export function toFormValues(methods: PaymentMethods): PaymentMethodValues {
 }
 
 /** An empty field becomes `null`, which removes the method. */
-export function buildFormSchema(i18n: I18n): z.ZodType<PaymentMethods, PaymentMethodValues> {
-  function buildIdentifierSchema(type: PaymentIdentifierType): z.ZodType<string | null, string> {
+export function buildFormSchema(
+  i18n: I18n,
+): z.ZodType<PaymentMethods, z.ZodTypeDef, PaymentMethodValues> {
+  function buildIdentifierSchema(
+    type: PaymentIdentifierType,
+  ): z.ZodType<string | null, z.ZodTypeDef, string> {
     return z
       .string()
       .trim()

@@ -1,7 +1,7 @@
 import { MAX_LENGTHS, normalizeText, removeUnstorableCharacters, type Workspace } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { NameSheet } from '../../components/NameSheet';
 import { useWorkspaceOptions } from '../../state/useWorkspaces';
 
@@ -22,9 +22,8 @@ export function WorkspaceNameSheet({
     .map(({ label }) => normalizeText(label));
   const schema = z
     .string()
-    .overwrite(removeUnstorableCharacters)
-    .trim()
-    .min(1, t`Give the workspace a name.`)
+    .transform((text) => removeUnstorableCharacters(text).trim())
+    .refine((name) => name !== '', t`Give the workspace a name.`)
     .refine(
       (name) => !otherNames.includes(normalizeText(name)),
       t`You already have a workspace with this name.`,

@@ -1,6 +1,5 @@
 import { isCurrencyLocked, validateEditedAmount, type Item } from '@iou/core';
 import { msg } from '@lingui/core/macro';
-import * as z from 'zod/mini';
 import type { Language } from '../../i18n/language';
 import { getAmountErrorMessage } from '../amountErrors';
 import { itemFormValuesSchema, type ItemFormValues } from './itemFormValues';
@@ -31,17 +30,15 @@ export function getItemFormErrors(
 ): ItemFormErrors {
   const { i18n } = language;
   const amountError = getAmountError(values, item, language);
-  const schema = itemFormValuesSchema.check(
-    z.refine(
+  const schema = itemFormValuesSchema
+    .refine(
       ({ personName, title, amountText }) => `${personName}${title}${amountText}`.trim() !== '',
-      {
-        path: ['personName'],
-        error: i18n._(msg`Say who or what you’re waiting on.`),
-      },
-    ),
-    z.refine(() => amountError === undefined, { path: ['amountText'], error: amountError }),
-  );
-  const result = schema.safeParse(values, { error: () => i18n._(msg`This value can’t be saved.`) });
+      { path: ['personName'], message: i18n._(msg`Say who or what you’re waiting on.`) },
+    )
+    .refine(() => amountError === undefined, { path: ['amountText'], message: amountError });
+  const result = schema.safeParse(values, {
+    errorMap: () => ({ message: i18n._(msg`This value can’t be saved.`) }),
+  });
   return Object.fromEntries(
     result.error?.issues.map(({ path, message }) => [String(path[0]), message]) ?? [],
   );

@@ -12,13 +12,13 @@ import {
   type CurrencyCode,
   type ItemDraft,
 } from '@iou/core';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { Language } from '../../i18n/language';
 
-const calendarDateSchema = z.string().check(z.refine(isCalendarDate));
+const calendarDateSchema = z.string().refine(isCalendarDate);
 
-function buildTextSchema(maxLength: number): z.ZodMiniString<string> {
-  return z.string().check(z.maxLength(maxLength));
+function buildTextSchema(maxLength: number): z.ZodString {
+  return z.string().max(maxLength);
 }
 
 /** The fields as the user types them. `itemFormErrors.ts` adds the rules that have a message. */
@@ -30,7 +30,7 @@ export const itemFormValuesSchema = z.object({
   personName: buildTextSchema(MAX_LENGTHS.personName),
   contact: buildTextSchema(MAX_LENGTHS.contact),
   amountText: z.string(),
-  currency: z.string().check(z.refine(isCurrencyCode)),
+  currency: z.string().refine(isCurrencyCode),
   itemDescription: buildTextSchema(MAX_LENGTHS.itemDescription),
   startedAt: calendarDateSchema,
   promisedDate: z.nullable(calendarDateSchema),

@@ -9,7 +9,7 @@ export const es: LegalTexts = {
     sections: {
       stored: [
         'Qué guarda nuestro servidor',
-        'Tu cuenta: el identificador y el correo con los que inicias sesión, tu nombre, idioma, moneda, hora del resumen, zona horaria y los datos de pago que guardes. Por cada dispositivo, una sesión y su token de notificaciones. Si entras con Apple, un token que nos permite desvincular Iou de tu cuenta de Apple.',
+        'Tu cuenta: el identificador y el correo con los que inicias sesión, tu nombre, idioma, moneda, hora del aviso, zona horaria y los datos de pago que guardes. Por cada dispositivo, una sesión y su token de notificaciones. Si entras con Apple, un token que nos permite desvincular Iou de tu cuenta de Apple.',
         'Tus registros: espacios y pendientes, con sus nombres, contactos, importes, notas, pagos, historial, respuestas y fotos. No están cifrados de extremo a extremo.',
         'Tus compras: el producto, su estado y el recibo de la tienda. Nunca vemos tu tarjeta.',
         'Para evitar abusos, contadores de solicitudes bajo un hash de tu dirección IP, correo o cuenta, durante un día como máximo, aproximadamente. Nuestro historial de solicitudes no contiene direcciones ni tus registros.',
@@ -20,7 +20,7 @@ export const es: LegalTexts = {
       ],
       links: [
         'Qué muestra un enlace de devolución',
-        'Quien tenga el enlace ve el título, el importe pendiente y tu nombre de pila, y tus datos de pago si los activas para ese enlace. Su respuesta se guarda con tu pendiente. La página no usa cookies. El enlace se cierra a los 60 días, al resolver el pendiente o al revocarlo.',
+        'Quien tenga el enlace ve el título, el importe pendiente y tu nombre de pila, y tus datos de pago si los activas para ese enlace. Su respuesta se guarda con tu pendiente. La página no usa cookies. El enlace se cierra a los 60 días, al resolver el pendiente o al desactivarlo.',
       ],
       recipients: [
         'Quién más recibe datos',

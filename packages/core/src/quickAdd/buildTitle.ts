@@ -1,4 +1,4 @@
-import { hasAnyTag, hasTag, isCurrency, type Token } from './tokens/token';
+import { hasAnyTag, hasTag, hasValue, isCurrency, type Token } from './tokens/token';
 import type { Sentence } from './tokens/tokenize';
 import type { Tag } from './vocabulary';
 
@@ -22,7 +22,8 @@ function canJoinContent(token: Token): boolean {
   return (
     token.type === 'symbol' ||
     hasTag(token, 'connector') ||
-    hasAnyTag(token, ['next', 'previous', 'afterDay', 'half'])
+    hasAnyTag(token, ['next', 'previous', 'afterDay']) ||
+    hasValue(token, 'portion')
   );
 }
 

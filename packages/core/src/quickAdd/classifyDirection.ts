@@ -6,6 +6,8 @@ import type { Tag } from './vocabulary';
 
 /** Kinds that the writer waits for, unless a phrase says otherwise. */
 const AWAITED_KINDS: ItemKind[] = ['refund', 'delivery', 'approval'];
+const EXPLICIT_TAGS: Tag[] = ['payable', 'receivable'];
+const VERB_TAGS: Tag[] = ['subjectOwes', 'subjectIsOwed', 'sourceIsOwed'];
 
 function findCueIndex(tokens: readonly Token[], tags: readonly Tag[]): number {
   return tokens.findIndex((token) => token.field === null && hasAnyTag(token, tags));
@@ -53,6 +55,14 @@ function isWriterDebtor(sentence: Sentence, person: Person | null, verbIndex: nu
   return isWriterSubject(sentence, person, verbIndex) === hasTag(verb, 'subjectOwes');
 }
 
+/** In "राम को मुझसे 500 लेने हैं", the other person collects, because the writer is the source. */
+function isCollectedFromWriter(tokens: readonly Token[], cueIndex: number): boolean {
+  if (!hasTag(tokens[cueIndex], 'selfSource')) return false;
+  const followingTokens = tokens.slice(cueIndex + 1);
+  const verbIndex = findCueIndex(followingTokens, [...EXPLICIT_TAGS, ...VERB_TAGS]);
+  return hasTag(followingTokens[verbIndex], 'collection');
+}
+
 /** An explicit phrase decides first, then the first verb with its subject. */
 export function classifyDirection(
   sentence: Sentence,
@@ -60,10 +70,14 @@ export function classifyDirection(
   kind: ItemKind,
 ): Direction {
   const { tokens } = sentence;
-  const explicitCue = tokens[findCueIndex(tokens, ['payable', 'receivable'])];
-  if (explicitCue) return hasTag(explicitCue, 'payable') ? 'payable' : 'receivable';
+  const cueIndex = findCueIndex(tokens, EXPLICIT_TAGS);
+  if (cueIndex !== -1) {
+    const isPayable =
+      hasTag(tokens[cueIndex], 'payable') || isCollectedFromWriter(tokens, cueIndex);
+    return isPayable ? 'payable' : 'receivable';
+  }
 
-  const verbIndex = findCueIndex(tokens, ['subjectOwes', 'subjectIsOwed', 'sourceIsOwed']);
+  const verbIndex = findCueIndex(tokens, VERB_TAGS);
   if (verbIndex === -1 || AWAITED_KINDS.includes(kind)) return 'receivable';
   return isWriterDebtor(sentence, person, verbIndex) ? 'payable' : 'receivable';
 }

@@ -7,6 +7,7 @@ import {
   hasTag,
   hasValue,
   isCapitalized,
+  isCurrency,
   isNounLike,
   isNumberSuffix,
   isPluralWord,
@@ -25,6 +26,8 @@ const MAX_IMPLICIT_QUANTITY = 12;
 const MAX_UNGROUPED_DIGIT_COUNT = 8;
 const MAX_PRODUCT_NAME_LENGTH = 3;
 const MODEL_YEAR = /^(?:19[6-9]\d|20(?!00)[0-3]\d)$/;
+/** Loans are round numbers, so "Lent Paul 1984" more likely names a book. */
+const UNROUNDED_YEAR = /^(?:19[0-8]|20\d)[1-46-9]$/;
 const NEAR_YEAR = /^20[2-4]\d$/;
 
 export function findTopic(tokens: readonly Token[]): Topic {
@@ -65,6 +68,8 @@ function isReference(tokens: readonly Token[], index: number): boolean {
   const text = tokens[index]?.text ?? '';
   if (!/^\d+$/.test(text)) return false;
   if (text.length > MAX_UNGROUPED_DIGIT_COUNT || text.startsWith('0')) return true;
+  if (tokens[index + 1]?.field === null && /^0\d{3}/.test(tokens[index + 1]?.text ?? ''))
+    return true;
 
   const label = tokens[index - 1]?.key === ':' ? tokens[index - 2] : tokens[index - 1];
   return (
@@ -83,21 +88,26 @@ function isQuantity(tokens: readonly Token[], index: number, topic: Topic): bool
   if (hasTag(nextToken, 'object'))
     return isSmall || !hasTag(tokens[index + 2], 'oblique') || topic === 'loan';
   if (topic === 'loan' && isPluralWord(nextToken)) return true;
+  if (!isSmall) return false;
   // "2 of my cookbooks"
-  if (isSmall && topic !== 'money' && hasTag(tokens[index + 2], 'possessive')) return true;
-  return (
-    isSmall &&
-    isNounLike(nextToken) &&
-    !isCapitalized(nextToken) &&
-    !hasAnyTag(nextToken, MONEY_TAGS)
-  );
+  if (topic !== 'money' && hasTag(tokens[index + 2], 'possessive')) return true;
+  // "2 $10 bills"
+  if (isCurrency(nextToken)) return true;
+  return isNounLike(nextToken) && !isCapitalized(nextToken) && !hasAnyTag(nextToken, MONEY_TAGS);
+}
+
+/** "50 Fijian dollars" is not in the default currency, even if no vocabulary lists the country. */
+function hasUnlistedCurrency(tokens: readonly Token[], index: number): boolean {
+  const isCurrencyName = isCurrency(tokens[index + 2]) && !hasValue(tokens[index + 3], 'number');
+  return isUnknownWord(tokens[index + 1]) && isCurrencyName;
 }
 
 /** Whether the number at `index`, which has no currency, is an amount of money. */
 export function isBareAmount(tokens: readonly Token[], index: number, topic: Topic): boolean {
   if (topic === 'nonMonetary') return false;
   if (topic !== 'money' && followsProductName(tokens, index)) return false;
-  if (isModelYear(tokens, index)) return false;
+  if (topic === 'loan' && UNROUNDED_YEAR.test(tokens[index]?.text ?? '')) return false;
+  if (isModelYear(tokens, index) || hasUnlistedCurrency(tokens, index)) return false;
   return (
     !isPartOfWord(tokens, index) && !isReference(tokens, index) && !isQuantity(tokens, index, topic)
   );

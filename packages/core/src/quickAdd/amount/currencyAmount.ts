@@ -1,3 +1,4 @@
+import { getAddedPortion } from '../tokens/readCount';
 import {
   areAttached,
   getValue,
@@ -17,13 +18,15 @@ export interface AmountMatch extends TokenRange {
   currencyToken?: Token;
   /** The "45 cents" of "13 dollars and 45 cents". */
   subunitCount?: number;
+  /** The 0.5 of "un euro y medio". */
+  portion?: number;
 }
 
 /** "usd$ 15" has two. */
 const MAX_PREFIX_COUNT = 2;
 
 function isPrefixCurrency(token: Token | undefined): boolean {
-  return token?.field === null && isCurrency(token) && !hasTag(token, 'alsoName');
+  return token?.field === null && isCurrency(token) && !hasAnyTag(token, ['alsoName', 'subunit']);
 }
 
 /** "20 pound dumbbells" and "5 pounds of flour" are weights. */
@@ -78,18 +81,26 @@ function findSuffixEnd(tokens: readonly Token[], numberIndex: number): number {
 
 /** Reads the number at `index` with its currency or subunit. Returns `null` if it has neither. */
 export function readCurrencyAmount(tokens: readonly Token[], index: number): AmountMatch | null {
+  // "पैसे" is both the subunit and the word for money.
+  const unitToken = tokens[index + 1];
+  const subunitsAlone = hasTag(unitToken, 'money') ? null : readSubunits(tokens, index, false);
+  if (subunitsAlone && !isPrefixCurrency(tokens[index - 1])) {
+    return { start: index, currencyToken: unitToken, ...subunitsAlone };
+  }
+
   let start = index;
   while (index - start < MAX_PREFIX_COUNT && isPrefixCurrency(tokens[start - 1])) start--;
   const end = findSuffixEnd(tokens, index);
 
   // The range includes the number, because the dual "ريالين" is also its own currency.
   const currencyToken = findMostSpecificCurrency(tokens.slice(start, end));
-  if (currencyToken) {
-    const subunits = readSubunits(tokens, end, end > index + 1);
-    return { numberToken: tokens[index], currencyToken, start, end, ...subunits };
-  }
+  if (!currencyToken) return null;
 
-  // "पैसे" is both the subunit and the word for money.
-  const subunits = hasTag(tokens[index + 1], 'money') ? null : readSubunits(tokens, index, false);
-  return subunits && { start, ...subunits };
+  const match = { numberToken: tokens[index], currencyToken, start, end };
+  // "$20 and half the pizza" names a second thing.
+  const isPortionOfThing =
+    isNounLike(tokens[end + 2]) || hasAnyTag(tokens[end + 2], ['article', 'one', 'operator']);
+  const portion = isPortionOfThing ? undefined : getAddedPortion(tokens, end);
+  if (portion !== undefined) return { ...match, portion, end: end + 2 };
+  return { ...match, ...readSubunits(tokens, end, end > index + 1) };
 }

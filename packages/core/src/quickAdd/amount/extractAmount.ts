@@ -7,17 +7,10 @@ import {
   type Money,
 } from '../../money';
 import type { QuickAddContext } from '../quickAddContext';
-import {
-  consumeTokens,
-  getValue,
-  hasAnyTag,
-  hasTag,
-  isCurrency,
-  isFreeNumber,
-  type Token,
-} from '../tokens/token';
+import { consumeTokens, getValue, hasTag, isFreeNumber, type Token } from '../tokens/token';
 import { findTopic, isBareAmount } from './bareNumber';
 import { readCurrencyAmount, type AmountMatch } from './currencyAmount';
+import { selectAmount } from './selectAmount';
 
 /** "a dollar", but not "a $20 ticket". */
 function isArticleBeforeWord(tokens: readonly Token[], index: number): boolean {
@@ -46,30 +39,6 @@ function findAmountMatches(tokens: readonly Token[]): AmountMatch[] {
   return matches;
 }
 
-/** Neither number of "20 of the 50" or "10% of 500" is what is owed. */
-function isInPartitive(tokens: readonly Token[], { start, end }: AmountMatch): boolean {
-  const nextIndex = hasTag(tokens[end + 1], 'determiner') ? end + 2 : end + 1;
-  const isPart =
-    hasTag(tokens[end], 'partitive') &&
-    (isFreeNumber(tokens[nextIndex]) || isCurrency(tokens[nextIndex]));
-
-  const markerIndex = hasTag(tokens[start - 1], 'partitive') ? start - 1 : start - 2;
-  const partToken = tokens[markerIndex - 1];
-  const followsPart =
-    isFreeNumber(partToken) ||
-    partToken?.type === 'digitGroups' ||
-    partToken?.key === '%' ||
-    hasTag(partToken, 'half');
-  return isPart || (hasTag(tokens[markerIndex], 'partitive') && followsPart);
-}
-
-/** A stated remainder outranks a currency, which outranks a word such as "owes". */
-function scoreMatch(tokens: readonly Token[], { start, end, currencyToken }: AmountMatch): number {
-  const isRemainder = hasTag(tokens[start - 1], 'remainder') || hasTag(tokens[end], 'remainder');
-  const followsCue = hasAnyTag(tokens[start - 1], ['debt', 'money', 'refund']);
-  return (isRemainder ? 4 : 0) + (currencyToken ? 2 : 0) + (followsCue ? 1 : 0);
-}
-
 /** A shared name means the default currency, else the region's, else its most common one. */
 function resolveCurrency(
   token: Token | undefined,
@@ -81,30 +50,29 @@ function resolveCurrency(
 }
 
 function toMinorUnits(
-  numberToken: Token | undefined,
+  { numberToken, subunitCount = 0, portion = 0 }: AmountMatch,
   currency: CurrencyCode,
   locale: string,
 ): number | null {
-  if (!numberToken) return 0;
-  if (numberToken.type === 'digits') return parseAmount(numberToken.text, { currency, locale });
-  return Math.round((getValue(numberToken, 'number') ?? 1) * 10 ** getCurrencyExponent(currency));
+  if (!numberToken) return subunitCount;
+  const minorUnitsPerUnit = 10 ** getCurrencyExponent(currency);
+  const wholeMinorUnits =
+    numberToken.type === 'digits'
+      ? parseAmount(numberToken.text, { currency, locale })
+      : (getValue(numberToken, 'number') ?? 1) * minorUnitsPerUnit;
+  if (wholeMinorUnits === null) return null;
+  return Math.round(wholeMinorUnits + portion * minorUnitsPerUnit + subunitCount);
 }
 
-/** Consumes the most likely amount, and among equals the first. */
+/** Consumes the amount owed, or returns `null` if the text states none that is valid. */
 export function extractAmount(tokens: readonly Token[], context: QuickAddContext): Money | null {
-  let bestMatch: AmountMatch | null = null;
-  for (const match of findAmountMatches(tokens)) {
-    if (isInPartitive(tokens, match)) continue;
-    if (!bestMatch || scoreMatch(tokens, match) > scoreMatch(tokens, bestMatch)) bestMatch = match;
-  }
-  if (!bestMatch) return null;
+  const match = selectAmount(tokens, findAmountMatches(tokens));
+  if (!match) return null;
 
-  const currency = resolveCurrency(bestMatch.currencyToken, context);
-  const minorUnits = toMinorUnits(bestMatch.numberToken, currency, context.locale);
-  if (minorUnits === null) return null;
-  const amountMinorUnits = minorUnits + (bestMatch.subunitCount ?? 0);
-  if (amountMinorUnits <= 0 || amountMinorUnits > MAX_AMOUNT_MINOR_UNITS) return null;
+  const currency = resolveCurrency(match.currencyToken, context);
+  const amountMinorUnits = toMinorUnits(match, currency, context.locale);
+  if (!amountMinorUnits || amountMinorUnits > MAX_AMOUNT_MINOR_UNITS) return null;
 
-  consumeTokens(tokens, bestMatch, 'amount');
+  consumeTokens(tokens, match, 'amount');
   return { amountMinorUnits, currency };
 }

@@ -8,9 +8,9 @@ import {
   isCapitalized,
   type Token,
 } from '../tokens/token';
-import { bareDay } from './dateSymbols';
 import { matchDate, type DateMatch } from './matchDate';
-import { resolveDate, type DateParts } from './resolveDate';
+import { matchBareDay } from './numberSymbols';
+import { DAY, resolveDate, type DateParts } from './resolveDate';
 
 /** A date, and the duration that counts from it in "2 weeks from Friday". */
 export interface DateExpression extends DateMatch {
@@ -43,7 +43,7 @@ function isAmountBeforeDate(tokens: readonly Token[], match: DateMatch, region: 
   return isDayThenMonth && matchDate(tokens, match.start + 1, region) !== null;
 }
 
-/** Joins "Monday, 18 February", "2 weeks from Friday" and "कल से चार दिन बाद". */
+/** Joins "Monday, 18 February", "2 weeks from Friday", "2 days before 5 May" and "कल से चार दिन बाद". */
 function joinMatches(
   tokens: readonly Token[],
   first: DateExpression,
@@ -60,10 +60,11 @@ function joinMatches(
   if (first.isDuration !== second.isDuration && !hasComma) {
     const [anchor, offset] = first.isDuration ? [second, first] : [first, second];
     const isForward = (offset.parts.count ?? 0) > 0 && (anchor.parts.count ?? 0) >= 0;
-    return isForward ? { ...anchor, ...range, offset: offset.parts } : null;
+    const isBackward = first.isDuration && hasTag(tokens[first.end - 1], 'earlierThan');
+    return isForward || isBackward ? { ...anchor, ...range, offset: offset.parts } : null;
   }
   const isWeekdayThenDay = first.parts.weekday !== undefined && second.parts.day !== undefined;
-  const isEndOfDay = gap.length === 0 && first.parts.unit === 1 && first.parts.count === 0;
+  const isEndOfDay = gap.length === 0 && first.parts.unit === DAY && first.parts.count === 0;
   return isWeekdayThenDay || isEndOfDay ? { ...second, ...range } : null;
 }
 
@@ -74,7 +75,9 @@ function addDayToWeekday(
   today: CalendarDate,
 ): DateMatch {
   const dayIndex = hasTag(tokens[match.end], 'dateFiller') ? match.end + 1 : match.end;
-  const dayParts = hasValue(tokens[match.end - 1], 'weekday') ? bareDay(tokens, dayIndex) : null;
+  const dayParts = hasValue(tokens[match.end - 1], 'weekday')
+    ? matchBareDay(tokens, dayIndex)
+    : null;
   const date = dayParts && resolveDate(dayParts, today, 1);
   if (!date || getWeekday(date) !== match.parts.weekday) return match;
   return { ...match, parts: dayParts, end: dayIndex + 1 };

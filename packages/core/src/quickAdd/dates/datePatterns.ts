@@ -1,28 +1,34 @@
+import type { DateSymbol } from './dateSymbol';
 import {
-  afterDay,
-  afterDuration,
-  agoAfter,
-  agoBefore,
-  bareDay,
-  beforeDay,
-  beforeDuration,
-  count,
-  countRange,
-  day,
-  dayOffset,
-  dayWord,
-  duration,
-  holiday,
-  month,
-  numericOccurrence,
-  occurrence,
-  position,
-  shift,
-  unit,
-  weekday,
-  year,
-  type DateSymbol,
-} from './dateSymbols';
+  matchBareDay,
+  matchCount,
+  matchCountRange,
+  matchDay,
+  matchNumericOccurrence,
+  matchOrdinalDay,
+  matchYear,
+} from './numberSymbols';
+import {
+  matchAfterDay,
+  matchAfterDuration,
+  matchAgoAfter,
+  matchAgoBefore,
+  matchBeforeDay,
+  matchBeforeDuration,
+  matchDayOffset,
+  matchDayWord,
+  matchDuration,
+  matchHoliday,
+  matchMonth,
+  matchMonthUnit,
+  matchOccurrence,
+  matchPosition,
+  matchShift,
+  matchUnit,
+  matchUnitEnd,
+  matchWeekday,
+  matchYearUnit,
+} from './wordSymbols';
 
 export type DatePattern = readonly DateSymbol[];
 
@@ -45,45 +51,66 @@ function allowPrefix(prefix: DateSymbol, patterns: readonly DatePattern[]): Date
   return [...patterns, ...combinePatterns([[prefix]], patterns)];
 }
 
+/** "the 15th", "15 तारीख", "on 15" */
 const MARKED_DAYS = [
-  ...allowPrefix(beforeDay, [
-    [day, afterDay],
-    [day, afterDay, dayWord],
+  ...allowPrefix(matchBeforeDay, [
+    [matchDay, matchAfterDay],
+    [matchDay, matchAfterDay, matchDayWord],
   ]),
-  [beforeDay, bareDay],
+  [matchBeforeDay, matchBareDay],
 ];
+/** "3 May", "May 3rd", "el décimo día de mayo" */
 const DAYS_IN_MONTHS = allowPrefix(
-  beforeDay,
-  combineInBothOrders([[day], [day, afterDay]], [[month]]),
+  matchBeforeDay,
+  combineInBothOrders(
+    [[matchDay], [matchDay, matchAfterDay], [matchOrdinalDay, matchDayWord]],
+    [[matchMonth]],
+  ),
 );
-const SHIFTED_UNITS = combineInBothOrders([[shift]], [[unit]]);
-const NTH_WEEKDAYS = allowPrefix(beforeDay, [
-  [occurrence, weekday],
-  [numericOccurrence, afterDay, weekday],
-  [weekday, occurrence],
+/** "next week", "la semana pasada" */
+const SHIFTED_UNITS = combineInBothOrders([[matchShift]], [[matchUnit]]);
+const SHIFTED_MONTHS = combineInBothOrders([[matchShift]], [[matchMonthUnit]]);
+const SHIFTED_YEARS = combineInBothOrders([[matchShift]], [[matchYearUnit]]);
+/** "3 May 2028", "3 May next year" */
+const DAYS_IN_YEARS = [
+  ...combinePatterns(DAYS_IN_MONTHS, allowPrefix(matchYearUnit, [[matchYear]])),
+  ...combineInBothOrders(DAYS_IN_MONTHS, SHIFTED_YEARS),
+];
+/** "Friday", "on Friday" */
+const WEEKDAYS = [[matchWeekday], [matchBeforeDay, matchWeekday]];
+/** "last Friday", "3rd Tuesday" */
+const NTH_WEEKDAYS = allowPrefix(matchBeforeDay, [
+  [matchOccurrence, matchWeekday],
+  [matchNumericOccurrence, matchAfterDay, matchWeekday],
+  [matchWeekday, matchOccurrence],
 ]);
-const MONTHS = [[month], [month, year], [unit], ...SHIFTED_UNITS];
-const LENGTHS = [[count, unit], [duration]];
+/** What follows "end of" or "the last Friday of". */
+const PERIODS = [[matchMonth], [matchMonth, matchYear], [matchUnit], ...SHIFTED_UNITS];
+/** "3 days", "أسبوعين" */
+const LENGTHS = [[matchCount, matchUnit], [matchDuration]];
 
 /** The patterns hold for every language, because each has both word orders. */
 export const DATE_PATTERNS: readonly DatePattern[] = [
-  ...allowPrefix(weekday, [...DAYS_IN_MONTHS, ...combinePatterns(DAYS_IN_MONTHS, [[year]])]),
-  ...allowPrefix(weekday, MARKED_DAYS),
-  [year, month, day],
+  ...allowPrefix(matchWeekday, [...DAYS_IN_MONTHS, ...DAYS_IN_YEARS, ...MARKED_DAYS]),
+  [matchYear, matchMonth, matchDay],
   ...SHIFTED_UNITS,
-  ...combineInBothOrders([...MARKED_DAYS, [weekday], [beforeDay, weekday]], SHIFTED_UNITS),
-  ...combineInBothOrders([[position], ...NTH_WEEKDAYS], MONTHS),
-  ...allowPrefix(beforeDay, [[weekday], [shift, weekday], [weekday, shift]]),
-  [dayOffset],
-  [holiday],
+  ...combineInBothOrders([...MARKED_DAYS, ...WEEKDAYS], SHIFTED_UNITS),
+  ...combinePatterns([[matchWeekday, matchAfterDay]], SHIFTED_UNITS),
+  ...combineInBothOrders([[matchOrdinalDay], [matchOrdinalDay, matchDayWord]], SHIFTED_MONTHS),
+  ...combineInBothOrders([[matchPosition], ...NTH_WEEKDAYS], PERIODS),
+  ...WEEKDAYS,
+  ...allowPrefix(matchBeforeDay, combineInBothOrders([[matchShift]], [[matchWeekday]])),
+  [matchDayOffset],
+  [matchHoliday],
+  [matchUnitEnd],
 ];
 export const FUTURE_DURATION_PATTERNS = [
-  ...combinePatterns([[beforeDuration]], LENGTHS),
-  ...combinePatterns(LENGTHS, [[afterDuration]]),
-  [beforeDuration, count, unit, afterDuration],
-  [countRange, unit],
+  ...combinePatterns([[matchBeforeDuration]], LENGTHS),
+  ...combinePatterns(LENGTHS, [[matchAfterDuration]]),
+  [matchBeforeDuration, matchCount, matchUnit, matchAfterDuration],
+  [matchCountRange, matchUnit],
 ];
 export const PAST_DURATION_PATTERNS = [
-  ...combinePatterns([[agoBefore]], LENGTHS),
-  ...combinePatterns(LENGTHS, [[agoAfter]]),
+  ...combinePatterns([[matchAgoBefore]], LENGTHS),
+  ...combinePatterns(LENGTHS, [[matchAgoAfter]]),
 ];

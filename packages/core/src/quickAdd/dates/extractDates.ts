@@ -11,16 +11,20 @@ interface Dates {
   startedAt: CalendarDate | null;
 }
 
+/** "3 days ago" states its own direction, whereas the verb decides for "Friday" and "कल". */
+function isPastExpression(sentence: Sentence, expression: DateExpression): boolean {
+  const { count = 0 } = expression.parts;
+  if (count !== 0 && !hasTag(sentence.tokens[expression.start], 'tenseDependent')) return count < 0;
+  return !expression.offset && findTense(sentence, expression) === 'past';
+}
+
 function resolveExpression(
   sentence: Sentence,
   expression: DateExpression,
   today: CalendarDate,
 ): Partial<Dates> | null {
-  const { parts, offset, start } = expression;
-  const isShifted = (parts.count ?? 0) !== 0 && !hasTag(sentence.tokens[start], 'tenseDependent');
-  const isPast = isShifted
-    ? (parts.count ?? 0) < 0
-    : !offset && findTense(sentence, expression) === 'past';
+  const { parts, offset } = expression;
+  const isPast = isPastExpression(sentence, expression);
   const signedParts = isPast && parts.count ? { ...parts, count: -Math.abs(parts.count) } : parts;
 
   const anchorDate = resolveDate(signedParts, today, isPast ? -1 : 1);

@@ -5,7 +5,7 @@ import {
   PAST_DURATION_PATTERNS,
   type DatePattern,
 } from './datePatterns';
-import type { DateSymbol } from './dateSymbols';
+import type { DateSymbol } from './dateSymbol';
 import { parseNumericDate } from './numericDate';
 import type { DateParts } from './resolveDate';
 
@@ -73,8 +73,8 @@ function extendMatch(
   }
 
   for (let index = end; index <= end + MAX_FILLER_COUNT; index++) {
-    for (const [symbol, child] of node.children) {
-      const symbolParts = symbol(tokens, index);
+    for (const [matchSymbol, child] of node.children) {
+      const symbolParts = matchSymbol(tokens, index);
       if (!symbolParts) continue;
       const match = extendMatch(tokens, child, {
         ...partialMatch,

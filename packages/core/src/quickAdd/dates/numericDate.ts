@@ -5,7 +5,8 @@ const NUMERIC_DATE_PATTERN = /^(\d{1,2}|\d{4})([/.-])(\d{1,2})(?:\2(\d{1,2}|\d{4
 
 /** Follows the order of `region`, unless only the other order gives a month. */
 export function parseNumericDate(text: string, region: string): DateParts | null {
-  const [, firstGroup, , secondGroup, thirdGroup] = NUMERIC_DATE_PATTERN.exec(text) ?? [];
+  const [, firstGroup, , secondGroup, thirdGroup] =
+    NUMERIC_DATE_PATTERN.exec(text.replaceAll(' ', '')) ?? [];
   if (firstGroup === undefined) return null;
   const [first, second, third] = [Number(firstGroup), Number(secondGroup), Number(thirdGroup)];
   if (firstGroup.length === 4)

@@ -25,17 +25,18 @@ export interface DateParts {
 /** 1 searches forwards from today and -1 backwards. */
 type SearchDirection = 1 | -1;
 
+export const DAY = 1;
 const WEEK = 7;
-const MONTH = 30;
-const YEAR = 365;
+export const MONTH = 30;
+export const YEAR = 365;
 const MAX_OFFSET_DAYS = 50 * YEAR;
 /** 29 February recurs within eight years, and the 31st within two months. */
 const MAX_SEARCH_STEPS = 9;
 const WEEKDAYS_BY_POSITION = { initial: 1, middle: 3, final: 5 };
 
 function addUnits(date: CalendarDate, unit: number, count: number): CalendarDate {
-  const isCalendarUnit = unit % MONTH === 0 || unit === YEAR;
-  const monthCount = unit === YEAR ? count * 12 : (count * unit) / MONTH;
+  const isCalendarUnit = unit % MONTH === 0 || unit % YEAR === 0;
+  const monthCount = count * (unit % YEAR === 0 ? (unit / YEAR) * 12 : unit / MONTH);
   if (isCalendarUnit && Number.isInteger(monthCount)) return addMonths(date, monthCount);
   return addDays(date, Math.round(count * unit));
 }
@@ -79,7 +80,8 @@ function searchMonths(
   for (let step = 0; step < MAX_SEARCH_STEPS; step++) {
     const { year, month } = getDateParts(addMonths(today, direction * step * monthsPerStep));
     const date = getDateInMonth(year, parts.month ?? month, parts);
-    if (date !== null && date > today === (direction === 1)) return date;
+    if (date === null) continue;
+    if (direction === 1 ? date > today : date <= today) return date;
   }
   return null;
 }
@@ -106,6 +108,9 @@ export function resolveDate(
 ): CalendarDate | null {
   const { year, month, day, weekday, unit, count, position } = parts;
   if (year !== undefined && month !== undefined) return getDateInMonth(year, month, parts);
+  if (month !== undefined && unit === YEAR) {
+    return getDateInMonth(getDateParts(today).year + (count ?? 0), month, parts);
+  }
   if (month !== undefined) return searchMonths(parts, today, direction);
 
   const isAnyMonth = unit === MONTH && count === undefined && position !== 'final';

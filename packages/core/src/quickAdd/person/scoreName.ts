@@ -1,18 +1,19 @@
 import {
   hasAnyTag,
   hasTag,
-  hasValue,
   isCapitalized,
+  isFreeNumber,
   type Token,
   type TokenRange,
 } from '../tokens/token';
-import type { Tag } from '../vocabulary';
+import { isGivenName, type Tag } from '../vocabulary';
 import { findNextCue } from './nameRanges';
-import { isListedName } from './nameWords';
+import { isListedName, isNameWord } from './nameWords';
 
 const SCORES = {
   knownName: 4,
   cue: 3,
+  givenName: 3,
   listedName: 2,
   capitalized: 2,
   ownerOfAwaitedThing: 2,
@@ -32,6 +33,7 @@ function scoreForm(nameTokens: readonly Token[], isFirst: boolean, hasCase: bool
   else if (nameTokens.length === 1 && hasTag(firstToken, 'alsoName')) score += SCORES.ambiguousName;
 
   if (hasCase && isCapitalized(firstToken)) return score + SCORES.capitalized;
+  if (isGivenName(firstToken?.key ?? '')) return score + SCORES.givenName;
   return isFirst ? score + SCORES.sentenceStart : score;
 }
 
@@ -43,24 +45,37 @@ export function findPhraseStart(tokens: readonly Token[], nameStart: number): nu
   return hasArticle && !hasTag(tokens[start - 1], 'afterPerson') ? start - 1 : start;
 }
 
+/** The "snowboard" of "lent snowboard to eli" and the "waffle" of "lent waffle iron to carla". */
+function isLentThing(tokens: readonly Token[], { start, end }: TokenRange): boolean {
+  const isCommonNoun =
+    !isCapitalized(tokens[start]) &&
+    !isListedName(tokens[start]) &&
+    !isGivenName(tokens[start]?.key ?? '');
+  const markerIndex = hasTag(tokens[end], 'object') ? end + 1 : end;
+  const precedesRecipient =
+    hasTag(tokens[markerIndex], 'beforeRecipient') && isNameWord(tokens, markerIndex + 1);
+  return hasTag(tokens[start - 1], 'loan') && isCommonNoun && precedesRecipient;
+}
+
 function scorePreviousToken(tokens: readonly Token[], { start, end }: TokenRange): number {
   const token = tokens[start - 1];
+  if (isLentThing(tokens, { start, end })) return SCORES.thing;
   if (hasTag(token, 'beforePerson')) return SCORES.cue;
   if (hasTag(token, 'maybeBeforePerson')) return SCORES.weakCue;
   // "my Costco order"
-  if (
-    hasTag(tokens[start], 'refundable') &&
-    hasAnyTag(tokens[end], ['transit', ...AWAITED_THING_TAGS])
-  )
-    return 0;
+  const isAwaitedThingNext =
+    hasTag(tokens[end], 'transit') || hasAnyTag(tokens[end], AWAITED_THING_TAGS);
+  if (hasTag(tokens[start], 'refundable') && isAwaitedThingNext) return 0;
   // "los Pérez" and "the IRS" are names, but "my Kindle" is not.
   const isProperNoun = isCapitalized(tokens[start]) && !hasTag(tokens[end], 'maybeAfterPerson');
   if (hasAnyTag(token, ['article', 'beforeReason']) && isProperNoun) return SCORES.afterArticle;
   // "meri scooty abhay le gaya": the subject stands between the object and the verb.
   const followsObject = hasTag(token, 'object') || token?.field === 'amount';
-  if (followsObject && hasAnyTag(tokens[end], ['past', 'future'])) return SCORES.weakCue;
+  if (followsObject && hasAnyTag(findNextCue(tokens, end), ['past', 'future']))
+    return SCORES.weakCue;
 
-  const isQuantity = token?.field === null && hasValue(token, 'number');
+  // In "iPhone 12 danish ke paas" the number belongs to the thing before it.
+  const isQuantity = isFreeNumber(token) && !hasTag(tokens[end], 'possession');
   return isQuantity || hasAnyTag(token, ['determiner', 'model']) ? SCORES.thing : 0;
 }
 
@@ -72,8 +87,7 @@ function scoreNextTokens(tokens: readonly Token[], { start, end }: TokenRange): 
   const ownedToken = hasTag(cue, 'maybeAfterPerson') ? tokens[end + 1] : undefined;
   const isTopic = hasTag(cue, 'afterTopic') || hasTag(ownedToken, 'afterTopic');
   if (isTopic && !isListedName(tokens[start])) return SCORES.thing;
-  if (ownedToken?.field === 'amount' || hasAnyTag(ownedToken, AWAITED_THING_TAGS))
-    return SCORES.ownerOfAwaitedThing;
+  if (hasAnyTag(ownedToken, AWAITED_THING_TAGS)) return SCORES.ownerOfAwaitedThing;
 
   const isLabel = cue?.field === 'amount' || cue?.key === ':' || cue?.key === '-';
   return isLabel || hasTag(cue, 'maybeAfterPerson') ? SCORES.weakCue : 0;

@@ -1,11 +1,25 @@
 import { normalizeDigits, normalizeText } from '../../text';
 import type { Token, TokenType } from './token';
 
-const DIGIT_GROUPS = String.raw`[A-Z]{1,4}-\d+|\d+(?:[/:-]\d+)+|(?:\d{4}\.\d\d?\.\d\d?|\d\d?\.\d\d?\.\d\d(?:\d\d)?)(?![.,]?\d)`;
+/** The "10/2028" of "Mar/10/2028" is two numbers. */
+const DAY_AND_YEAR_AFTER_MONTH = String.raw`(?<=\p{L}[/-])\d\d?[/-]\d{4}`;
+const DIGIT_GROUPS = [
+  String.raw`[A-Z]{1,4}-\d+`, // INV-42
+  String.raw`\d\d? / \d\d? / \d{2,4}`, // 3 / 10 / 2028
+  String.raw`(?!${DAY_AND_YEAR_AFTER_MONTH})\d+(?:[/:-]\d+)+`, // 25/10, 17:30, 5-7
+  String.raw`\d{4}\.\d\d?\.\d\d?(?![.,]?\d)`, // 2028.10.25
+  String.raw`\d\d?\.\d\d?\.\d\d(?:\d\d)?(?![.,]?\d)`, // 25.10.2028
+].join('|');
+/** "1,250.50" or ".50". */
 const DIGITS = String.raw`\d+(?:[.,٫٬']\d+)*|(?<![\p{L}\p{M}.])\.\d\d?(?!\d)`;
 const LATIN_LETTERS = String.raw`[\u0300-\u036fa-zA-ZÀ-ÖØ-öø-ɏ]+`;
-/** An apostrophe is part of a word ("O'Brien", "he'll"), except in the possessive "'s". */
-const LATIN_WORD = String.raw`['’][sS]\b|(?:[A-Z]\.){2,4}|[a-zA-Z]{1,2}&[a-zA-Z]\b|${LATIN_LETTERS}(?:['’](?![sS]\b)${LATIN_LETTERS})*`;
+const LATIN_WORD = [
+  String.raw`['’][sS]\b`, // 's
+  String.raw`(?:[A-Z]\.){2,4}`, // J.P.
+  String.raw`[a-zA-Z]{1,2}&[a-zA-Z]\b`, // AT&T
+  String.raw`[aA]\$`, // A$, unlike "a $20 ticket"
+  String.raw`${LATIN_LETTERS}(?:['’](?![sS]\b)${LATIN_LETTERS})*`, // O'Brien, he'll
+].join('|');
 const OTHER_WORD = String.raw`\p{L}(?:(?![a-zA-Z])[\p{L}\p{M}\p{Cf}])*`;
 const TOKEN_PATTERN = new RegExp(
   `(${DIGIT_GROUPS})|(${DIGITS})|(${LATIN_WORD}|${OTHER_WORD})|[^\\s\\p{M}\\p{Cf}]|\\n`,

@@ -61,7 +61,8 @@ function getCurrencyCodeTerm({ text }: Token, defaultCurrency: string): Term | n
 
 function isAbbreviation(token: Token | undefined): boolean {
   if (token?.type !== 'word' || token.text.length > MAX_ABBREVIATION_LENGTH) return false;
-  return isCurrency(token) || hasValue(token, 'month') || hasAnyTag(token, ABBREVIATION_TAGS);
+  const isDateName = hasValue(token, 'month') || hasValue(token, 'weekday');
+  return isCurrency(token) || isDateName || hasAnyTag(token, ABBREVIATION_TAGS);
 }
 
 /** A known name that is also a term stays a term in "by May 3". */

@@ -7,4 +7,5 @@ export const RIYALS = 'SAR QAR OMR YER IRR';
 export const DIRHAMS = 'AED MAD';
 export const DINARS = 'KWD JOD BHD IQD DZD TND LYD RSD';
 export const LIRAS = 'TRY LBP SYP JOD';
+export const CENTS = `${DOLLARS} EUR ${PESOS} ZAR KES PEN BRL GTQ`;
 export const FRANCS = 'CHF XOF XAF';

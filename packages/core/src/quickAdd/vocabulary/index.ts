@@ -7,6 +7,7 @@ import { URDU } from './urdu';
 import type { Vocabulary } from './vocabulary';
 
 export { ENGLISH } from './english';
+export { isGivenName } from './givenNames';
 export { INTERNATIONAL } from './international';
 export type * from './vocabulary';
 

@@ -1,4 +1,4 @@
-import { DOLLARS, PESOS, POUNDS, RIYALS, RUPEES } from './currencyFamilies';
+import { CENTS, DOLLARS, PESOS, POUNDS, RIYALS, RUPEES } from './currencyFamilies';
 import type { Vocabulary } from './vocabulary';
 
 /** Signs, codes and brands, which are read in a sentence of any language. */
@@ -6,16 +6,17 @@ export const INTERNATIONAL: Vocabulary = {
   locales: [],
   script: 'latin',
   isVerbFinal: false,
-  values: { scale: { 1e3: 'k', 1e5: 'l', 1e6: 'm' } },
+  values: { scale: { 1e3: 'k', 1e5: 'l', 1e6: 'm', 1e9: 'b' } },
   currencies: {
     [`${DOLLARS} ${PESOS}`]: '$',
+    [CENTS]: '¢',
     [RUPEES]: 'rs, ₨',
     [POUNDS]: '£',
     [RIYALS]: '﷼',
     'JPY CNY': '¥',
     'SEK NOK DKK ISK': 'kr',
     USD: 'usd, us $, u $ s, u $ d',
-    EUR: '€, eur',
+    EUR: '€, eur, eurs',
     GBP: 'gbp',
     INR: '₹, inr',
     PKR: 'pkr',
@@ -28,8 +29,9 @@ export const INTERNATIONAL: Vocabulary = {
     JOD: 'jod, jd',
     EGP: 'egp, e £',
     CAD: 'cad, c $, ca $',
-    AUD: 'aud, au $',
+    AUD: 'aud, au $, a$',
     NZD: 'nzd, nz $',
+    TWD: 'twd, nt $',
     SGD: 'sgd, s $',
     HKD: 'hkd, hk $',
     MXN: 'mxn, mx $',
@@ -68,8 +70,10 @@ export const INTERNATIONAL: Vocabulary = {
     AFN: '؋',
   },
   phrases: [
-    [['needsCount'], 'k, l, m'],
-    [['measure'], 'l, m'],
+    [['needsCount'], 'k, l, m, b'],
+    [['subunit'], '¢'],
+    [['operator'], '+, ×, *'],
+    [['measure'], 'l, m, b'],
     [['identifier', 'noun'], '#, №'],
     [['measure', 'noun'], '%, kg, kgs, gm, mg, ml, ltr, km, cm, mm, gb, tb, mah, hp, cc, oz'],
     [['nameParticle', 'connector'], '&'],

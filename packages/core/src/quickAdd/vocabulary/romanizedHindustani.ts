@@ -10,6 +10,7 @@ const I_WILL_DO = '{karunga|karungi|karoonga|krunga|karun ga|kardunga}';
 const TO_DO = '{na|ne|ni|nay}';
 const BACK = '{wapas|wapis|vapas|vapis|waapas|waps|return}';
 const RETURN = '{lauta|lota|louta}';
+const EES = '{ees|is}';
 const OF = '{ke|k|kay}';
 
 /** Hindi and Urdu in Latin letters, where the two share their grammar and most words. */
@@ -21,12 +22,18 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
     // prettier-ignore
     number: {
       1: 'ek, aik', 1.5: 'dedh, derh, dairh, ded', 2: 'do', 2.5: 'dhai, dhaai, adhai, arhai',
-      3: 'teen, tin', 4: 'char, chaar', 5: 'panch, paanch, pach', 6: 'chhe, che, chay, cheh',
-      7: 'saat', 8: 'aath, ath', 9: 'nau', 10: 'das, dus', 11: 'gyarah, gyara', 12: 'barah, baarah',
-      13: 'terah', 14: 'chaudah', 15: 'pandrah, pandra', 16: 'solah', 17: 'satrah', 18: 'atharah',
-      19: 'unnis', 20: 'bees, bis', 21: 'ikkis', 22: 'bais', 25: 'pachees, pachis, pacchis',
-      30: 'tees', 35: 'paintees, paintis', 40: 'chalis, chalees', 45: 'paintalis',
-      50: 'pachas, pachaas', 70: 'sattar', 75: 'pachattar', 80: 'assi', 90: 'nabbe',
+      3: 'teen, tin', 4: 'char, chaar', 5: 'panch, paanch, pach', 6: 'chhe, che, chay, cheh, chhah, chah',
+      7: 'saat', 8: 'aath, ath', 9: 'nau', 10: 'das, dus', 11: '{gyara|giyara}{h|}',
+      12: '{bara|baara}h, baara', 13: 'terah', 14: '{chauda|choda}{h|}', 15: 'pandra{h|}', 16: 'sola{h|}',
+      17: '{satra|sattra}{h|}', 18: '{athara|atthara}{h|}', 19: `unn${EES}`, 20: `b${EES}`,
+      21: `ikk${EES}`, 22: `ba${EES}`, 23: `te${EES}`, 24: `{chaub|chob}${EES}`,
+      25: `{pach|pacch}${EES}`, 26: `{chhabb|chabb}${EES}`, 27: `satta${EES}`, 28: `{attha|atha}${EES}`,
+      29: `unt${EES}`, 30: 'tees', 31: `ikt${EES}`, 32: `batt${EES}`, 33: `taint${EES}`,
+      34: `chaunt${EES}`, 35: `paint${EES}`, 36: `{chhatt|chatt}${EES}`, 37: `saint${EES}`,
+      38: '{adt|art}ees', 40: `{chal|chaal}${EES}`, 42: `bayal${EES}`, 45: `paintal${EES}`,
+      48: `{adtal|artal}${EES}`, 50: 'pachas, pachaas', 51: 'ikyavan, ikyawan', 55: 'pachpan',
+      60: 'saath', 65: 'painsath', 70: 'sattar', 75: 'pachattar, pachhattar', 80: 'assi',
+      85: 'pachasi', 90: 'nabbe, nawway', 95: 'pachanve, pachanwe',
     },
     ordinal: { 1: 'pehli, pahli, yakum' },
     scale: {
@@ -35,6 +42,7 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
       1e5: 'laakh',
       1e7: 'karod, karor',
     },
+    portion: { 0.5: 'aadha, adha' },
     fraction: {
       0.5: 'sadhe, saadhe, sade, sarhe, saade',
       0.25: 'sawa, sava',
@@ -76,11 +84,12 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
     [['afterTime'], 'baje, bajay'],
     [['and', 'connector'], 'aur, or'],
     [['needsCount'], 'so'],
-    [['half'], 'aadha, adha'],
     [['remainder'], 'baki, baaki, baqi, bache'],
 
     [['receivable', 'loan', 'future'], `${BACK} {le|lai|mang|mil}${TO_DO}`],
     [['receivable', 'debt', 'future'], `{le|lai|mang|vasool}${TO_DO}`],
+    [['collection'], `{le|lai}${TO_DO}, ${BACK} {le|lai}${TO_DO}`],
+    [['selfSource'], 'mujhse, mujhsay, mjhse, {mujh|mere|mjh} se, humse'],
     [['receivable', 'future'], 'milega, milenge, milegi, milne, aane, ane, aayenge, ayenge'],
     [
       ['receivable', 'loan', 'future'],
@@ -106,8 +115,8 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
       ['payable', 'task', 'future'],
       `{de|kar|kr|bhej|} ${I_WILL_GIVE}, ${I_WILL_DO}, bhejunga, dedunga`,
     ],
-    [['payable'], '{mere|meray|hamare} {paas|pas|pass|upar}, mujh {par|pe}'],
-    [['subjectOwes', 'future'], `{de|dai|bhej}${TO_DO}`],
+    [['payable'], '{mere|meray|hamare} {paas|pas|pass|upar}, mujh {par|pe}, meri taraf'],
+    [['subjectOwes', 'future'], `{de|dai|bhej}${TO_DO}, {de|bhej|lauta} do`],
     [['subjectOwes', 'debt', 'future'], `{chuka|pay kar|ada kar|transfer kar}${TO_DO}`],
     [['subjectOwes', 'loan', 'future'], `${RETURN}${TO_DO}, ${BACK} {kar|kr|de}${TO_DO}`],
     [
@@ -152,7 +161,7 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
     [
       ['afterPerson', 'connector'],
       `ne, nay, ny, par, pe, ki taraf {se|}, ${OF} {upar|zimme}, mujhe, mujhay, muje, mjhe, mereko,
-      hume`,
+      hume, {mere|meray} {liye|lie|liay}, meri taraf se, ${OF} saath`,
     ],
     [['maybeAfterPerson', 'oblique', 'connector'], `ka, ki, ${OF}`],
     [['afterTopic', 'connector'], `${OF} {liye|lie|liay}, wala, wali, wale, walay`],
@@ -172,7 +181,7 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
       `hai, hain, h, hein, han, hay, he, hy, hn, hu, hoon, ho, nahi, nhi, nahin, nai, na, wo, woh,
       ye, yeh, usne, use, usko, lekin, kiya, kia, kiye, kar, kr, karna, karne, karni, raha, rahi,
       rahe, rehte, hua, hui, gaya, aaya, aya, aayi, aaye, mila, mile, mili, chahiye, kuch, koi,
-      sab, yaar, yar, bhai, arre, yaad`,
+      sab, yaar, yar, bhai, arre, yaad, {mere|apne|uske} saath, saath {me|mein|hi}`,
     ],
     [
       ['object'],
@@ -182,7 +191,8 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
     [
       ['noun'],
       `khana, khane, chai, doodh, dawai, shaadi, shadi, ghar, dukan, kaam, chutti, chhutti, bijli,
-      madad, theek, naya, nayi`,
+      madad, theek, naya, nayi, nashta, nashte, sabzi, ration, rashan, kirana, biryani, samose,
+      momos, mithai, silai, mazdoori, chanda, recharge, auto, rickshaw`,
     ],
   ],
 };

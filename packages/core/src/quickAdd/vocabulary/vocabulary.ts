@@ -15,6 +15,7 @@ type DateTag =
   | 'middle'
   | 'agoBefore' // "hace" 3 días
   | 'agoAfter' // 3 days "ago"
+  | 'earlierThan' // 3 days "before" Friday
   | 'beforeDuration' // "in" 3 days
   | 'afterDuration' // 3 days "later"
   | 'beforeDay' // "on the" 15
@@ -32,7 +33,6 @@ type DateTag =
 type AmountTag =
   | 'and' // joins number words, and ends a clause
   | 'one' // an article that counts as 1 before a unit, scale or currency
-  | 'half'
   | 'decimalPoint'
   | 'needsCount' // a scale that is not a number by itself: "grand"
   | 'subunit' // "cents"
@@ -40,7 +40,8 @@ type AmountTag =
   | 'identifier' // the next number is a reference, as in "invoice" 42
   | 'model' // the next number is a model number, as in "iPhone" 13
   | 'measure' // the previous number is a quantity, as in 5 "kg"
-  | 'partitive' // 20 "of" the 50
+  | 'operator' // makes a calculation of two numbers: 20 "of" the 50, 20 "+" 15
+  | 'repayment' // the next amount has been paid back
   | 'remainder'; // the adjacent amount is what is still owed
 
 type KindTag =
@@ -62,6 +63,8 @@ type DirectionTag =
   | 'oblique' // the adjacent person is not the subject
   | 'self' // the writer as a subject
   | 'selfObject' // the writer as a recipient or an owner, in a verb-final language
+  | 'selfSource' // "from me", in a verb-final language
+  | 'collection' // "has to collect": after `selfSource`, the writer owes
   | 'addressee' // "you", which identifies a chat message
   | 'demand'; // in a chat message, the sender asks for what is owed
 
@@ -70,6 +73,7 @@ type PersonTag =
   | 'afterPerson'
   | 'maybeBeforePerson'
   | 'maybeAfterPerson'
+  | 'beforeRecipient' // lent it "to" Sam
   | 'determiner' // the next word is a thing
   | 'afterTopic' // the previous word is a thing: "के लिए"
   | 'article'
@@ -95,6 +99,7 @@ export type ValueType =
   | 'ordinal'
   | 'scale' // multiplies the previous number
   | 'fraction' // is added to the next number: "साढ़े" is 0.5
+  | 'portion' // a part of the adjacent scale, unit or currency: "half" is 0.5
   | 'weekday' // 0 is Sunday
   | 'month' // 1 is January
   | 'holiday' // month and day: 1225 is 25 December

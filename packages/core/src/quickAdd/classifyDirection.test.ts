@@ -13,3 +13,19 @@ test.each([
   expect(parseNote(receivableText).direction).toBe('receivable');
   expect(parseNote(payableText).direction).toBe('payable');
 });
+
+test.each([
+  'Sam lent $50 to me',
+  'Sam wants his drill back',
+  'Told Freya I would proofread her CV',
+  'Luis me cobra 300 de la luz',
+  'राम को मुझसे 500 लेने हैं',
+  'راشد کے 500 میری طرف ہیں',
+  'خالد له علي 200',
+])('reads the indirect wording of "%s" as payable', (text) => {
+  expect(parseNote(text).direction).toBe('payable');
+});
+
+test('reads money that was taken from the writer and is to be collected as receivable', () => {
+  expect(parseNote('राम ने मुझसे 500 लिए, वापस लेने हैं').direction).toBe('receivable');
+});

@@ -1,6 +1,6 @@
 import type { Direction, ItemKind } from '../contracts';
 import type { Person } from './person/extractPerson';
-import { containsTag, hasAnyTag, hasTag, type Token } from './tokens/token';
+import { containsTag, hasAllTags, hasAnyTag, hasTag, type Token } from './tokens/token';
 import type { Sentence } from './tokens/tokenize';
 import type { Tag } from './vocabulary';
 
@@ -46,13 +46,13 @@ function isWriterSubject(sentence: Sentence, person: Person | null, verbIndex: n
 function isWriterDebtor(sentence: Sentence, person: Person | null, verbIndex: number): boolean {
   const verb = sentence.tokens[verbIndex];
   if (hasTag(verb, 'sourceIsOwed')) {
+    if (!person) return false;
     // A subject precedes such a verb or follows it directly.
-    return (
-      person !== null &&
-      (isOblique(sentence, person) || (hasTag(verb, 'loan') && person.start > verbIndex + 1))
-    );
+    const isObject = hasTag(verb, 'loan') && person.start > verbIndex + 1;
+    return isObject || isOblique(sentence, person);
   }
-  return isWriterSubject(sentence, person, verbIndex) === hasTag(verb, 'subjectOwes');
+  const isSubject = isWriterSubject(sentence, person, verbIndex);
+  return hasTag(verb, 'subjectOwes') ? isSubject : !isSubject;
 }
 
 /** In "राम को मुझसे 500 लेने हैं", the other person collects, because the writer is the source. */
@@ -78,6 +78,11 @@ export function classifyDirection(
   }
 
   const verbIndex = findCueIndex(tokens, VERB_TAGS);
-  if (verbIndex === -1 || AWAITED_KINDS.includes(kind)) return 'receivable';
+  if (AWAITED_KINDS.includes(kind)) return 'receivable';
+  if (verbIndex === -1) {
+    // "Told Freya I would proofread it"
+    const firstTask = tokens.find((token) => hasAllTags(token, ['task', 'future']));
+    return kind === 'promise' && hasTag(firstTask, 'self') ? 'payable' : 'receivable';
+  }
   return isWriterDebtor(sentence, person, verbIndex) ? 'payable' : 'receivable';
 }

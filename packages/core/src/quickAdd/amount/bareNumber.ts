@@ -28,6 +28,8 @@ const MAX_PRODUCT_NAME_LENGTH = 3;
 const MODEL_YEAR = /^(?:19[6-9]\d|20(?!00)[0-3]\d)$/;
 /** Loans are round numbers, so "Lent Paul 1984" more likely names a book. */
 const UNROUNDED_YEAR = /^(?:19[0-8]|20\d)[1-46-9]$/;
+/** The "0142" of "555 0142". */
+const PHONE_NUMBER_GROUP = /^0\d{3}$/;
 const NEAR_YEAR = /^20[2-4]\d$/;
 
 export function findTopic(tokens: readonly Token[]): Topic {
@@ -68,8 +70,7 @@ function isReference(tokens: readonly Token[], index: number): boolean {
   const text = tokens[index]?.text ?? '';
   if (!/^\d+$/.test(text)) return false;
   if (text.length > MAX_UNGROUPED_DIGIT_COUNT || text.startsWith('0')) return true;
-  if (tokens[index + 1]?.field === null && /^0\d{3}/.test(tokens[index + 1]?.text ?? ''))
-    return true;
+  if (PHONE_NUMBER_GROUP.test(tokens[index + 1]?.text ?? '')) return true;
 
   const label = tokens[index - 1]?.key === ':' ? tokens[index - 2] : tokens[index - 1];
   return (
@@ -104,7 +105,8 @@ function hasUnlistedCurrency(tokens: readonly Token[], index: number): boolean {
 
 /** Whether the number at `index`, which has no currency, is an amount of money. */
 export function isBareAmount(tokens: readonly Token[], index: number, topic: Topic): boolean {
-  if (topic === 'nonMonetary') return false;
+  // "saath" is both "sixty" and "with".
+  if (topic === 'nonMonetary' || hasTag(tokens[index], 'connector')) return false;
   if (topic !== 'money' && followsProductName(tokens, index)) return false;
   if (topic === 'loan' && UNROUNDED_YEAR.test(tokens[index]?.text ?? '')) return false;
   if (isModelYear(tokens, index) || hasUnlistedCurrency(tokens, index)) return false;

@@ -77,3 +77,31 @@ test.each(['Sam owes me ¥10.5', 'Sam owes me $0', 'Sam owes me 9000 billion dol
     expect(parseNote(text).amountMinorUnits).toBeNull();
   },
 );
+
+test.each([
+  ['half a dollar', 50],
+  ['10 dollars and a quarter', 10_25],
+  ['ربع مليون دولار', 250_000_00],
+])('reads the portion in "%s"', (text, expected) => {
+  expect(parseNote(text).amountMinorUnits).toBe(expected);
+});
+
+test('multiplies a scale by the scale before it', () => {
+  expect(parseNote('Sam owes me a hundred grand').amountMinorUnits).toBe(100_000_00);
+});
+
+test('takes the currency from a subunit that names one', () => {
+  expect(parseNote('30 pence')).toMatchObject({ amountMinorUnits: 30, currency: 'GBP' });
+});
+
+test('leaves the amount empty when its currency has an unlisted country', () => {
+  expect(parseNote('Sam owes me 50 ruritanian dollars').amountMinorUnits).toBeNull();
+});
+
+test('reads a lent number that looks like a year as a title', () => {
+  expect(parseNote('Lent Paul 1984')).toMatchObject({
+    kind: 'item',
+    amountMinorUnits: null,
+    title: '1984',
+  });
+});

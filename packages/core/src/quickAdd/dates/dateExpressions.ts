@@ -1,4 +1,3 @@
-import { getWeekday, type CalendarDate } from '../../calendar';
 import type { QuickAddContext } from '../quickAddContext';
 import {
   hasAllTags,
@@ -9,13 +8,16 @@ import {
   type Token,
 } from '../tokens/token';
 import { matchDate, type DateMatch } from './matchDate';
-import { matchBareDay } from './numberSymbols';
-import { DAY, resolveDate, type DateParts } from './resolveDate';
+import { DAY, type DateParts } from './resolveDate';
+import { resolveWeekdayNumber } from './weekdayNumbers';
 
 /** A date, and the duration that counts from it in "2 weeks from Friday". */
 export interface DateExpression extends DateMatch {
   offset?: DateParts;
 }
+
+/** The ", the" of "Saturday, the 3rd of July". */
+const MAX_GAP_LENGTH = 2;
 
 /** "Domingo me debe" and "lent April 20" name a person, and "el domingo me paga" a day. */
 function isPersonName(tokens: readonly Token[], { start, end }: DateMatch): boolean {
@@ -51,7 +53,7 @@ function joinMatches(
 ): DateExpression | null {
   const gap = tokens.slice(first.end, second.start);
   const isAdjacent =
-    gap.length <= 1 &&
+    gap.length <= MAX_GAP_LENGTH &&
     gap.every((token) => token.key === ',' || hasAnyTag(token, ['dateFiller', 'since']));
   if (!isAdjacent) return null;
 
@@ -68,21 +70,6 @@ function joinMatches(
   return isWeekdayThenDay || isEndOfDay ? { ...second, ...range } : null;
 }
 
-/** The number in "Friday 18" is a day only if the next 18th is a Friday; otherwise it is an amount. */
-function addDayToWeekday(
-  tokens: readonly Token[],
-  match: DateMatch,
-  today: CalendarDate,
-): DateMatch {
-  const dayIndex = hasTag(tokens[match.end], 'dateFiller') ? match.end + 1 : match.end;
-  const dayParts = hasValue(tokens[match.end - 1], 'weekday')
-    ? matchBareDay(tokens, dayIndex)
-    : null;
-  const date = dayParts && resolveDate(dayParts, today, 1);
-  if (!date || getWeekday(date) !== match.parts.weekday) return match;
-  return { ...match, parts: dayParts, end: dayIndex + 1 };
-}
-
 export function findDateExpressions(
   tokens: readonly Token[],
   { region, referenceDate }: QuickAddContext,
@@ -90,7 +77,7 @@ export function findDateExpressions(
   const expressions: DateExpression[] = [];
   for (let index = 0; index < tokens.length; index++) {
     const patternMatch = matchDate(tokens, index, region);
-    const match = patternMatch && addDayToWeekday(tokens, patternMatch, referenceDate);
+    const match = patternMatch && resolveWeekdayNumber(tokens, patternMatch, referenceDate);
     if (!match || isPersonName(tokens, match)) continue;
     if (isAmountBeforeDate(tokens, match, region)) continue;
     // "Saturday's plans" describes a thing.

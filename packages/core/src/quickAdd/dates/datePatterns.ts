@@ -6,6 +6,7 @@ import {
   matchDay,
   matchNumericOccurrence,
   matchOrdinalDay,
+  matchStandaloneDay,
   matchYear,
 } from './numberSymbols';
 import {
@@ -100,6 +101,7 @@ export const DATE_PATTERNS: readonly DatePattern[] = [
   ...combineInBothOrders([[matchPosition], ...NTH_WEEKDAYS], PERIODS),
   ...WEEKDAYS,
   ...allowPrefix(matchBeforeDay, combineInBothOrders([[matchShift]], [[matchWeekday]])),
+  [matchStandaloneDay],
   [matchDayOffset],
   [matchHoliday],
   [matchUnitEnd],

@@ -1,10 +1,12 @@
 import { isCalendarDate, type CalendarDate } from '../../calendar';
 import type { QuickAddContext } from '../quickAddContext';
-import { consumeTokens, hasAnyTag, hasTag, type Token } from '../tokens/token';
+import { consumeTokens, getValue, hasAnyTag, hasTag, type Token } from '../tokens/token';
 import type { Sentence } from '../tokens/tokenize';
 import { findDateExpressions, type DateExpression } from './dateExpressions';
 import { resolveDate } from './resolveDate';
 import { findTense, hasDeadlineMarker } from './tense';
+
+const MAX_HOUR = 24;
 
 interface Dates {
   promisedDate: CalendarDate | null;
@@ -41,7 +43,7 @@ function resolveExpression(
 function consumeTimes(tokens: readonly Token[]): void {
   tokens.forEach((token, index) => {
     const isClockTime = token.type === 'digitGroups' && token.text.includes(':');
-    const isHour = (token.term?.values.number ?? Infinity) <= 24 && token.field === null;
+    const isHour = (getValue(token, 'number') ?? Infinity) <= MAX_HOUR && token.field === null;
     if ((isClockTime || isHour) && hasTag(tokens[index + 1], 'afterTime')) {
       consumeTokens(tokens, { start: index, end: index + 2 }, 'date');
     } else if (isClockTime || (isHour && hasTag(tokens[index - 1], 'beforeTime'))) {

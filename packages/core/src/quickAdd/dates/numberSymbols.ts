@@ -12,6 +12,8 @@ import type { DateSymbol } from './dateSymbol';
 
 /** A larger number before a unit is an amount: "500 हफ़्ते बाद" is 500, a week later. */
 const MAX_COUNT = 180;
+/** Every month has a fourth Monday, but not a fifth. */
+export const MAX_OCCURRENCE = 4;
 const COUNT_RANGE_PATTERN = /^\d\d?-(\d\d?)$/;
 
 /** A currency between two numbers belongs to the second in "Jan 5 $20". */
@@ -55,9 +57,15 @@ export const matchBareDay: DateSymbol = (tokens, index) => {
   return isAdjective || isCount || hasTag(token, 'noun') ? null : matchDay(tokens, index);
 };
 
+/** "the twelfth" is a day without a preposition, but "the second" can be any thing. */
+export const matchStandaloneDay: DateSymbol = (tokens, index) => {
+  const isLateOrdinal = (getValue(tokens[index], 'ordinal') ?? 0) > MAX_OCCURRENCE;
+  return isLateOrdinal && hasTag(tokens[index - 1], 'article') ? matchBareDay(tokens, index) : null;
+};
+
 /** The "3" of "3rd Tuesday". */
 export const matchNumericOccurrence: DateSymbol = (tokens, index) => {
-  const occurrence = getInteger(tokens, index, 1, 4);
+  const occurrence = getInteger(tokens, index, 1, MAX_OCCURRENCE);
   return occurrence === null ? null : { occurrence };
 };
 

@@ -1,9 +1,7 @@
 import { areAttached, hasAnyTag, hasTag, hasValue } from '../tokens/token';
 import { combineSymbols, createTagSymbol, createValueSymbol, type DateSymbol } from './dateSymbol';
-import { matchDay } from './numberSymbols';
+import { matchDay, MAX_OCCURRENCE } from './numberSymbols';
 import { DAY, MONTH, YEAR } from './resolveDate';
-
-const MAX_OCCURRENCE = 4;
 
 export const matchMonth = createValueSymbol('month', (month) => ({ month }));
 export const matchWeekday = createValueSymbol('weekday', (weekday) => ({ weekday }));
@@ -50,7 +48,8 @@ const matchSingleUnit: DateSymbol = (tokens, index) => {
     hasValue(nextToken, 'month') ||
     (hasTag(tokens[index], 'beforeDay') && matchDay(tokens, index + 1) !== null);
   const parts = isLabel || hasTag(tokens[index], 'final') ? null : matchUnit(tokens, index);
-  return parts && { ...parts, count: 1 };
+  // "after hours" is not a duration.
+  return (parts?.unit ?? 0) >= DAY ? { ...parts, count: 1 } : null;
 };
 
 export const matchDuration = combineSymbols(

@@ -43,3 +43,11 @@ test('prefers the debtor to a known name in the reason', () => {
     parseNote("Sam owes me 25 for Kate's gift", { knownPersonNames: ['Kate'] }).personName,
   ).toBe('Sam');
 });
+
+test('prefers a common given name to an unlisted lower-case noun', () => {
+  expect(parseNote('pickleball 25 jenna').personName).toBe('jenna');
+});
+
+test('reads the recipient of an unlisted lower-case thing as the person', () => {
+  expect(parseNote('lent theremin to zeke').personName).toBe('zeke');
+});

@@ -64,14 +64,13 @@ function findBestRange({ text, tokens }: Sentence): TokenRange | null {
   const hasCounterparty =
     tokens.some(({ field }) => field === 'amount') || containsAnyTag(tokens, COUNTERPARTY_TAGS);
 
-  let bestRange: TokenRange | null = null;
-  let bestScore = (hasCounterparty ? MIN_SCORES.withCounterparty : MIN_SCORES.otherwise) - 1;
-  for (const range of findNameRanges(tokens, hasCase)) {
-    if (isRoleBeforeName(tokens, range) || isLeadingAdjective(tokens, range)) continue;
-    const score = scoreName(tokens, range, firstWordIndex, hasCase);
-    if (score > bestScore) [bestRange, bestScore] = [range, score];
-  }
-  return bestRange;
+  const minScore = hasCounterparty ? MIN_SCORES.withCounterparty : MIN_SCORES.otherwise;
+
+  const [best] = findNameRanges(tokens, hasCase)
+    .filter((range) => !isRoleBeforeName(tokens, range) && !isLeadingAdjective(tokens, range))
+    .map((range) => ({ range, score: scoreName(tokens, range, firstWordIndex, hasCase) }))
+    .sort((first, second) => second.score - first.score);
+  return best && best.score >= minScore ? best.range : null;
 }
 
 /** Consumes the name that its form and its neighbours support best, and among equals the first. */

@@ -79,6 +79,8 @@ export const ENGLISH: Vocabulary = {
       0: 'today, tonight, tonite, this {morning|afternoon|evening}, eod, end of {the|} day',
       1: 'tomorrow, tmrw, tmr, tmw, tomorow, tommorow, tommorrow, tomoz, 2 moro, {the|} next day',
       2: '{the|} day after {tomorrow|tmrw|}',
+      7: 'a week today',
+      8: 'a week tomorrow',
       14: '{the|} week after next',
     },
     unit: {
@@ -211,14 +213,15 @@ export const ENGLISH: Vocabulary = {
       ['identifier', 'noun'],
       `invoice, inv, order, ticket, case, claim, ref, reference, number, num, id, po, tracking,
       application, request, room, flat, apt, apartment, unit, flight, table, chapter, volume, vol,
-      season, version, size, model, account, policy, receipt, quote, estimate, pr, form, phase, route, highway, episode,
-      milestone, {invoice|order|ticket|case|claim|ref|tracking|bill|cheque} no`,
+      season, version, size, model, account, policy, receipt, quote, estimate, pr, form, phase,
+      route, highway, episode, milestone,
+      {invoice|order|ticket|case|claim|ref|tracking|bill|cheque} no`,
     ],
 
     [
       ['payable', 'debt', 'beforePerson'],
-      `{i|we} {still|also|now|} owe, {i am|i'm|im} in debt to, my debt to, iou to, debt to, {i|we} owed, owed to,
-      {i|we|} {got|took|took out} a loan`,
+      `{i|we} {still|also|now|} owe, {i am|i'm|im} in debt to, my debt to, iou to, debt to,
+      {i|we} owed, owed to, {i|we|} {got|took|took out} a loan`,
     ],
     [['payable', 'future', 'debt', 'beforePerson'], `${I_WILL} ${PAY}, ${I_MUST} ${PAY}`],
     [['payable', 'task', 'future', 'beforePerson'], `${I_WILL} ${GIVE}, ${I_MUST} ${GIVE}`],
@@ -262,7 +265,8 @@ export const ENGLISH: Vocabulary = {
     ],
     [
       ['receivable', 'debt', 'afterPerson'],
-      "{hasn't|hasnt|has not|didn't|didnt|did not|never|haven't} {paid|pay|repaid|repay|transferred|venmoed|settled} {me|us|}",
+      `{hasn't|hasnt|has not|didn't|didnt|did not|never|haven't}
+      {paid|pay|repaid|repay|transferred|venmoed|settled} {me|us|}`,
     ],
     [
       ['receivable', 'possession', 'afterPerson', 'determiner', 'possessive'],
@@ -308,8 +312,8 @@ export const ENGLISH: Vocabulary = {
     [['payable', 'loan', 'beforePerson'], '{on loan|loan} from'],
     [
       ['subjectOwes', 'promise', 'future', 'afterPerson', 'maybeBeforePerson'],
-      `{promised|promises|swore|swears|agreed|offered|volunteered|vowed|gave his word|gave her word|gave their word} {me|us|} {to|},
-      committed to`,
+      `{promised|promises|swore|swears|agreed|offered|volunteered|vowed} {me|us|} {to|},
+      gave {his|her|their} word {to|}, committed to`,
     ],
     [
       ['subjectIsOwed', 'loan', 'past', 'afterPerson', 'beforePerson'],
@@ -467,14 +471,16 @@ export const ENGLISH: Vocabulary = {
       there, then, than, pending, waiting, need, want, please, pls, ok, let 's, okay, hey, hi,
       hello, sorry, thanks, lol, mate, bro, dude, btw, fyi, note, reminder, remember, don't, dont,
       forget, asap, soon, around, maybe, probably, hopefully, supposedly, like, down, short,
-      owing to, between, into, via, through, because, cause, while, once, every, both, much, how,
+      owing to, between, into, via, through, because, b / c, cause, while, once, every, both,
+      much, how,
       why, where, here, nothing, anything, something, someone, ugh, oh, hmm, haha, omg, thx, plz,
       approx, total, worth, each, per, all, rest, more, another, any, again, yes, yeah, sure, use`,
     ],
     [
       ['object'],
       `{book|novel|textbook|charger|cable|laptop|computer|phone|tablet|camera|tripod|speaker}{s|},
-      {monitor|keyboard|controller|console|game|projector|printer|drone|guitar|drill|ladder|hammer}{s|},
+      {monitor|keyboard|controller|console|game|projector|printer|drone|guitar|drill}{s|},
+      {ladder|hammer}{s|},
       {saw|tool|wrench|mower|lawnmower|trailer|tent|bag|backpack|suitcase|cooler|bike}{s|},
       {bicycle|scooter|helmet|car|truck|van|key|jacket|coat|hoodie|sweater|shirt}{s|},
       {suit|tie|shoe|boot|sneaker|umbrella|chair|sofa|desk|bed|lamp|fridge}{s|},

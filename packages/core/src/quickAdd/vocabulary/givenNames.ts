@@ -10,8 +10,8 @@ const GIVEN_NAMES = `
   jake james jamie jane jason jay jeff jen jenna jenny jess jessica jill jim joe john jon jordan josh
   julia julie justin karen kate katie kayla kelly ken kevin kim kyle laura lauren leah leo liam lily
   linda lisa liz logan lucy luke marcus mark mary matt max maya meg megan mia michael michelle mike
-  molly nancy natalie nate nathan nick nicole nina noah oliver olivia owen pat patrick paul pete peter
-  phil rachel ray rebecca rick rob ron ryan sam sara sarah scott sean sophie steph steve sue susan
+  molly nancy natalie nate nathan nick nicole nina noah oliver olivia owen pat patrick paul penny pete
+  peter phil rachel ray rebecca rick rob ron ryan sam sara sarah scott sean sophie steph steve sue susan
   taylor ted tim tina todd tom tony tyler zach zoe
 
   adrian alba alberto ale alejandra alejandro alvaro ana andrea andres antonio beto camila carla

@@ -136,7 +136,10 @@ export const SPANISH: Vocabulary = {
     [['agoBefore'], 'hace {como|unos|unas|}'],
     [['agoAfter'], 'atrás'],
     [['earlierThan'], 'antes {de|del}'],
-    [['beforeDuration', 'connector'], 'en {unos|unas|}, dentro de {unos|unas|}'],
+    [
+      ['beforeDuration', 'connector'],
+      'en {unos|unas|}, dentro de {unos|unas|}, de aquí a, en un plazo de',
+    ],
     [['afterDuration'], 'después {de|}, a partir de {ahora|}, más tarde, desde'],
     [
       ['beforeDay', 'connector'],
@@ -194,7 +197,8 @@ export const SPANISH: Vocabulary = {
     ],
     [
       ['payable', 'task', 'future'],
-      `{le|te|te lo|te la|te los|te las|se lo|se la|se los|se las} {doy|mando|envío|paso|llevo|hago|entrego|daré},
+      `{le|te|te lo|te la|te los|te las|se lo|se la|se los|se las}
+      {doy|mando|envío|paso|llevo|hago|entrego|daré},
       darle, mandarle, enviarle, llevarle`,
     ],
     [
@@ -218,7 +222,8 @@ export const SPANISH: Vocabulary = {
     ],
     [
       ['receivable', 'debt', 'future', 'afterPerson', 'beforePerson'],
-      `${ME} ${IT} {paga|pagan|pagará|pagaría|liquida|deposita|transfiere|abona|consigna|yapea|gira|salda|cancela},
+      `${ME} ${IT} {paga|pagan|pagará|pagaría|liquida|deposita|transfiere},
+      ${ME} ${IT} {abona|consigna|yapea|gira|salda|cancela},
       ${ME} ${IT} ${WILL} {pagar|depositar|transferir}, paga, pagará, pagarme, depositarme`,
     ],
     [
@@ -329,7 +334,10 @@ export const SPANISH: Vocabulary = {
     [['reply', 'noun'], 'respuesta, contestación, confirmación, noticias'],
     [
       ['reply', 'future', 'afterPerson'],
-      `{no|} {me|nos|} {responde|responden|responda|responderá|respondió|ha respondido|contesta|contestan|conteste|contestará|contestó|ha contestado|confirma|confirme|confirmará|confirmó|ha confirmado|ha avisado|ha llamado|avisa|avise|llama},
+      `{no|} {me|nos|} {responde|responden|responda|responderá|respondió|ha respondido},
+      {no|} {me|nos|} {contesta|contestan|conteste|contestará|contestó|ha contestado},
+      {no|} {me|nos|} {confirma|confirme|confirmará|confirmó|ha confirmado},
+      {no|} {me|nos|} {ha avisado|ha llamado|avisa|avise|llama},
       {responder|contestar|confirmar|avisar}{me|}, te {confirmo|aviso|respondo|contesto},
       sin responder, {me|} {escribe|escriba|ha escrito|dice algo|devuelve la llamada},
       me dejó en visto`,

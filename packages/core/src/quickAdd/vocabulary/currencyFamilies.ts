@@ -2,6 +2,7 @@
 export const DOLLARS = 'USD CAD AUD NZD SGD HKD TWD JMD TTD BBD BSD BZD FJD GYD NAD XCD BND LRD';
 export const PESOS = 'MXN COP ARS CLP UYU DOP CUP PHP';
 export const RUPEES = 'INR PKR NPR LKR MUR SCR';
+export const URDU_RUPEES = 'PKR INR NPR LKR MUR SCR';
 export const POUNDS = 'GBP EGP LBP SYP SDG SSP';
 export const RIYALS = 'SAR QAR OMR YER IRR';
 export const DIRHAMS = 'AED MAD';

@@ -1,4 +1,8 @@
+<<<<<<< ours
 import { CENTS, DINARS, DIRHAMS, DOLLARS, POUNDS, RIYALS, RUPEES } from './currencyFamilies';
+=======
+import { DINARS, DIRHAMS, DOLLARS, POUNDS, RIYALS, URDU_RUPEES } from './currencyFamilies';
+>>>>>>> theirs
 import type { Vocabulary } from './vocabulary';
 
 const GAVE = '{دیا|دیے|دیئے|دئیے|دئے|دی|دیں}';
@@ -56,7 +60,7 @@ export const URDU: Vocabulary = {
     },
   },
   currencies: {
-    [RUPEES]: 'روپے, روپیہ, روپئے, روپیے, روپوں',
+    [URDU_RUPEES]: 'روپے, روپیہ, روپئے, روپیے, روپوں',
     [DOLLARS]: 'ڈالر, ڈالرز',
     [POUNDS]: 'پاؤنڈ, پونڈ',
     [DIRHAMS]: 'درہم',

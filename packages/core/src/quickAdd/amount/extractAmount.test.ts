@@ -78,7 +78,6 @@ test.each(['Sam owes me ¥10.5', 'Sam owes me $0', 'Sam owes me 9000 billion dol
   },
 );
 
-<<<<<<< ours
 test.each([
   ['half a dollar', 50],
   ['10 dollars and a quarter', 10_25],
@@ -105,9 +104,9 @@ test('reads a lent number that looks like a year as a title', () => {
     amountMinorUnits: null,
     title: '1984',
   });
-=======
+});
+
 test('reads rupees in Urdu as PKR when the region and default currency are not rupee-based', () => {
   const context = { region: 'US', defaultCurrency: 'USD' };
   expect(parseNote('علی سے 500 روپے لینے ہیں', context).currency).toBe('PKR');
->>>>>>> theirs
 });

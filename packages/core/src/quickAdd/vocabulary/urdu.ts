@@ -1,8 +1,4 @@
-<<<<<<< ours
-import { CENTS, DINARS, DIRHAMS, DOLLARS, POUNDS, RIYALS, RUPEES } from './currencyFamilies';
-=======
-import { DINARS, DIRHAMS, DOLLARS, POUNDS, RIYALS, URDU_RUPEES } from './currencyFamilies';
->>>>>>> theirs
+import { CENTS, DINARS, DIRHAMS, DOLLARS, POUNDS, RIYALS, URDU_RUPEES } from './currencyFamilies';
 import type { Vocabulary } from './vocabulary';
 
 const GAVE = '{دیا|دیے|دیئے|دئیے|دئے|دی|دیں}';

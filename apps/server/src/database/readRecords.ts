@@ -3,8 +3,6 @@ import { CompiledQuery } from 'kysely';
 import type { QueryExecutor } from './connect';
 import { RECORD_TABLES, toColumnName, type RecordTable } from './recordTables';
 
-export type VersionedChange = Change & { version: number };
-
 /** One `select` per record table, for the user `$1`. No user input enters the SQL text. */
 function buildUnionSql(getClauses: (table: RecordTable) => string): string {
   const selects = Object.entries<RecordTable>(RECORD_TABLES).map(([type, table]) => {
@@ -26,9 +24,17 @@ const SELECT_BY_PARENT_SQL = `
   select records.* from unnest($2::uuid[]) as parents (parent),
   lateral (${buildUnionSql((table) => `${table.parentColumn} = parent`)} offset 0) as records`;
 
-const SELECT_BY_VERSION_SQL = `
-  ${buildUnionSql(() => 'version > $2 order by version limit $3')}
-  order by version limit $3`;
+/** `version > 0` is the predicate of the partial indexes. */
+const AFTER_VERSION_SQL = 'version > 0 and version > $2';
+
+const SELECT_PAGE_END_SQL = `
+  select version
+  from (${buildUnionSql(() => `${AFTER_VERSION_SQL} order by version limit $3`)}) as changes
+  order by version offset $3 - 1 limit 1`;
+
+const SELECT_CHANGES_JSON_SQL = `
+  select json_agg(json_build_object('type', type, 'record', record) order by version)::text as json
+  from (${buildUnionSql(() => `${AFTER_VERSION_SQL} and version <= $3`)}) as changes`;
 
 /**
  * Loads the items and workspaces in `parentIds`, with their records and tombstones. The user's
@@ -46,13 +52,27 @@ export async function loadDataset(
   return dataset;
 }
 
-export async function readChangesAfter(
+/** The version of the last of `changeCount` changes, or `null` when there are fewer. */
+export async function findPageEndVersion(
   executor: QueryExecutor,
   userId: string,
   afterVersion: number,
-  maxChangeCount: number,
-): Promise<VersionedChange[]> {
-  const query = CompiledQuery.raw(SELECT_BY_VERSION_SQL, [userId, afterVersion, maxChangeCount]);
-  const { rows } = await executor.executeQuery<VersionedChange>(query);
-  return rows;
+  changeCount: number,
+): Promise<number | null> {
+  const query = CompiledQuery.raw(SELECT_PAGE_END_SQL, [userId, afterVersion, changeCount]);
+  const { rows } = await executor.executeQuery<{ version: number }>(query);
+  return rows[0]?.version ?? null;
+}
+
+/** Returns a JSON array of `Change` in version order, which a response can hold unparsed. */
+export async function readChangesJson(
+  executor: QueryExecutor,
+  userId: string,
+  afterVersion: number,
+  endVersion: number,
+): Promise<string> {
+  if (afterVersion >= endVersion) return '[]';
+  const query = CompiledQuery.raw(SELECT_CHANGES_JSON_SQL, [userId, afterVersion, endVersion]);
+  const { rows } = await executor.executeQuery<{ json: string | null }>(query);
+  return rows[0]?.json ?? '[]';
 }

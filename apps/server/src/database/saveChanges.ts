@@ -5,22 +5,28 @@ import type { Checkpoint } from './checkpoints';
 import type { QueryExecutor } from './connect';
 import { RECORD_TABLES, toColumnName, type RecordTable } from './recordTables';
 
-/** Upserts the JSON array of records `$2` for the user `$1`. */
-function buildUpsertSql(table: RecordTable): string {
+/** A `with` clause that upserts the records at the key `type` of the JSON object `$2`. */
+function buildUpsertClause(type: string, table: RecordTable): string {
   const fieldTypes = Object.entries({ version: 'bigint', ...table.fieldTypes });
   const columns = fieldTypes.map(([field]) => toColumnName(field));
   const definitions = fieldTypes.map(([field, sqlType]) => `"${field}" ${sqlType}`);
   const assignments = columns.map((column) => `${column} = excluded.${column}`);
-  return `
+  return `saved_${table.name} as (
     insert into ${table.name} (user_id, ${columns.join(', ')})
-    select $1, records.* from json_to_recordset($2) as records(${definitions.join(', ')})
-    on conflict (user_id, id) do update set ${assignments.join(', ')}`;
+    select $1, records.*
+    from jsonb_to_recordset($2::jsonb -> '${type}') as records(${definitions.join(', ')})
+    on conflict (user_id, id) do update set ${assignments.join(', ')}
+  ),`;
 }
 
 const UPSERTS = Object.entries<RecordTable>(RECORD_TABLES).map(([type, table]) => ({
   type,
-  upsertSql: buildUpsertSql(table),
+  clause: buildUpsertClause(type, table),
 }));
+
+const SAVE_CHECKPOINT_SQL = `
+  updated_user as (update users set version = $3, checkpoint_id = $4 where id = $1)
+  insert into checkpoints (user_id, version, id) values ($1, $3, $4)`;
 
 /** Foreign keys cascade the deletion of an item to the records that belong to it. */
 async function deleteRecords(
@@ -37,21 +43,10 @@ async function deleteRecords(
   }
 }
 
-async function saveCheckpoint(
-  transaction: QueryExecutor,
-  userId: string,
-  { version, id }: Checkpoint,
-): Promise<void> {
-  await transaction
-    .with('updatedUser', (query) =>
-      query.updateTable('users').set({ version, checkpointId: id }).where('id', '=', userId),
-    )
-    .insertInto('checkpoints')
-    .values({ userId, version, id })
-    .execute();
-}
-
-/** Gives each changed record the next version. `transaction` must hold the user's row lock. */
+/**
+ * Gives each changed record the next version, and writes them with their checkpoint in one
+ * statement. `changes` must not be empty, and `transaction` must hold the user's row lock.
+ */
 export async function saveChanges(
   transaction: QueryExecutor,
   userId: string,
@@ -59,25 +54,22 @@ export async function saveChanges(
   changes: readonly Change[],
 ): Promise<Checkpoint> {
   let version = currentVersion;
-  for (const { type, upsertSql } of UPSERTS) {
+  const clauses: string[] = [];
+  const rowsByType: Record<string, object[]> = {};
+  for (const { type, clause } of UPSERTS) {
     const records = changes.filter((change) => change.type === type).map(({ record }) => record);
-    const latestRecords = new Map(records.map((record) => [record.id, record]));
-    if (latestRecords.size === 0) continue;
-    const rows = Array.from(latestRecords.values(), (record) => ({
-      ...record,
-      version: ++version,
-    }));
-    await transaction.executeQuery(CompiledQuery.raw(upsertSql, [userId, JSON.stringify(rows)]));
+    if (records.length === 0) continue;
+    const latestRecords = new Map(records.map((record) => [record.id, record])).values();
+    rowsByType[type] = Array.from(latestRecords, (record) => ({ version: ++version, ...record }));
+    clauses.push(clause);
   }
 
-  const tombstones = changes.filter((change) => change.type === 'tombstone');
-  await deleteRecords(
-    transaction,
-    userId,
-    tombstones.map(({ record }) => record),
-  );
-
   const checkpoint = { version, id: randomUUID() };
-  await saveCheckpoint(transaction, userId, checkpoint);
+  const values = [userId, JSON.stringify(rowsByType), version, checkpoint.id];
+  const saveSql = `with ${clauses.join('')} ${SAVE_CHECKPOINT_SQL}`;
+  await transaction.executeQuery(CompiledQuery.raw(saveSql, values));
+
+  const tombstones = changes.flatMap(({ type, record }) => (type === 'tombstone' ? [record] : []));
+  await deleteRecords(transaction, userId, tombstones);
   return checkpoint;
 }

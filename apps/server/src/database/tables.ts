@@ -1,11 +1,4 @@
-import type {
-  Attachment,
-  AuthProvider,
-  PaybackLink,
-  RejectionReason,
-  Timestamp,
-  Tombstone,
-} from '@iou/core';
+import type { Attachment, AuthProvider, PaybackLink, Timestamp, Tombstone } from '@iou/core';
 import type { Generated } from 'kysely';
 import type { BillingTables } from './migrations/0003-billing';
 import type { SignInCodeTables } from './migrations/0004-sign-in-codes';
@@ -38,7 +31,6 @@ export interface Tables extends LinkResponseTables, BillingTables, SignInCodeTab
   users: UsersTable;
   sessions: SessionsTable;
   checkpoints: { userId: string; version: number; id: string };
-  mutationResults: { userId: string; id: string; rejectionReason: RejectionReason | null };
   paybackLinks: SyncedTable<PaybackLink>;
   attachments: SyncedTable<Attachment>;
   tombstones: SyncedTable<Tombstone>;

@@ -1,8 +1,5 @@
 import type { StreamMessage } from '@iou/core';
-import { sql } from 'kysely';
 import type { Services } from '../services/services';
-
-export const USER_NOTIFICATION_CHANNEL = 'user_notifications';
 
 export type UserNotification =
   | { type: 'changed'; userId: string; message: StreamMessage }
@@ -18,8 +15,7 @@ export async function notifyUser(
   notification: UserNotification,
 ): Promise<void> {
   try {
-    const payload = JSON.stringify(notification);
-    await sql`select pg_notify(${USER_NOTIFICATION_CHANNEL}, ${payload})`.execute(database.kysely);
+    await database.notify(JSON.stringify(notification));
   } catch (error) {
     logger.warn({ err: error }, 'notification failed');
   }

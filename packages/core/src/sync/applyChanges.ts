@@ -13,12 +13,13 @@ function putItemRecord(dataset: Dataset, record: ItemRecord): void {
   if (dataset.tombstones.has(record.id)) return;
   const previous = dataset.items.get(record.id);
   dataset.items.set(record.id, {
-    ...record,
     payments: previous?.payments ?? [],
     amountIncreases: previous?.amountIncreases ?? [],
     events: previous?.events ?? [],
     paybackLinks: previous?.paybackLinks ?? [],
     attachments: previous?.attachments ?? [],
+    // Last, because V8 is several times slower at adding properties after a spread.
+    ...record,
   });
 }
 

@@ -181,14 +181,16 @@ export const accountsAndRecordsSql = `
     primary key (user_id, id)
   );
 
-  create index on workspaces (user_id, version);
-  create index on items (user_id, version);
-  create index on payments (user_id, version);
-  create index on amount_increases (user_id, version);
-  create index on events (user_id, version);
-  create index on payback_links (user_id, version);
-  create index on attachments (user_id, version);
-  create index on tombstones (user_id, version);
+  -- The predicate reserves these indexes for pulls. Otherwise the planner can choose one for a
+  -- foreign key check, which then scans every row of the account.
+  create index on workspaces (user_id, version) where version > 0;
+  create index on items (user_id, version) where version > 0;
+  create index on payments (user_id, version) where version > 0;
+  create index on amount_increases (user_id, version) where version > 0;
+  create index on events (user_id, version) where version > 0;
+  create index on payback_links (user_id, version) where version > 0;
+  create index on attachments (user_id, version) where version > 0;
+  create index on tombstones (user_id, version) where version > 0;
 
   create index on payments (user_id, item_id);
   create index on amount_increases (user_id, item_id);

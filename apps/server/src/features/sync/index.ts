@@ -22,7 +22,7 @@ export function createSyncFeature(services: Services): Feature {
 
   router.get('/sync/pull', requireSession(services), async (request, response) => {
     const query = parseInput(pullQuerySchema, request.query);
-    response.json(await pullChanges(services, getSession(response).userId, query));
+    response.type('json').send(await pullChanges(services, getSession(response).userId, query));
   });
 
   router.get('/sync/events', requireSession(services), async (_request, response) => {

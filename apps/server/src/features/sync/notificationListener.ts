@@ -1,5 +1,6 @@
 import pg from 'pg';
-import { USER_NOTIFICATION_CHANNEL, type UserNotification } from '../../database/userNotifications';
+import { USER_NOTIFICATION_CHANNEL } from '../../database/createNotifier';
+import type { UserNotification } from '../../database/userNotifications';
 import type { Services } from '../../services/services';
 
 interface NotificationHandlers {

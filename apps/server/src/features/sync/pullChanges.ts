@@ -1,34 +1,35 @@
 import type { PullQuery, PullResponse } from '@iou/core';
 import { formatCheckpoint, verifyCheckpoint } from '../../database/checkpoints';
-import { readChangesAfter } from '../../database/readRecords';
+import { findPageEndVersion, readChangesJson } from '../../database/readRecords';
 import { selectLatestCheckpoint } from '../../database/writeUserRecords';
 import type { Services } from '../../services/services';
 
 const PAGE_CHANGE_COUNT = 5000;
 
-/** Reads one page from one database snapshot. */
+/** Reads one page from one database snapshot, and returns it as the JSON of a `PullResponse`. */
 export function pullChanges(
   { database, clock }: Services,
   userId: string,
-  query: PullQuery,
-): Promise<PullResponse> {
+  { after, checkpoint }: PullQuery,
+): Promise<string> {
   return database.kysely
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (transaction) => {
       const latest = await selectLatestCheckpoint(transaction, userId, 'unlocked');
-      await verifyCheckpoint(transaction, userId, latest, query.checkpoint ?? null);
-      const changes =
-        query.after < latest.version
-          ? await readChangesAfter(transaction, userId, query.after, PAGE_CHANGE_COUNT)
-          : [];
-      const version = changes[PAGE_CHANGE_COUNT - 1]?.version ?? latest.version;
-      return {
-        changes,
+      await verifyCheckpoint(transaction, userId, latest, checkpoint ?? null);
+      const pageEndVersion =
+        latest.version - after > PAGE_CHANGE_COUNT
+          ? await findPageEndVersion(transaction, userId, after, PAGE_CHANGE_COUNT)
+          : null;
+      const version = pageEndVersion ?? latest.version;
+      const changesJson = await readChangesJson(transaction, userId, after, version);
+      const fields: Omit<PullResponse, 'changes'> = {
         version,
         hasMore: version < latest.version,
         checkpoint: formatCheckpoint(latest),
         serverTime: clock.getTime(),
       };
+      return `{"changes":${changesJson},${JSON.stringify(fields).slice(1)}`;
     });
 }

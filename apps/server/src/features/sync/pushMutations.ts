@@ -16,7 +16,7 @@ import type { QueryExecutor } from '../../database/connect';
 import { loadDataset } from '../../database/readRecords';
 import { writeUserRecords, type UserWrite } from '../../database/writeUserRecords';
 import type { Services } from '../../services/services';
-import { loadMutationResults, saveMutationResults } from './mutationResults';
+import { registerMutations, saveRejections } from './mutationResults';
 import { applyWithinQuota, loadRecordQuota } from './recordQuota';
 
 interface ParsedMutation {
@@ -42,7 +42,7 @@ async function applyBatch(
   const mutationIds = batch.map(({ id }) => id);
   const mutations = batch.flatMap(({ mutation }) => mutation ?? []);
   const targetIds = mutations.map((mutation) => getMutationTargetId(mutation, userId));
-  const knownResults = await loadMutationResults(transaction, userId, mutationIds);
+  const knownResults = await registerMutations(transaction, userId, mutationIds);
   const dataset = await loadDataset(transaction, userId, targetIds);
   const quota = await loadRecordQuota(transaction, userId, latest.version, mutations);
   const changes: Change[] = [];
@@ -60,7 +60,7 @@ async function applyBatch(
     knownResults.set(id, result);
     return result;
   });
-  await saveMutationResults(transaction, userId, results);
+  await saveRejections(transaction, userId, [...knownResults.values()]);
   return { changes, result: results };
 }
 

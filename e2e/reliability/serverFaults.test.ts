@@ -107,7 +107,7 @@ test('finishes an active push at shutdown, with event streams open', async () =>
 });
 
 test('ends a request that outlasts the shutdown timeout', async () => {
-  const listener = await listen(() => void listener.close(10), { host: '127.0.0.1', port: 0 });
+  const listener = await listen(() => void listener.close(), { host: '127.0.0.1', port: 0 }, 10);
 
   await expect(fetch(`http://127.0.0.1:${listener.port}`)).rejects.toThrow();
 });

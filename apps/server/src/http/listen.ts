@@ -9,22 +9,23 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 export interface HttpListener {
   port: number;
-  /** Stops accepting connections, and waits up to `timeoutMs` for the active requests. */
-  close: (timeoutMs?: number) => Promise<void>;
+  /** Stops accepting connections, and waits up to `shutdownTimeoutMs` for the active requests. */
+  close: () => Promise<void>;
 }
 
 export async function listen(
   handler: RequestListener,
   address: { host: string; port: number },
+  shutdownTimeoutMs = SHUTDOWN_TIMEOUT_MS,
 ): Promise<HttpListener> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, handler).listen(address);
   await once(server, 'listening');
   return {
     port: (server.address() as AddressInfo).port,
-    async close(timeoutMs = SHUTDOWN_TIMEOUT_MS) {
+    async close() {
       // `close` ends only the connections that are idle at the time of the call.
       const idleTimer = setInterval(() => server.closeIdleConnections(), 50);
-      const deadlineTimer = setTimeout(() => server.closeAllConnections(), timeoutMs);
+      const deadlineTimer = setTimeout(() => server.closeAllConnections(), shutdownTimeoutMs);
       await once(server.close(), 'close');
       clearInterval(idleTimer);
       clearTimeout(deadlineTimer);

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { getLocales } from 'expo-localization';
 import { Appearance, AppState } from 'react-native';
 import { createConnectivitySignal, createForegroundSignal } from './deviceSignals';
 import { expoLocalization } from './expoLocalization';
@@ -8,10 +9,10 @@ jest.mock('@react-native-community/netinfo', () => ({ addEventListener: jest.fn(
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({
-  getLocales: () => [
+  getLocales: jest.fn(() => [
     { languageCode: 'pa', regionCode: 'PK', currencyCode: 'PKR' },
     { languageCode: 'ur', regionCode: 'PK', currencyCode: 'PKR' },
-  ],
+  ]),
   getCalendars: () => [{ timeZone: 'Asia/Karachi' }],
 }));
 
@@ -44,6 +45,16 @@ test('reports the preferred languages, region, currency and time zone', () => {
     currency: 'PKR',
     timeZone: 'Asia/Karachi',
   });
+});
+
+test.each([
+  [{ regionCode: '419', languageRegionCode: '419' }, '419'],
+  [{ regionCode: 'GLOBAL', languageRegionCode: 'IN' }, 'IN'],
+  [{ regionCode: null, languageRegionCode: null }, null],
+])('reads the region of the locale %j as %s', (locale, expected) => {
+  jest.mocked(getLocales).mockReturnValueOnce([locale]);
+
+  expect(expoLocalization.getDeviceSettings().region).toBe(expected);
 });
 
 test('returns the colour scheme to the system', () => {

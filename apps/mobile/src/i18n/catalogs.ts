@@ -1,6 +1,7 @@
-// Hermes lacks Intl.Locale and Intl.PluralRules, which Lingui's plurals need.
+// Hermes lacks Intl.Locale and Intl.PluralRules, which Lingui's plurals need. `polyfill-force`
+// skips the feature detection, whose locale matching delays the start on Hermes.
 import '@formatjs/intl-locale/polyfill';
-import '@formatjs/intl-pluralrules/polyfill';
+import '@formatjs/intl-pluralrules/polyfill-force';
 import '@formatjs/intl-pluralrules/locale-data/ar';
 import '@formatjs/intl-pluralrules/locale-data/en';
 import '@formatjs/intl-pluralrules/locale-data/es';

@@ -52,8 +52,9 @@ export function createFormatter(
   function formatUtc(isoText: string, style: DateStyle): string {
     let dateFormat = dateFormats.get(style);
     if (!dateFormat) {
-      const options = { ...DATE_STYLES[style], timeZone: 'UTC', calendar: 'gregory' };
-      dateFormat = new Intl.DateTimeFormat(languageTag, options);
+      // Hermes on iOS applies a calendar from the language tag, but not from the options.
+      const options = { ...DATE_STYLES[style], timeZone: 'UTC' };
+      dateFormat = new Intl.DateTimeFormat(`${languageTag}-u-ca-gregory`, options);
       dateFormats.set(style, dateFormat);
     }
     return dateFormat.format(new Date(isoText));

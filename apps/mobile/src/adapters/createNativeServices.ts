@@ -19,7 +19,7 @@ import { createExpoSystemUi } from './expoSystemUi';
 import { createIapBilling } from './iapBilling';
 import { createMlKitTextRecognizer } from './mlKitTextRecognizer';
 import { nativeDateTimePickers } from './nativeDateTimePickers';
-import { burntToaster, expoHaptics, nativeDialogs } from './nativeFeedback';
+import { expoHaptics, nativeDialogs, nativeToaster } from './nativeFeedback';
 import { createNativeGoogleSignIn } from './nativeGoogleSignIn';
 import { createNativeImagePicker } from './nativeImagePicker';
 import { nativeLayoutDirection } from './nativeLayoutDirection';
@@ -75,7 +75,7 @@ export function createNativeServices(): Services {
     storage: asyncStorage,
     systemUi: createExpoSystemUi(),
     textRecognizer: createMlKitTextRecognizer(),
-    toaster: burntToaster,
+    toaster: nativeToaster,
     urlOpener: nativeUrlOpener,
     widgets: createNativeWidgets(),
   };

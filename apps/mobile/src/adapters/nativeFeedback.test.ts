@@ -1,18 +1,37 @@
 import { toast } from 'burnt';
-import { Alert } from 'react-native';
-import { burntToaster, nativeDialogs } from './nativeFeedback';
+import { AccessibilityInfo, Alert, NativeModules, Platform, ToastAndroid } from 'react-native';
+import { nativeDialogs, nativeToaster } from './nativeFeedback';
 
 jest.mock('burnt', () => ({ toast: jest.fn() }));
+
+NativeModules.ToastAndroid = { getConstants: () => ({ LONG: 1 }) };
 
 const alert = jest.spyOn(Alert, 'alert');
 const REQUEST = { title: 'Delete?', confirmLabel: 'Delete', cancelLabel: 'Cancel' };
 
-test('shows an error with the error preset', () => {
-  burntToaster.showError('Not saved');
+afterEach(() => jest.clearAllMocks());
 
-  expect(toast).toHaveBeenCalledWith(
-    expect.objectContaining({ title: 'Not saved', preset: 'error' }),
+test('shows a confirmation as a toast', () => {
+  nativeToaster.showSuccess('Saved');
+
+  expect(toast).toHaveBeenCalledWith(expect.objectContaining({ title: 'Saved', preset: 'done' }));
+});
+
+test('announces a confirmation where the screen reader ignores toasts', () => {
+  nativeToaster.showSuccess('Saved');
+
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual(
+    Platform.select({ ios: [['Saved']], android: [] }),
   );
+});
+
+test('shows an error in a view that wraps its text', () => {
+  const message = 'Not saved. Check your connection and try again.';
+  const showAndroidToast = jest.spyOn(ToastAndroid, 'show').mockImplementation();
+
+  nativeToaster.showError(message);
+
+  expect(Platform.select({ ios: alert, android: showAndroidToast }).mock.lastCall[0]).toBe(message);
 });
 
 test.each([

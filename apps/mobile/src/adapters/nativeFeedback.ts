@@ -1,13 +1,19 @@
 import { toast } from 'burnt';
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
-import { Alert } from 'react-native';
+import { AccessibilityInfo, Alert, Platform, ToastAndroid } from 'react-native';
 import type { Dialogs, Haptics, Toaster } from '../services/feedback';
 
-const ERROR_DURATION_SECONDS = 5;
-
-export const burntToaster: Toaster = {
-  showSuccess: (title) => void toast({ title, preset: 'done', duration: 2 }),
-  showError: (title) => void toast({ title, preset: 'error', duration: ERROR_DURATION_SECONDS }),
+export const nativeToaster: Toaster = {
+  showSuccess(title) {
+    toast({ title, preset: 'done', duration: 2 });
+    // TalkBack reads a toast, and VoiceOver does not.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
+  },
+  /** Not burnt, which truncates at about 30 characters on iOS and lasts 2 seconds on Android. */
+  showError(message) {
+    if (Platform.OS === 'ios') Alert.alert(message);
+    else ToastAndroid.show(message, ToastAndroid.LONG);
+  },
 };
 
 export const expoHaptics: Haptics = {

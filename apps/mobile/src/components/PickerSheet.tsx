@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +28,11 @@ export function PickerSheet({
   const { layoutDirection } = useServices();
   const { top, bottom } = useSafeAreaInsets();
   const contentStyle = [styles.content, { paddingBottom: bottom + SPACING.lg }];
+
+  // A modal would otherwise cover the screen that a link or a notification opens.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', onDismiss), [navigation, onDismiss]);
+
   return (
     <Modal
       transparent

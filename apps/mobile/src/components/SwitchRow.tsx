@@ -16,7 +16,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.label}
+          // Unlike `View`, the native `Switch` ignores `aria-label`.
+          accessibilityLabel={rowProps.label}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ true: colors.primary, false: colors.border }}

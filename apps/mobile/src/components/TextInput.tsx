@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -24,6 +25,9 @@ const TEXT_ALIGNS = {
   rtl: { start: 'right', center: 'center', end: 'left' },
 } as const;
 
+/** Android paints `selectionColor` as given behind the text, and iOS makes it translucent. */
+const SELECTION_ALPHA = Platform.OS === 'android' ? '55' : '';
+
 export function TextInput({
   variant = 'body',
   color = 'text',
@@ -40,7 +44,9 @@ export function TextInput({
   return (
     <NativeTextInput
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.primary}
+      selectionColor={colors.primary + SELECTION_ALPHA}
+      selectionHandleColor={colors.primary}
+      cursorColor={colors.primary}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={2}
       style={[

@@ -1,3 +1,4 @@
+import { removeBidiControls } from '@iou/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getFontSize } from '../theme/typography';
@@ -7,7 +8,8 @@ import { Text, type TextProps } from './Text';
 const CHARACTER_WIDTH_RATIO = 0.58;
 
 export function getFittingFontSize(text: string, availableWidth: number): number {
-  const fittingSize = Math.floor(availableWidth / (text.length * CHARACTER_WIDTH_RATIO));
+  const characterCount = removeBidiControls(text).length;
+  const fittingSize = Math.floor(availableWidth / (characterCount * CHARACTER_WIDTH_RATIO));
   return Math.min(getFontSize('display'), fittingSize);
 }
 

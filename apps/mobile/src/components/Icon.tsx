@@ -1,6 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -13,16 +11,8 @@ import { useLanguage } from '../i18n/language';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/useTheme';
 
-const DIRECTIONAL_ICONS = new Set([
-  ArrowDownLeft,
-  ArrowUpRight,
-  ChevronLeft,
-  ChevronRight,
-  LogOut,
-  Reply,
-  Send,
-  Undo2,
-]);
+/** Excludes the diagonal arrows: mirrored, one resembles the Arabic negation لا. */
+const DIRECTIONAL_ICONS = new Set([ChevronLeft, ChevronRight, LogOut, Reply, Send, Undo2]);
 
 interface IconProps {
   icon: LucideIcon;

@@ -30,6 +30,8 @@ type DateStyle = keyof typeof DATE_STYLES;
 export interface Formatter {
   /** Protects a name or title inside a sentence from bidirectional reordering. */
   isolateText: (text: string) => string;
+  /** Joins the parts of a one-line caption with the language's separator. */
+  joinParts: (parts: string[]) => string;
   formatMoney: (money: Money) => string;
   formatNumber: (value: number) => string;
   formatTime: (time: TimeOfDay) => string;
@@ -46,6 +48,8 @@ export function createFormatter(
   direction: TextDirection,
 ): Formatter {
   const numberFormat = new Intl.NumberFormat(languageTag);
+  // A middle dot is indistinguishable from the Arabic-Indic digit zero (٠).
+  const partSeparator = direction === 'rtl' ? '، ' : ' · ';
   const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
 
   /** Calendar dates and wall-clock times have no zone, so both are formatted as UTC. */
@@ -75,6 +79,7 @@ export function createFormatter(
 
   return {
     isolateText: isolateIfNeeded,
+    joinParts: (parts) => parts.join(partSeparator),
     formatMoney: (money) => isolateIfNeeded(formatMoney(money, languageTag)),
     formatNumber: (value) => numberFormat.format(value),
     formatTime: (time) => formatUtc(`2000-01-01T${time}:00Z`, 'time'),

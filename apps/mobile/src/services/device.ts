@@ -20,7 +20,7 @@ export interface DeviceSignal {
 export interface DeviceSettings {
   /** In the user's order of preference. */
   languageCodes: string[];
-  /** An ISO 3166-1 alpha-2 code. */
+  /** A BCP 47 region subtag, such as `MX` or `419`. */
   region: string | null;
   currency: string | null;
   timeZone: string;

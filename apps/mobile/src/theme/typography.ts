@@ -34,7 +34,8 @@ const SCRIPTS: Record<Locale, Script> = {
 /** Multiples of the font size, for text below and from `LARGE_FONT_SIZE`. */
 const LINE_HEIGHTS: Record<Script, { small: number; large: number }> = {
   latin: { small: 1.3, large: 1.18 },
-  arabic: { small: 1.55, large: 1.45 },
+  // A smaller ratio clips the dots under a final yeh (ي).
+  arabic: { small: 1.7, large: 1.7 },
   devanagari: { small: 1.5, large: 1.4 },
 };
 const LARGE_FONT_SIZE = 22;

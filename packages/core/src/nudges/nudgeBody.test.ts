@@ -71,6 +71,10 @@ test('ignores a voided nudge', () => {
   expect(buildBody({ events: [{ ...buildNudgeEvent(TODAY), voidedAt: 1 }] })).toBe(buildBody({}));
 });
 
+test('keeps the left-to-right mark after US$ in an Arabic message', () => {
+  expect(buildBody({}, { locale: 'ar', region: 'SA' })).toContain('US$\u200e');
+});
+
 test('isolates a Latin title in an Arabic message', () => {
   expect(buildBody({}, { locale: 'ar' })).toContain('\u2068Concert tickets\u2069');
 });

@@ -9,7 +9,10 @@ export const nudgeRequestSchema = v.object({
   /** Defaults to the profile's locale. */
   locale: v.optional(localeSchema),
   /** Selects the format of amounts and dates. */
-  region: v.nullish(v.pipe(v.string(), v.regex(/^[A-Z]{2}$/, 'Expected an ISO 3166 code')), null),
+  region: v.nullish(
+    v.pipe(v.string(), v.regex(/^(?:[A-Z]{2}|\d{3})$/, 'Expected a BCP 47 region subtag')),
+    null,
+  ),
   /** The number of messages already written in this composer, so that the next one differs. */
   attemptIndex: v.optional(v.pipe(v.number(), v.safeInteger(), v.minValue(0)), 0),
 });

@@ -37,8 +37,10 @@ export function embedText(text: string, locale: Locale): string {
   return canMixDirections ? isolateText(plainText) : plainText;
 }
 
+/** Keeps the directional marks of `formatMoney`, which `embedText` would remove. */
 export function formatNudgeAmount(money: Money, style: NudgeStyle): string {
-  return embedText(formatMoney(money, getLanguageTag(style)), style.locale);
+  const amountText = formatMoney(money, getLanguageTag(style));
+  return getTextDirection(style.locale) === 'rtl' ? isolateText(amountText) : amountText;
 }
 
 /** Includes the year only when it differs from that of `today`. */
@@ -52,8 +54,8 @@ export function formatNudgeDate(
   const cacheKey = `${languageTag} ${year ?? ''}`;
   let formatter = dateFormatterCache.get(cacheKey);
   if (!formatter) {
-    formatter = new Intl.DateTimeFormat(languageTag, {
-      calendar: 'gregory',
+    // Hermes on iOS applies a calendar from the language tag, but not from the options.
+    formatter = new Intl.DateTimeFormat(`${languageTag}-u-ca-gregory`, {
       timeZone: 'UTC',
       year,
       month: 'long',

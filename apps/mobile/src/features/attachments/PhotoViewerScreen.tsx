@@ -9,12 +9,14 @@ import { goBack } from '../../components/goBack';
 import { CloseHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { useFormatter } from '../../i18n/language';
 import { PhotoPage } from './PhotoPage';
 import { useDeletePhoto } from './useDeletePhoto';
 
 export function PhotoViewerScreen(): ReactNode {
   const { t } = useLingui();
   const { itemId, id: initialId } = useLocalSearchParams<{ itemId: string; id: string }>();
+  const { formatNumber } = useFormatter();
   const photos = useItemPhotos(itemId);
   const deletePhoto = useDeletePhoto();
   const [currentId, setCurrentId] = useState<string | undefined>(initialId);
@@ -30,11 +32,11 @@ export function PhotoViewerScreen(): ReactNode {
   }
 
   const index = photos.indexOf(photo);
-  const photoCount = photos.length;
-  const position = index + 1;
+  const photoCount = formatNumber(photos.length);
+  const position = formatNumber(index + 1);
   const title = t`Photo ${position} of ${photoCount}`;
   const showNeighbor = (step: number): void =>
-    setCurrentId(photos.at((index + step) % photoCount)?.id);
+    setCurrentId(photos.at((index + step) % photos.length)?.id);
   const deleteAndClose = async (): Promise<void> => {
     if (await deletePhoto(photo)) goBack();
   };
@@ -57,7 +59,7 @@ export function PhotoViewerScreen(): ReactNode {
         key={photo.id}
         photo={photo}
         label={title}
-        onStep={photoCount > 1 ? showNeighbor : undefined}
+        onStep={photos.length > 1 ? showNeighbor : undefined}
       />
     </Screen>
   );

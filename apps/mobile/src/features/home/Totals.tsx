@@ -15,7 +15,8 @@ function OtherCurrencies({
   align?: TextProps['align'];
 }): ReactNode {
   const { t } = useLingui();
-  const amounts = totals.map(useFormatter().formatMoney).join(' · ');
+  const formatter = useFormatter();
+  const amounts = formatter.joinParts(totals.map(formatter.formatMoney));
   if (totals.length === 0) return null;
   return (
     <Text

@@ -143,5 +143,8 @@ export function formatEntryCaption(
 ): string {
   const date = formatter.formatDate(description.date ?? getLocalDate(entry.at), today);
   const details = (description.details ?? []).filter((detail) => detail !== null);
-  return [...details.map(formatter.isolateText), date.replaceAll(' ', NO_BREAK_SPACE)].join(' · ');
+  return formatter.joinParts([
+    ...details.map(formatter.isolateText),
+    date.replaceAll(' ', NO_BREAK_SPACE),
+  ]);
 }

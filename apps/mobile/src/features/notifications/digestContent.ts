@@ -13,12 +13,13 @@ function describeAmount(item: Item, { i18n, formatter }: Language): string | nul
 
 /** Has at most three parts, so that it fits one line of a notification. */
 function describeItem(item: Item, date: CalendarDate, language: Language): string {
-  const { isolateText } = language.formatter;
+  const { isolateText, joinParts } = language.formatter;
   const personName = item.personName === '' ? null : isolateText(item.personName);
   const title = isolateText(item.title);
   const amount = describeAmount(item, language);
   const subject = personName === null ? [title, amount] : [personName, amount ?? title];
-  return [...subject, describeWaitingTime(item, date, language)].filter(Boolean).join(' · ');
+  const parts = [...subject, describeWaitingTime(item, date, language)];
+  return joinParts(parts.filter((part) => part !== null));
 }
 
 export function buildDigestContent(

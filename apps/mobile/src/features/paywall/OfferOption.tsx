@@ -22,14 +22,15 @@ interface OfferOptionProps {
 
 export function OfferOption({
   offer,
-  savingPercent,
+  savingPercent: saving,
   isSelected,
   isDisabled,
   onSelect,
 }: OfferOptionProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
-  const { isolateText } = useFormatter();
+  const { isolateText, formatNumber } = useFormatter();
+  const savingPercent = saving === null ? null : formatNumber(saving);
   const labels = PRODUCT_LABELS[offer.product];
   const borderColor = isSelected ? colors.primary : colors.surface;
   return (

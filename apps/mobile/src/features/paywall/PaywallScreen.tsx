@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { goBack } from '../../components/goBack';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useFormatter } from '../../i18n/language';
 import { useServices } from '../../services/useServices';
 import { useReminderContext } from '../../state/contexts';
 import { useItems, useLocalState } from '../../state/useLocalState';
@@ -16,7 +17,8 @@ export function PaywallScreen(): ReactNode {
   const { t } = useLingui();
   const { haptics, toaster } = useServices();
   const { feature } = useLocalSearchParams<{ feature?: string }>();
-  const openItemCount = useItems().filter(isOpen).length;
+  const { formatNumber } = useFormatter();
+  const openItemCount = formatNumber(useItems().filter(isOpen).length);
   const entitlement = useLocalState((state) => state.dataset.entitlement);
   const { tier } = useReminderContext();
   const [initialTier] = useState(tier);

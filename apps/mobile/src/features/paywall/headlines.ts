@@ -12,7 +12,7 @@ const HEADLINES: Record<PaidFeature, MessageDescriptor> = {
 };
 
 /** `feature` is a route parameter, so it can be any text. */
-export function getHeadline(feature: string | undefined, openItemCount: number): MessageDescriptor {
+export function getHeadline(feature: string | undefined, openItemCount: string): MessageDescriptor {
   if (feature === 'openItemLimit') return msg`You’re tracking ${openItemCount}. Go unlimited.`;
   const headline = Object.entries(HEADLINES).find(([name]) => name === feature)?.[1];
   return headline ?? msg`Get it all back. Go Pro.`;

@@ -13,10 +13,11 @@ export function RejectionRow({ rejection }: { rejection: RejectedMutation }): Re
   const { t } = useLingui();
   const { store } = useAccount();
   const { id, mutation, reason } = rejection;
-  const details = getMutationDetails(mutation, useDataset(), useFormatter());
+  const formatter = useFormatter();
+  const details = getMutationDetails(mutation, useDataset(), formatter);
   return (
     <Row
-      label={[t(MUTATION_LABELS[mutation.type]), ...details].join(' · ')}
+      label={formatter.joinParts([t(MUTATION_LABELS[mutation.type]), ...details])}
       description={t(REASON_DESCRIPTIONS[reason])}
       trailing={
         <IconButton

@@ -42,7 +42,7 @@ export function buildSummary(widgetItem: WidgetItem, language: Language): Widget
         });
   return {
     type: 'summary',
-    heading: [formatter.isolateText(name), detail].filter(Boolean).join(' · '),
+    heading: formatter.joinParts([formatter.isolateText(name), detail].filter(Boolean)),
     dayCountText: formatter.formatNumber(dayCount),
     caption: i18n._(caption),
     urgency,

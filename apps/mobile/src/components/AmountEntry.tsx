@@ -27,7 +27,7 @@ export function AmountEntry({
   error,
   onChangeText,
 }: AmountEntryProps): ReactNode {
-  const { languageTag, formatter } = useLanguage();
+  const { direction, languageTag, formatter } = useLanguage();
   const [availableWidth, setAvailableWidth] = useState(0);
   const symbol = getCurrencySymbol(currency, languageTag);
   const placeholder = formatter.formatNumber(0);
@@ -41,7 +41,7 @@ export function AmountEntry({
       style={styles.container}
       onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, direction === 'rtl' && styles.reversedRow]}>
         <Text {...textProps}>{symbol}</Text>
         <View>
           {/* The invisible copy gives the input the width of its text. */}
@@ -73,6 +73,8 @@ export function AmountEntry({
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs, paddingTop: SPACING.lg },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  // Urdu and Arabic write the currency symbol to the left of the digits.
+  reversedRow: { flexDirection: 'row-reverse' },
   sizer: { opacity: 0, paddingEnd: CARET_WIDTH },
 });

@@ -51,7 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       </View>
       <Touchable
         aria-label={t`Add item`}
-        onPress={() => router.push('/quick-add')}
+        onPress={() => router.navigate('/quick-add')}
         style={[styles.addButton, { backgroundColor: colors.primary }]}
       >
         <Icon icon={Plus} color="onPrimary" size={26} />

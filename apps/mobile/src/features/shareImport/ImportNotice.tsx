@@ -92,7 +92,7 @@ export function ImportNotice({ status, onContent }: ImportNoticeProps): ReactNod
     : {
         label: t`Unlock screenshots`,
         icon: Lock,
-        onPress: () => router.push('/paywall?feature=screenshotImport'),
+        onPress: () => router.navigate('/paywall?feature=screenshotImport'),
       };
   const pasteAction = { label: t`Paste a message`, icon: ClipboardPaste, onPress: pasteText };
   const footer = (

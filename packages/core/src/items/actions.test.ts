@@ -6,6 +6,7 @@ import {
   buildEvent,
   buildItem,
   buildPaybackLink,
+  buildResolvedItem,
   TODAY,
 } from '../../test';
 import type { Mutation } from '../contracts';
@@ -156,3 +157,16 @@ test('an edit writes only the field groups that changed', () => {
 
   expect(mutations).toMatchObject([{ fields: { amountMinorUnits: 90_00, currency: 'USD' } }]);
 });
+
+test.each([
+  ['responded', buildItem({ status: 'responded' }), 'waiting'],
+  ['snoozed', buildItem({ status: 'snoozed', snoozedUntil: '2027-01-20' }), 'waiting'],
+  ['resolved', buildResolvedItem(), 'resolved'],
+])(
+  'a new promised date resumes reminders unless the item is resolved: %s',
+  (_status, item, expected) => {
+    const mutations = editItem(item, { promisedDate: '2027-01-15' }, context);
+
+    expect(applyToItem(item, mutations).status).toBe(expected);
+  },
+);

@@ -1,6 +1,6 @@
 import { ITEM_FIELD_GROUPS, type ItemFields, type Mutation } from '../contracts';
 import { pickFields } from '../sync/fieldMerge';
-import type { Item } from './item';
+import { isOpen, type Item } from './item';
 import {
   buildEventInsert,
   buildItemUpdate,
@@ -44,6 +44,10 @@ export function editItem(
   if (promisedDate !== null && promisedDate !== item.promisedDate) {
     const payload = { date: promisedDate, previousDate: item.promisedDate };
     mutations.push(buildEventInsert(item.id, { type: 'promise', payload }, context));
+    // As in `logPromise`, a new date ends a snooze or a pause, which would suppress its reminder.
+    if (isOpen(item) && item.status !== 'waiting') {
+      mutations.push(buildItemUpdate(item, WAITING_STATUS_FIELDS, context));
+    }
   }
   return mutations;
 }

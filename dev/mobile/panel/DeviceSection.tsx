@@ -7,6 +7,11 @@ export function DeviceSection({ services, session, controls }: PanelProps): Reac
   const { isOffline, dayOffset } = useStore(controls);
   const { account } = useStore(session.state);
   const { outcome } = useStore(services.shareSheet.state);
+
+  async function revokeSession(): Promise<void> {
+    await account?.api.request('DELETE', '/auth/session');
+    await account?.sync.syncNow();
+  }
   return (
     <section>
       <h2>Device</h2>
@@ -42,6 +47,10 @@ export function DeviceSection({ services, session, controls }: PanelProps): Reac
           Make {tier}
         </button>
       ))}
+      <h2>Session</h2>
+      <button disabled={!account} onClick={revokeSession}>
+        Expire session
+      </button>
     </section>
   );
 }

@@ -69,6 +69,7 @@
         }
         #panel button,
         #panel label {
+          display: inline-block;
           margin: 2px 8px 2px 0;
         }
         #panel ul {

@@ -45,7 +45,7 @@ export function PhotoThumbnail({ photo, position }: { photo: Photo; position: nu
   return (
     <Touchable
       aria-label={upload ? t`Photo ${position}, not uploaded yet` : t`Photo ${position}`}
-      onPress={() => router.push({ pathname: '/photo', params: { itemId, id } })}
+      onPress={() => router.navigate({ pathname: '/photo', params: { itemId, id } })}
       style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}
     >
       {uri !== null && (

@@ -21,7 +21,7 @@ const FAILURE_MESSAGES: Record<UploadFailure, MessageDescriptor> = {
 };
 
 export function openAttachmentPaywall(): void {
-  router.push('/paywall?feature=attachments');
+  router.navigate('/paywall?feature=attachments');
 }
 
 /** Explains why some of `photos` are not uploaded, and what to do about it. */

@@ -1,4 +1,4 @@
-import { isOpen, type Item } from '@iou/core';
+import { canNudge, type Item } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -18,7 +18,7 @@ function NudgeButton({ item, isDue }: { item: Item; isDue: boolean }): ReactNode
   const { width, fontScale } = useWindowDimensions();
   const name = item.personName || item.title;
   const tint = isDue ? 'primary' : 'neutral';
-  const openComposer = (): void => router.push(`/nudge?itemIds=${item.id}`);
+  const openComposer = (): void => router.navigate(`/nudge?itemIds=${item.id}`);
   if (width / fontScale < MIN_WIDTH_FOR_LABEL) {
     const { foreground, background } = TINTS[tint];
     return (
@@ -48,13 +48,13 @@ export function CardButtons({ item, isDue }: { item: Item; isDue: boolean }): Re
   const name = item.personName || item.title;
   return (
     <View style={styles.buttons}>
-      {item.direction === 'receivable' && isOpen(item) && <NudgeButton item={item} isDue={isDue} />}
+      {canNudge(item) && <NudgeButton item={item} isDue={isDue} />}
       <IconButton
         icon={Ellipsis}
         label={t`Actions for ${name}`}
         background="surfaceMuted"
         size={BUTTON_SIZE}
-        onPress={() => router.push(`/items/${item.id}/actions`)}
+        onPress={() => router.navigate(`/items/${item.id}/actions`)}
       />
     </View>
   );

@@ -44,7 +44,7 @@ export const ItemCard = memo(function ItemCard({ item }: { item: Item }): ReactN
   const reminderContext = useReminderContext();
   const { today } = reminderContext;
   const { reminderState } = getAgendaEntry(item, reminderContext);
-  const openDetail = (): void => router.push(`/items/${item.id}`);
+  const openDetail = (): void => router.navigate(`/items/${item.id}`);
   return (
     <Card style={styles.card}>
       <Touchable onPress={openDetail} style={[styles.wrappingRow, styles.summary]}>

@@ -3,7 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { ItemNotFound } from './ItemNotFound';
 import { useRouteItem } from './useRouteItem';
 
-interface RouteItemProps {
+export interface RouteItemProps {
   /** The sheet in which the not-found state is shown. */
   frame: ComponentType<{ children: ReactNode }>;
   children: (item: Item) => ReactNode;

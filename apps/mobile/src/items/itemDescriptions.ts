@@ -6,6 +6,7 @@ import {
   getLocalDate,
   getUrgency,
   isOpen,
+  isPaidInFull,
   type CalendarDate,
   type Item,
   type ReminderState,
@@ -83,6 +84,7 @@ export function describeNextStep(
   const status = getEffectiveStatus(item, today);
   if (item.resolvedAt !== null)
     return formatter.formatRelativeDate(getLocalDate(item.resolvedAt), today);
+  if (isPaidInFull(item)) return i18n._(msg`Paid in full`);
   if (status === 'responded') return i18n._(msg`Responded · reminders paused`);
   if (status === 'snoozed' && item.snoozedUntil !== null) {
     const date = formatter.formatDate(item.snoozedUntil, today);

@@ -47,7 +47,8 @@ export function useCommit(): Commit {
         commit((context, dataset) => undoAction(action, dataset, context));
       if (confirmation ?? undoMessage) haptics.play('success');
       if (confirmation) toaster.showSuccess(confirmation);
-      if (undoMessage) undoOfferStore.setState({ offer: { message: undoMessage, undo } });
+      // An earlier offer is withdrawn, because its Undo could overwrite this change.
+      undoOfferStore.setState({ offer: undoMessage ? { message: undoMessage, undo } : null });
       return true;
     },
     [store, toaster, haptics, undoOfferStore, i18n],

@@ -47,6 +47,6 @@ export function useOpenItemLimit(): (
       return;
     }
     deferredAction.current = { addedItemCount, run };
-    router.push('/paywall?feature=openItemLimit');
+    router.navigate('/paywall?feature=openItemLimit');
   };
 }

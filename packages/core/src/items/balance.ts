@@ -43,6 +43,11 @@ export function getRemainingMoney(item: Item): Money | null {
   return balance && { amountMinorUnits: balance.remainingMinorUnits, currency: balance.currency };
 }
 
+/** False for an item without an amount. */
+export function isPaidInFull(item: Item): boolean {
+  return getBalance(item)?.remainingMinorUnits === 0;
+}
+
 /** While true, the currency cannot change and the amount cannot be removed. */
 export function isCurrencyLocked(item: Item): boolean {
   return sumUnvoided(item.payments) > 0 || sumUnvoided(item.amountIncreases) > 0;

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../calendar';
-import type { ItemKind, ItemRecord } from '../contracts';
-import { countWaitingDays, getBalance, isOpen, type Item } from '../items';
+import type { ItemKind } from '../contracts';
+import { countWaitingDays, getBalance, isOpen, isPaidInFull, type Item } from '../items';
 import { LOCALES } from '../locales';
 import type { Money } from '../money';
 import { getKindName } from '../quickAdd';
@@ -19,8 +19,8 @@ export interface NudgeFacts {
   earlierNudgeCount: number;
 }
 
-export function canNudge(item: ItemRecord): boolean {
-  return item.direction === 'receivable' && isOpen(item);
+export function canNudge(item: Item): boolean {
+  return item.direction === 'receivable' && isOpen(item) && !isPaidInFull(item);
 }
 
 export function isPromiseMissed({ promisedDate, today }: NudgeFacts): boolean {

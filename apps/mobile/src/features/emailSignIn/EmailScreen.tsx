@@ -26,7 +26,7 @@ export function EmailScreen(): ReactNode {
   const submit = handleSubmit(async ({ email }) => {
     const failure = await requestCode(email);
     if (failure) setError('email', { message: failure.message });
-    else router.push({ pathname: '/sign-in/code', params: { email } });
+    else router.navigate({ pathname: '/sign-in/code', params: { email } });
   });
   return (
     <SignInStep

@@ -47,7 +47,7 @@ export function EmptyHome(): ReactNode {
       <Button
         label={t`Add`}
         icon={Plus}
-        onPress={() => router.push('/quick-add')}
+        onPress={() => router.navigate('/quick-add')}
         style={styles.button}
       />
       <View style={styles.examples}>
@@ -56,7 +56,7 @@ export function EmptyHome(): ReactNode {
           <Chip
             key={text}
             label={text}
-            onPress={() => router.push({ pathname: '/quick-add', params: { text } })}
+            onPress={() => router.navigate({ pathname: '/quick-add', params: { text } })}
           />
         ))}
       </View>

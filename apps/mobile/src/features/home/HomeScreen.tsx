@@ -48,7 +48,7 @@ function ResolvedRow({ itemCount }: { itemCount: number }): ReactNode {
         icon={CircleCheck}
         label={t({ message: 'Resolved', context: 'Title of the list of resolved items' })}
         value={formatNumber(itemCount)}
-        onPress={() => router.push('/resolved')}
+        onPress={() => router.navigate('/resolved')}
       />
     </RowGroup>
   );
@@ -120,7 +120,7 @@ export function HomeScreen(): ReactNode {
       <TabHeader
         title={<WorkspaceSwitcher />}
         actions={
-          <IconButton icon={Search} label={t`Search`} onPress={() => router.push('/search')} />
+          <IconButton icon={Search} label={t`Search`} onPress={() => router.navigate('/search')} />
         }
       />
       {entries.length > 0 ? (

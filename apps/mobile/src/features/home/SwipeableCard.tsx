@@ -1,4 +1,4 @@
-import type { Item } from '@iou/core';
+import { canNudge, type Item } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
@@ -54,7 +54,7 @@ function SwipeButton({ action, onPress }: { action: SwipeAction; onPress: () => 
 function useSwipeActions(item: Item): Record<'start' | 'end', SwipeAction[]> {
   const { t } = useLingui();
   const { markAsResponded } = useItemActions(item);
-  const open = (path: string) => () => router.push(path);
+  const open = (path: string) => () => router.navigate(path);
   const nudge: SwipeAction = {
     icon: Send,
     label: t`Nudge`,
@@ -63,7 +63,7 @@ function useSwipeActions(item: Item): Record<'start' | 'end', SwipeAction[]> {
   };
   return {
     start: [
-      ...(item.direction === 'receivable' ? [nudge] : []),
+      ...(canNudge(item) ? [nudge] : []),
       { icon: MessageCircle, label: t`Responded`, tint: 'payable', run: markAsResponded },
     ],
     end: [

@@ -33,7 +33,7 @@ export function SyncNotice(): ReactNode {
         icon={CircleAlert}
         tint="danger"
         message={message}
-        action={{ label: t`Review`, onPress: () => router.push('/settings/sync') }}
+        action={{ label: t`Review`, onPress: () => router.navigate('/settings/sync') }}
       />
     );
   }

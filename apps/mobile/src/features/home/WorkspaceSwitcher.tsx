@@ -31,7 +31,7 @@ export function WorkspaceSwitcher(): ReactNode {
 
   function openWorkspaces(): void {
     setIsOpen(false);
-    router.push('/workspaces');
+    router.navigate('/workspaces');
   }
   return (
     <>

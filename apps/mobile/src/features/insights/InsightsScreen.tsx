@@ -24,7 +24,7 @@ function EmptyInsights(): ReactNode {
       title={t`Nothing to show yet`}
       message={t`Add what you’re waiting on. Whatever comes back to you shows up here.`}
     >
-      <Button label={t`Add an item`} onPress={() => router.push('/quick-add')} />
+      <Button label={t`Add an item`} onPress={() => router.navigate('/quick-add')} />
     </EmptyState>
   );
 }

@@ -50,7 +50,7 @@ export function LockedInsights(): ReactNode {
           <Button
             icon={Lock}
             label={t`Unlock Insights`}
-            onPress={() => router.push('/paywall?feature=insights')}
+            onPress={() => router.navigate('/paywall?feature=insights')}
           />
         </Card>
         <RowGroup>

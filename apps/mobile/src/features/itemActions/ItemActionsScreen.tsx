@@ -1,4 +1,4 @@
-import { getBalance, isOpen, type Item } from '@iou/core';
+import { canNudge, getBalance, isOpen, type Item } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
@@ -27,7 +27,7 @@ function FollowUpRows({ item }: { item: Item }): ReactNode {
   const itemPath = `/items/${item.id}`;
   return (
     <RowGroup>
-      {item.direction === 'receivable' && (
+      {canNudge(item) && (
         <Row
           icon={Send}
           label={t`Nudge`}

@@ -8,7 +8,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { DateRow } from '../../components/DateRow';
 import { RowGroup } from '../../components/RowGroup';
 import { MenuSheet } from '../../components/Sheet';
-import { RouteItem } from '../../items/RouteItem';
+import { OpenRouteItem } from '../../items/OpenRouteItem';
 import { useItemActions } from '../../items/useItemActions';
 import { useToday } from '../../state/useLocalState';
 import { closeIfSaved } from './closeIfSaved';
@@ -51,5 +51,7 @@ function NewPromiseMenu({ item }: { item: Item }): ReactNode {
 }
 
 export function NewPromiseScreen(): ReactNode {
-  return <RouteItem frame={MenuSheet}>{(item) => <NewPromiseMenu item={item} />}</RouteItem>;
+  return (
+    <OpenRouteItem frame={MenuSheet}>{(item) => <NewPromiseMenu item={item} />}</OpenRouteItem>
+  );
 }

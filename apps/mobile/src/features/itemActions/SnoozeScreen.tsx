@@ -8,7 +8,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { MenuSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../i18n/language';
-import { RouteItem } from '../../items/RouteItem';
+import { OpenRouteItem } from '../../items/OpenRouteItem';
 import { useItemActions } from '../../items/useItemActions';
 import { useToday } from '../../state/useLocalState';
 import { closeIfSaved } from './closeIfSaved';
@@ -40,5 +40,5 @@ function SnoozeMenu({ item }: { item: Item }): ReactNode {
 }
 
 export function SnoozeScreen(): ReactNode {
-  return <RouteItem frame={MenuSheet}>{(item) => <SnoozeMenu item={item} />}</RouteItem>;
+  return <OpenRouteItem frame={MenuSheet}>{(item) => <SnoozeMenu item={item} />}</OpenRouteItem>;
 }

@@ -1,7 +1,7 @@
 import type { Item } from '@iou/core';
-import { buildItem, buildResolvedItem } from '@iou/core/test';
-import { screen } from '@testing-library/react-native';
-import { press, renderApp } from '../../../test/renderApp';
+import { buildItem, buildPayment, buildResolvedItem } from '@iou/core/test';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, press, renderApp, typeText } from '../../../test/renderApp';
 
 async function chooseAction(label: string, item: Item = buildItem()) {
   const app = await renderApp('/', { items: [item] });
@@ -82,4 +82,49 @@ test('opens the Paywall instead of reopening an eleventh item', async () => {
   await press('Reopen');
 
   expect(app.getPathname()).toBe('/paywall');
+});
+
+test('opens one menu on a double tap', async () => {
+  const app = await renderApp('/', { items: [buildItem()] });
+  const menuButton = screen.getByRole('button', { name: 'Actions for Sam Rivera' });
+  fireEvent.press(menuButton);
+  fireEvent.press(menuButton);
+  await advanceTime();
+
+  await press('Close');
+
+  expect(app.getPathname()).toBe('/');
+});
+
+test.each(['snooze', 'promise', 'payment', 'increase'])(
+  'shows a notice instead of the %s sheet for a resolved item',
+  async (routeName) => {
+    const item = buildResolvedItem();
+
+    await renderApp(`/items/${item.id}/${routeName}`, { items: [item] });
+
+    expect(screen.getByRole('button', { name: 'Go back' })).toBeVisible();
+  },
+);
+
+test('offers no nudge for an open item that is paid in full', async () => {
+  const payments = [buildPayment({ amountMinorUnits: 100_00 })];
+  await renderApp('/', { items: [buildItem({ amountMinorUnits: 100_00, payments })] });
+
+  await press('Actions for Sam Rivera');
+
+  expect(screen.queryAllByText('Nudge', { includeHiddenElements: true })).toEqual([]);
+});
+
+test('withdraws Undo after a later change', async () => {
+  const item = buildItem();
+  await renderApp(`/items/${item.id}`, { items: [item] });
+  await press('Snooze');
+  await press(/3 days/);
+
+  await press('Edit');
+  await typeText('For', 'Dinner');
+  await press('Save');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

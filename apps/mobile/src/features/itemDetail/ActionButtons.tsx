@@ -26,7 +26,7 @@ function ActionButton({
   path: string;
 }): ReactNode {
   return (
-    <Touchable onPress={() => router.push(path)} style={styles.button}>
+    <Touchable onPress={() => router.navigate(path)} style={styles.button}>
       <View style={[styles.circle, { backgroundColor: useColors().surface }]}>
         <Icon icon={icon} />
       </View>

@@ -29,12 +29,12 @@ function ItemDetail({ item }: { item: Item }): ReactNode {
       <IconButton
         icon={Pencil}
         label={t`Edit`}
-        onPress={() => router.push(`/items/${item.id}/edit`)}
+        onPress={() => router.navigate(`/items/${item.id}/edit`)}
       />
       <IconButton
         icon={Ellipsis}
         label={t`More actions`}
-        onPress={() => router.push(`/items/${item.id}/actions`)}
+        onPress={() => router.navigate(`/items/${item.id}/actions`)}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { getFirstName, getRemainingMoney, isOpen, type Item } from '@iou/core';
+import { getFirstName, isOpen, isPaidInFull, type Item } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
@@ -27,7 +27,7 @@ export function PrimaryAction({ item }: { item: Item }): ReactNode {
       />
     );
   }
-  if (getRemainingMoney(item)?.amountMinorUnits === 0) {
+  if (isPaidInFull(item)) {
     return <Button label={t`Resolve as paid`} icon={Check} onPress={() => resolve('settled')} />;
   }
   if (item.direction === 'payable') {
@@ -35,7 +35,7 @@ export function PrimaryAction({ item }: { item: Item }): ReactNode {
       <Button
         label={t`Settle up`}
         icon={Check}
-        onPress={() => router.push(`/items/${item.id}/resolve`)}
+        onPress={() => router.navigate(`/items/${item.id}/resolve`)}
       />
     );
   }
@@ -43,7 +43,7 @@ export function PrimaryAction({ item }: { item: Item }): ReactNode {
     <Button
       label={item.personName ? t`Nudge ${name}` : t`Nudge`}
       icon={Send}
-      onPress={() => router.push(`/nudge?itemIds=${item.id}`)}
+      onPress={() => router.navigate(`/nudge?itemIds=${item.id}`)}
     />
   );
 }

@@ -66,7 +66,7 @@ function SequenceField({ form }: { form: ItemForm }): ReactNode {
         label={label}
         description={t`You get one reminder. Pro repeats them until it’s settled.`}
         trailing={<Icon icon={Lock} color="textSecondary" size={18} />}
-        onPress={() => router.push('/paywall?feature=reminderSequence')}
+        onPress={() => router.navigate('/paywall?feature=reminderSequence')}
       />
     );
   }

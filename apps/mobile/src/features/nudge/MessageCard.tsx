@@ -28,7 +28,7 @@ function WriteChip({ onWrite }: { onWrite: () => Promise<void> }): ReactNode {
       label={t`Write · Pro`}
       icon={Lock}
       tint="primary"
-      onPress={() => router.push('/paywall?feature=aiNudges')}
+      onPress={() => router.navigate('/paywall?feature=aiNudges')}
     />
   );
 }

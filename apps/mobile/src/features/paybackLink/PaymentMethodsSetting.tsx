@@ -70,7 +70,7 @@ export function PaymentMethodsSetting({
           icon={Wallet}
           label={t`How to pay`}
           description={t`Add a way to get paid in ${currency}.`}
-          onPress={() => router.push('/settings/payment-methods')}
+          onPress={() => router.navigate('/settings/payment-methods')}
         />
       )}
     </RowGroup>

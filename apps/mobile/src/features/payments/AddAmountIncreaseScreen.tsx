@@ -11,37 +11,42 @@ import { goBack } from '../../components/goBack';
 import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../i18n/language';
 import { ItemNotFound } from '../../items/ItemNotFound';
-import { useRouteItem } from '../../items/useRouteItem';
+import { OpenRouteItem } from '../../items/OpenRouteItem';
 import { useCommit } from '../../state/useCommit';
 import { LedgerEntryForm } from './LedgerEntryForm';
 
-export function AddAmountIncreaseScreen(): ReactNode {
+function AmountIncreaseSheet({ item }: { item: Item }): ReactNode {
   const { t } = useLingui();
   const { formatMoney } = useFormatter();
   const commit = useCommit();
-  const item = useRouteItem();
-  const balance = item && getBalance(item);
+  const balance = getBalance(item);
 
-  function saveIncrease(target: Item, input: LedgerInput): Promise<boolean> {
+  function saveIncrease(input: LedgerInput): Promise<boolean> {
     const amount = formatMoney(input);
-    return commit((context) => addAmountIncrease(target, input, context), {
+    return commit((context) => addAmountIncrease(item, input, context), {
       undoMessage: t`${amount} added to the total`,
     });
   }
   return (
-    <Sheet title={item?.direction === 'payable' ? t`Borrow more` : t`Lend more`}>
+    <Sheet title={item.direction === 'payable' ? t`Borrow more` : t`Lend more`}>
       {balance ? (
         <LedgerEntryForm
           currency={balance.currency}
           dateLabel={t`Date`}
           submitLabel={t`Add to total`}
           validateAmount={(minorUnits) => validateAmountIncrease(balance, minorUnits)}
-          onSubmit={(input) => saveIncrease(item, input)}
+          onSubmit={saveIncrease}
           onSaved={goBack}
         />
       ) : (
         <ItemNotFound />
       )}
     </Sheet>
+  );
+}
+
+export function AddAmountIncreaseScreen(): ReactNode {
+  return (
+    <OpenRouteItem frame={Sheet}>{(item) => <AmountIncreaseSheet item={item} />}</OpenRouteItem>
   );
 }

@@ -14,8 +14,8 @@ import { goBack } from '../../components/goBack';
 import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../i18n/language';
 import { ItemNotFound } from '../../items/ItemNotFound';
+import { OpenRouteItem } from '../../items/OpenRouteItem';
 import { hasRemainingBalance } from '../../items/useItemActions';
-import { useRouteItem } from '../../items/useRouteItem';
 import { useAccount } from '../../state/contexts';
 import { useCommit } from '../../state/useCommit';
 import { LedgerEntryForm, type AmountShortcut } from './LedgerEntryForm';
@@ -63,17 +63,20 @@ function PaymentForm({ item, balance }: { item: Item; balance: Balance }): React
   );
 }
 
-export function AddPaymentScreen(): ReactNode {
+function PaymentSheet({ item }: { item: Item }): ReactNode {
   const { t } = useLingui();
   const { isolateText } = useFormatter();
-  const item = useRouteItem();
-  const balance = item && getBalance(item);
-  const name = isolateText(getFirstName(item?.personName ?? ''));
+  const balance = getBalance(item);
+  const name = isolateText(getFirstName(item.personName));
   const personTitle =
-    item?.direction === 'payable' ? t`Payment to ${name}` : t`Payment from ${name}`;
+    item.direction === 'payable' ? t`Payment to ${name}` : t`Payment from ${name}`;
   return (
-    <Sheet title={item?.personName ? personTitle : t`Add payment`}>
+    <Sheet title={item.personName ? personTitle : t`Add payment`}>
       {balance ? <PaymentForm item={item} balance={balance} /> : <ItemNotFound />}
     </Sheet>
   );
+}
+
+export function AddPaymentScreen(): ReactNode {
+  return <OpenRouteItem frame={Sheet}>{(item) => <PaymentSheet item={item} />}</OpenRouteItem>;
 }

@@ -28,11 +28,11 @@ function NoPeople(): ReactNode {
         title={t`No one here yet`}
         message={t`Add what you’re waiting on, and see each person’s total here.`}
       >
-        <Button label={t`Add`} icon={Plus} onPress={() => router.push('/quick-add')} />
+        <Button label={t`Add`} icon={Plus} onPress={() => router.navigate('/quick-add')} />
         <Button
           label={t`Import a spreadsheet`}
           variant="plain"
-          onPress={() => router.push('/import')}
+          onPress={() => router.navigate('/import')}
         />
       </EmptyState>
     </ScrollBody>

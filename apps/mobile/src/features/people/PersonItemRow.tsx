@@ -42,7 +42,7 @@ export function PersonItemRow({ item }: { item: Item }): ReactNode {
       description={date ? t`${status} · ${date}` : status}
       descriptionColor={urgencyColor === 'text' ? 'textSecondary' : urgencyColor}
       amount={describeAmount()}
-      onPress={() => router.push(`/items/${item.id}`)}
+      onPress={() => router.navigate(`/items/${item.id}`)}
     />
   );
 }

@@ -18,7 +18,9 @@ export function PersonRow({ person }: { person: Person }): ReactNode {
       label={person.name}
       description={describeActivity(person, today, language)}
       amount={describeBalances(person, defaultCurrency, language)}
-      onPress={() => router.push({ pathname: '/person', params: buildPersonParams(person.name) })}
+      onPress={() =>
+        router.navigate({ pathname: '/person', params: buildPersonParams(person.name) })
+      }
     />
   );
 }

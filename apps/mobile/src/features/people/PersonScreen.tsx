@@ -1,4 +1,4 @@
-import { getRemainingMoney, type Item, type Person } from '@iou/core';
+import { canNudge, type Person } from '@iou/core';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
@@ -24,15 +24,10 @@ import { buildPersonParams, useRoutePerson } from './useRoutePerson';
 /** Each item of a nudge gets its own line and link, so a message covers only the oldest ones. */
 const MAX_NUDGE_ITEM_COUNT = 50;
 
-/** A debt that is paid but not yet resolved needs no reminder. */
-function isNudgeable(item: Item): boolean {
-  return item.direction === 'receivable' && getRemainingMoney(item)?.amountMinorUnits !== 0;
-}
-
 function PersonActions({ person }: { person: Person }): ReactNode {
   const { t } = useLingui();
   const itemIds = person.openItems
-    .filter(isNudgeable)
+    .filter(canNudge)
     .slice(0, MAX_NUDGE_ITEM_COUNT)
     .map((item) => item.id);
   const itemCount = itemIds.length;
@@ -51,7 +46,7 @@ function PersonActions({ person }: { person: Person }): ReactNode {
                 })
           }
           icon={Send}
-          onPress={() => router.push(`/nudge?itemIds=${itemIds.join(',')}`)}
+          onPress={() => router.navigate(`/nudge?itemIds=${itemIds.join(',')}`)}
         />
       )}
       <Button
@@ -59,7 +54,7 @@ function PersonActions({ person }: { person: Person }): ReactNode {
         icon={Plus}
         variant={itemCount > 0 ? 'surface' : 'primary'}
         onPress={() =>
-          router.push({ pathname: '/quick-add', params: buildPersonParams(person.name) })
+          router.navigate({ pathname: '/quick-add', params: buildPersonParams(person.name) })
         }
       />
     </ListFooter>

@@ -48,7 +48,7 @@ function BalanceCard({ person, direction }: BalanceCardProps): ReactNode {
             label={isPayable ? t`Add repayment` : t`Add payment`}
             icon={Banknote}
             tint={isPayable ? 'payable' : 'primary'}
-            onPress={() => router.push({ pathname: '/person-payment', params })}
+            onPress={() => router.navigate({ pathname: '/person-payment', params })}
           />
         </ChipRow>
       </View>

@@ -39,7 +39,7 @@ export function AccountRows(): ReactNode {
         icon={Trash2}
         label={t`Delete account`}
         color="danger"
-        onPress={() => router.push('/settings/delete-account')}
+        onPress={() => router.navigate('/settings/delete-account')}
       />
     </RowGroup>
   );

@@ -33,7 +33,7 @@ function SyncRow(): ReactNode {
           : t(label)
       }
       color={hasFailures ? 'danger' : undefined}
-      onPress={() => router.push('/settings/sync')}
+      onPress={() => router.navigate('/settings/sync')}
     />
   );
 }
@@ -48,7 +48,7 @@ export function DataRows(): ReactNode {
         icon={FileUp}
         label={t`Import a CSV file`}
         description={t`From a spreadsheet, Splitwise or Iou`}
-        onPress={() => router.push('/import')}
+        onPress={() => router.navigate('/import')}
       />
       <Row
         icon={Download}

@@ -27,7 +27,7 @@ function SubscriptionNotice(): ReactNode {
     <Banner
       icon={CreditCard}
       message={t`This doesn’t cancel your subscription. Cancel it in the store first.`}
-      action={{ label: t`Manage`, onPress: () => router.push('/paywall') }}
+      action={{ label: t`Manage`, onPress: () => router.navigate('/paywall') }}
     />
   );
 }

@@ -16,7 +16,7 @@ export function ProfileRow(): ReactNode {
       label={displayName || t`Add your name`}
       description={email ?? providerLabel}
       leading={<Avatar name={displayName} />}
-      onPress={() => router.push('/settings/name')}
+      onPress={() => router.navigate('/settings/name')}
     />
   );
 }

@@ -37,7 +37,7 @@ export function SubscriptionRow(): ReactNode {
       label={tier === 'pro' ? t`Iou Pro` : t`Get Iou Pro`}
       description={describePlan()}
       leading={<IconBadge icon={Sparkles} tint="primary" size={44} />}
-      onPress={() => router.push('/paywall')}
+      onPress={() => router.navigate('/paywall')}
     />
   );
 }

@@ -20,13 +20,13 @@ export function ToolRows(): ReactNode {
         icon={Briefcase}
         label={t`Workspaces`}
         value={formatNumber(workspaceCount)}
-        onPress={() => router.push('/workspaces')}
+        onPress={() => router.navigate('/workspaces')}
       />
       <Row
         icon={Wallet}
         label={t`How to pay`}
         value={methodCount > 0 ? formatNumber(methodCount) : t`Set up`}
-        onPress={() => router.push('/settings/payment-methods')}
+        onPress={() => router.navigate('/settings/payment-methods')}
       />
     </RowGroup>
   );

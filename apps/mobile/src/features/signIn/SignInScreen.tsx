@@ -70,7 +70,7 @@ function SignInOptions(): ReactNode {
       <Button
         label={t`Use email instead`}
         variant="plain"
-        onPress={() => router.push('/sign-in/email')}
+        onPress={() => router.navigate('/sign-in/email')}
       />
     </>
   );

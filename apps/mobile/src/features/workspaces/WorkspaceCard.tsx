@@ -30,7 +30,7 @@ export function WorkspaceCard({ option, summary }: WorkspaceCardProps): ReactNod
   const isPersonal = option.value === useAccount().userId;
   const { openItemCount = 0, receivableTotals = [] } = summary ?? {};
   return (
-    <Touchable onPress={() => router.push(`/workspaces/${option.value}/actions`)}>
+    <Touchable onPress={() => router.navigate(`/workspaces/${option.value}/actions`)}>
       <Card style={styles.card}>
         <Row
           label={option.label}

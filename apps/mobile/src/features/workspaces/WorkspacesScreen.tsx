@@ -29,7 +29,7 @@ export function WorkspacesScreen(): ReactNode {
     <Button
       label={canCreate ? t`New workspace` : t`Unlock workspaces`}
       icon={canCreate ? Plus : Lock}
-      onPress={() => router.push(canCreate ? '/workspaces/new' : WORKSPACES_PAYWALL_PATH)}
+      onPress={() => router.navigate(canCreate ? '/workspaces/new' : WORKSPACES_PAYWALL_PATH)}
     />
   );
   return (

@@ -90,6 +90,23 @@ test('runs jobs again after the database connection is restored', async () => {
   await pollUntil(() => recipients).toEqual(['a@example.com']);
 });
 
+test('keeps running jobs after the database connection is cut during one', async () => {
+  const proxy = await startDatabaseProxy(await cloneDatabase());
+  const server = await startLocalServer(proxy.url);
+  const { request } = await createTestUser(server);
+  const recipients: string[] = [];
+  server.services.mailer.sendMail = async ({ to }) => {
+    if (recipients.push(to) === 1) proxy.cut();
+  };
+  await request.post('/auth/email/code').send({ email: 'a@example.com', locale: 'en' });
+  await pollUntil(async () => (await request.get('/health')).status).toBe(503);
+
+  proxy.restore();
+  await request.post('/auth/email/code').send({ email: 'b@example.com', locale: 'en' }).expect(204);
+
+  await pollUntil(() => recipients).toContain('b@example.com');
+});
+
 test('finishes an active push at shutdown, with event streams open', async () => {
   const databaseUrl = await cloneDatabase();
   const server = await startLocalServer(databaseUrl);

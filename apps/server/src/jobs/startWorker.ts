@@ -1,66 +1,48 @@
-import { EventEmitter } from 'node:events';
-import {
-  Logger as WorkerLogger,
-  parseCronItems,
-  run,
-  type Runner,
-  type WorkerEvents,
-} from 'graphile-worker';
-import type { Logger } from 'pino';
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import type { Runner } from 'graphile-worker';
 import type { Feature } from '../http/feature';
 import type { Services } from '../services/services';
+import { runWorker } from './runWorker';
 
-const CONCURRENCY = 4;
+const RESTART_DELAY_MS = 2000;
 
-/** Drops the metadata, which holds job payloads. */
-function createWorkerLogger(logger: Logger): WorkerLogger {
-  return new WorkerLogger(() => (level: string, message) => {
-    if (level === 'error') logger.error(message);
-    else if (level === 'warning') logger.warn(message);
-    else logger.debug(message);
-  });
+interface Worker {
+  /** Waits for the running jobs. */
+  stop: () => Promise<void>;
 }
 
-/** Resolves to the error of the first poll for jobs, or to `null` when that poll succeeds. */
-function waitForFirstPoll(events: WorkerEvents): Promise<unknown> {
-  return new Promise((resolve) => {
-    events.once('worker:getJob:empty', () => resolve(null));
-    events.once('job:start', () => resolve(null));
-    events.once('worker:getJob:error', ({ error }) => resolve(error));
-  });
-}
+/** Restarts graphile-worker, which stops when it cannot save the result of a job. */
+export async function startWorker(services: Services, features: Feature[]): Promise<Worker> {
+  const controller = new AbortController();
+  const stopRequest = once(controller.signal, 'abort');
 
-/** Throws when the first poll fails: graphile-worker caches that failure and never runs a job. */
-export async function startWorker(
-  { database, logger }: Services,
-  features: Feature[],
-): Promise<Pick<Runner, 'stop'>> {
-  const events: WorkerEvents = new EventEmitter();
-  const firstPoll = waitForFirstPoll(events);
-  const runner = await run({
-    events,
-    pgPool: database.pool,
-    logger: createWorkerLogger(logger),
-    concurrency: CONCURRENCY,
-    noHandleSignals: true,
-    // Batches are retried. Without them, a connection lost during a job is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    taskList: Object.fromEntries(features.flatMap(({ tasks = {} }) => Object.entries(tasks))),
-    parsedCronItems: parseCronItems(features.flatMap(({ cronItems = [] }) => cronItems)),
-  });
-  const error = await firstPoll;
-  if (error) throw new Error('The job worker failed to start', { cause: error });
+  /** Resolves to `null` after a stop request. */
+  async function restartWorker(): Promise<Runner | null> {
+    for (;;) {
+      await Promise.race([stopRequest, setTimeout(RESTART_DELAY_MS, null, { ref: false })]);
+      if (controller.signal.aborted) return null;
+      try {
+        return await runWorker(services, features);
+      } catch (error) {
+        services.logger.warn({ err: error }, 'job worker restart failed');
+      }
+    }
+  }
 
-  let isStopping = false;
-  // The worker gives up when it cannot save a job's result for minutes. The unhandled rejection
-  // ends the process, so that its process manager starts one that runs jobs.
-  void runner.promise.then(() => {
-    if (!isStopping) throw new Error('The job worker stopped after a database failure');
-  });
+  async function superviseWorker(firstRunner: Runner): Promise<void> {
+    for (let runner: Runner | null = firstRunner; runner; runner = await restartWorker()) {
+      await Promise.race([stopRequest, Promise.allSettled([runner.promise])]);
+      // `stop` rejects when the runner has stopped itself.
+      await Promise.allSettled([runner.stop()]);
+    }
+  }
+
+  const supervision = superviseWorker(await runWorker(services, features));
   return {
     stop() {
-      isStopping = true;
-      return runner.stop();
+      controller.abort();
+      return supervision;
     },
   };
 }

@@ -11,7 +11,8 @@ try {
   const databaseUrl = getDatabaseUrl();
   await createDatabase(databaseUrl);
   const services = createDevelopmentServices(databaseUrl, publicBaseUrl, createLogger('info'));
-  await startDevelopmentServer(services, { host, port });
+  // A line for each request would bury what the fakes log, such as sign-in codes.
+  await startDevelopmentServer({ ...services, logger: createLogger('warn') }, { host, port });
   console.log(`API listening at ${publicBaseUrl}`);
 } catch (error) {
   console.error(error instanceof DatabaseUnreachableError ? error.message : error);

@@ -2,6 +2,19 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { PanelProps } from './panelProps';
 
+/** Splitting on a capture group puts the URLs at the odd indexes. */
+function LinkedText({ text }: { text: string }): ReactNode {
+  return text.split(/(https?:\/\/\S+)/).map((part, index) =>
+    index % 2 === 1 ? (
+      <a key={index} href={part} target="_blank" rel="noreferrer">
+        {part}
+      </a>
+    ) : (
+      part
+    ),
+  );
+}
+
 export function EffectsSection({ services }: PanelProps): ReactNode {
   const effects = useStore(services.effects).filter(({ type }) => type !== 'toast');
   return (
@@ -10,14 +23,7 @@ export function EffectsSection({ services }: PanelProps): ReactNode {
       <ul>
         {effects.map(({ type, text }, index) => (
           <li key={index}>
-            <b>{type}</b>{' '}
-            {/^https?:\S+$/.test(text) ? (
-              <a href={text} target="_blank" rel="noreferrer">
-                {text}
-              </a>
-            ) : (
-              text
-            )}
+            <b>{type}</b> <LinkedText text={text} />
           </li>
         ))}
       </ul>

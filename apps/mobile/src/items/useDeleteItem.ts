@@ -1,6 +1,6 @@
 import { deleteItem, type Item } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useFormatter } from '../i18n/language';
 import { useServices } from '../services/useServices';
 import { useCommit } from '../state/useCommit';
@@ -10,7 +10,17 @@ export function useDeleteItem(item: Item): () => Promise<void> {
   const { t } = useLingui();
   const { dialogs } = useServices();
   const commit = useCommit();
+  const navigation = useNavigation();
   const title = useFormatter().isolateText(item.title);
+
+  /** The number of screens at the top of the stack whose route names the item. */
+  function countItemScreens(): number {
+    const routes = navigation.getState()?.routes ?? [];
+    const lastOtherIndex = routes.findLastIndex(
+      ({ params }) => !(params && 'itemId' in params && params.itemId === item.id),
+    );
+    return routes.length - 1 - lastOtherIndex;
+  }
 
   return async () => {
     const isConfirmed = await dialogs.requestConfirmation({
@@ -21,6 +31,8 @@ export function useDeleteItem(item: Item): () => Promise<void> {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    if (await commit(() => deleteItem(item), { confirmation: t`Deleted` })) router.dismissAll();
+    const screenCount = countItemScreens();
+    const isDeleted = await commit(() => deleteItem(item), { confirmation: t`Deleted` });
+    if (isDeleted) router.dismiss(screenCount);
   };
 }

@@ -65,6 +65,17 @@ test('deletes after a confirmation', async () => {
   expect([app.getItems(), app.getPathname()]).toEqual([[], '/']);
 });
 
+test('returns to the list from which a deleted item was opened', async () => {
+  const app = await renderApp('/resolved', { items: [buildResolvedItem()] });
+  await press(/^Sam Rivera/);
+  await press('More actions');
+  await press('Delete');
+
+  await press('Delete');
+
+  expect(app.getPathname()).toBe('/resolved');
+});
+
 test('reopens from the Resolved list', async () => {
   const app = await renderApp('/resolved', { items: [buildResolvedItem()] });
 

@@ -3,6 +3,7 @@ import { SignedInNavigator } from '../../features/navigation/SignedInNavigator';
 import { NotificationTapHandler } from '../../features/notifications/NotificationTapHandler';
 import { PurchaseObserver } from '../../features/paywall/PurchaseObserver';
 import { AddShortcut } from '../../features/shortcuts/AddShortcut';
+import { TimeZoneUpdater } from '../../features/timeZone/TimeZoneUpdater';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -12,6 +13,7 @@ export default function SignedInLayout(): ReactNode {
       <AddShortcut />
       <NotificationTapHandler />
       <PurchaseObserver />
+      <TimeZoneUpdater />
     </SignedInNavigator>
   );
 }

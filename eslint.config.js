@@ -20,6 +20,10 @@ const HERMES_PROPERTIES = [
 ].map((restriction) => ({ ...restriction, message: ABSENT_FROM_HERMES }));
 
 const PHONE_SYNTAX = [
+  {
+    selector: 'MemberExpression[object.name="router"][property.name="push"]',
+    message: 'Use router.navigate; push stacks the screen twice on a double tap.',
+  },
   { selector: 'Literal[regex.flags=/v/]', message: ABSENT_FROM_HERMES },
   {
     selector: 'NewExpression[callee.name="Date"][arguments.length=0]',

@@ -1,15 +1,15 @@
 import { expect, test } from '../support/fixtures';
-import { openRoute, press, signIn } from '../support/previewApp';
+import { openRoute, pressControl, signIn } from '../support/previewApp';
 
-test('acceptance check 10: switching to Arabic mirrors the layout', async ({ page }) => {
+test('switching to Arabic mirrors the layout', async ({ page }) => {
   await signIn(page);
-  await press(page, 'Settings', 'tab');
+  await pressControl(page, 'Settings', 'tab');
   const getTabOffset = async () => (await page.getByRole('tab').first().boundingBox())!.x;
   const centerOffset = page.viewportSize()!.width / 2;
   expect(await getTabOffset()).toBeLessThan(centerOffset);
 
-  await press(page, /^Language/);
-  await press(page, 'العربية', 'radio');
+  await pressControl(page, /^Language/);
+  await pressControl(page, 'العربية', 'radio');
 
   await expect.poll(getTabOffset).toBeGreaterThan(centerOffset);
 });
@@ -19,8 +19,8 @@ test('deleting the account signs out the other device', async ({ page, secondPag
   await signIn(secondPage, { subject });
   await openRoute(page, '/settings/delete-account');
 
-  await press(page, 'Delete my account');
-  await press(page, 'Delete');
+  await pressControl(page, 'Delete my account');
+  await pressControl(page, 'Delete');
 
   await expect(page.getByText('Account deleted')).toBeVisible();
   await expect(secondPage.getByRole('button', { name: 'Use email instead' })).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { addPhoto, openNewItem } from '../support/photos';
-import { openRoute, press, setOffline, signIn } from '../support/previewApp';
+import { openRoute, pressControl, setOffline, signIn } from '../support/previewApp';
 
 test('a photo added offline reaches a second device', async ({ page, secondPage }) => {
   const subject = await signIn(page, { account: 'pro' });
@@ -11,7 +11,7 @@ test('a photo added offline reaches a second device', async ({ page, secondPage 
   await setOffline(page, false);
   await signIn(secondPage, { subject });
   await openRoute(secondPage, `/items/${itemId}`);
-  await press(secondPage, 'Photo 1');
+  await pressControl(secondPage, 'Photo 1');
 
   await expect(secondPage.getByAltText('Photo 1 of 1')).toHaveJSProperty('naturalWidth', 240);
 });
@@ -21,7 +21,7 @@ test('a swipe in the viewer shows the next photo', async ({ page }) => {
   await openNewItem(page);
   await addPhoto(page);
   await addPhoto(page);
-  await press(page, 'Photo 1');
+  await pressControl(page, 'Photo 1');
   await page.getByAltText('Photo 1 of 2').waitFor();
 
   await page.mouse.move(300, 400);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createItem, getLocalDate } from '@iou/core';
 import { buildActionContext, buildItemDraft } from '@iou/core/test';
 import { expect, test } from '../support/fixtures';
-import { commitMutations, press, signIn } from '../support/previewApp';
+import { commitMutations, pressControl, signIn } from '../support/previewApp';
 
 test('a digest arrives days after an item is added, and its tap opens the item', async ({
   page,
@@ -12,7 +12,7 @@ test('a digest arrives days after an item is added, and its tap opens the item',
   const now = Date.now();
   const draft = buildItemDraft({ startedAt: getLocalDate(now) });
   await commitMutations(page, createItem(itemId, draft, buildActionContext({ now })));
-  await press(page, 'Turn on');
+  await pressControl(page, 'Turn on');
   await page.waitForFunction(() => preview.services.notifications.state.getState().pending.length);
 
   await page.evaluate(() => preview.controls.setState({ dayOffset: 5 }));

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { chooseImportFile } from '../support/importFile';
-import { getEffects, press, signIn } from '../support/previewApp';
+import { getEffects, pressControl, signIn } from '../support/previewApp';
 
 const STREAM_TIMEOUT_MS = 10_000;
 
@@ -16,8 +16,8 @@ const INVOICE_LINES = [
 ];
 
 async function openSetting(page: Page, name: RegExp) {
-  await press(page, 'Settings', 'tab');
-  await press(page, name);
+  await pressControl(page, 'Settings', 'tab');
+  await pressControl(page, name);
 }
 
 test("a freelancer's week, from a spreadsheet to an export", async ({ page, secondPage }) => {
@@ -26,37 +26,37 @@ test("a freelancer's week, from a spreadsheet to an export", async ({ page, seco
 
   await test.step('set up a workspace and payment details', async () => {
     await openSetting(page, /^Workspaces/);
-    await press(page, 'New workspace');
+    await pressControl(page, 'New workspace');
     await page.getByPlaceholder('Client or project').fill('Studio');
     await page.keyboard.press('Enter');
     await expect(page.getByText('Workspace created')).toBeVisible();
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
     await openSetting(page, /^How to pay/);
     await page.getByRole('textbox', { name: 'PayPal.Me' }).fill('aishakhan');
-    await press(page, 'Save');
+    await pressControl(page, 'Save');
   });
 
   await test.step('import a spreadsheet', async () => {
     await openSetting(page, /^Import/);
     await chooseImportFile(page, 'invoices.csv', INVOICE_LINES);
-    await press(page, /^Workspace ?Personal/);
-    await press(page, 'Studio', 'radio');
-    await press(page, 'Import 4 items');
+    await pressControl(page, /^Workspace ?Personal/);
+    await pressControl(page, 'Studio', 'radio');
+    await pressControl(page, 'Import 4 items');
   });
 
   await test.step('see the total per client', async () => {
-    await press(page, 'See totals per person');
-    await press(page, /Atlas Books.*3 open.*\$2,000\.00/i);
+    await pressControl(page, 'See totals per person');
+    await pressControl(page, /Atlas Books.*3 open.*\$2,000\.00/i);
   });
 
   await test.step('send one nudge for three invoices', async () => {
-    await press(page, /^Cover design/);
-    await press(page, 'Payback link');
+    await pressControl(page, /^Cover design/);
+    await pressControl(page, 'Payback link');
     await page.getByRole('switch', { name: 'Show how to pay' }).click();
-    await press(page, 'Close');
-    await press(page, 'Back');
-    await press(page, 'Nudge about 3 items');
-    await press(page, 'Send via…');
+    await pressControl(page, 'Close');
+    await pressControl(page, 'Back');
+    await pressControl(page, 'Nudge about 3 items');
+    await pressControl(page, 'Send via…');
     await expect(page.getByText('Nudge logged')).toBeVisible();
   });
 
@@ -72,28 +72,28 @@ test("a freelancer's week, from a spreadsheet to an export", async ({ page, seco
 
     await secondPage.getByText('Reply', { exact: true }).click();
     await secondPage.getByLabel('Your message').fill('Sending 1,400 today');
-    await press(secondPage, 'Send reply');
+    await pressControl(secondPage, 'Send reply');
 
-    await press(page, /^Cover design/);
+    await pressControl(page, /^Cover design/);
     await expect(page.getByText('Sending 1,400 today').last()).toBeVisible({
       timeout: STREAM_TIMEOUT_MS,
     });
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
   });
 
   await test.step('log one payment across two invoices', async () => {
-    await press(page, 'Add payment');
+    await pressControl(page, 'Add payment');
     await page.getByRole('textbox', { name: 'Amount' }).fill('1400');
     await expect(page.getByText('$250.00 left')).toBeVisible();
-    await press(page, 'Save payment');
+    await pressControl(page, 'Save payment');
     await expect(page.getByRole('button', { name: 'Nudge about 2 items' })).toBeVisible();
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
   });
 
   await test.step('export the workspace', async () => {
     await openSetting(page, /^Workspaces/);
-    await press(page, /Studio/);
-    await press(page, /^Export CSV/);
+    await pressControl(page, /Studio/);
+    await pressControl(page, /^Export CSV/);
 
     const [file] = await getEffects(page, 'file');
     expect(file.split('\r\n').slice(1)).toEqual([

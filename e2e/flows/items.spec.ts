@@ -1,17 +1,17 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { openPreview, press, setOffline, signIn } from '../support/previewApp';
+import { openPreview, pressControl, setOffline, signIn } from '../support/previewApp';
 
 async function addWithQuickAdd(page: Page, sentence: string) {
-  await press(page, 'Add item');
+  await pressControl(page, 'Add item');
   await page.keyboard.type(sentence);
-  await press(page, 'Save');
+  await pressControl(page, 'Save');
 }
 
 test('a new user signs in and adds an item from one sentence', async ({ page }) => {
   await openPreview(page);
-  await press(page, 'Sign in with Google');
-  await press(page, 'New account');
+  await pressControl(page, 'Sign in with Google');
+  await pressControl(page, 'New account');
 
   await addWithQuickAdd(page, 'Sam owes me 50 Friday');
 

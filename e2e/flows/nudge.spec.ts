@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { FAKE_NUDGE_TEXTS } from '../../dev/server/fakes/fakeNudgeWriter';
 import { expect, test } from '../support/fixtures';
-import { findItemId, getEffects, openRoute, press, signIn } from '../support/previewApp';
+import { findItemId, getEffects, openRoute, pressControl, signIn } from '../support/previewApp';
 
 async function openComposer(page: Page, titles: string[]) {
   await signIn(page, { account: 'demo' });
@@ -19,20 +19,18 @@ function getNudgeTones(page: Page, itemId: string): Promise<string[]> {
   }, itemId);
 }
 
-test('acceptance check 8: a firm message is written, edited, shared and logged', async ({
-  page,
-}) => {
+test('a firm message is written, edited, shared and logged', async ({ page }) => {
   const [itemId] = await openComposer(page, ['Concert tickets']);
   const message = page.getByRole('textbox', { name: 'Message' });
 
-  await press(page, 'Firm', 'radio');
-  await press(page, 'Write');
+  await pressControl(page, 'Firm', 'radio');
+  await pressControl(page, 'Write');
   await expect(message).toHaveValue(`Sam,\n${FAKE_NUDGE_TEXTS.firm}`);
   await message.fill('Sam, today please.');
   expect(await getEffects(page, 'share')).toEqual([]);
   expect(await getNudgeTones(page, itemId)).not.toContain('firm');
 
-  await press(page, 'Send via…');
+  await pressControl(page, 'Send via…');
 
   await expect.poll(() => getNudgeTones(page, itemId)).toContain('firm');
   expect(await getEffects(page, 'share')).toEqual([expect.stringMatching(/^Sam, today please\./)]);
@@ -42,7 +40,7 @@ test('each link of a combined nudge opens the page of its item', async ({ page, 
   const titles = ['Invoice 114, brand refresh', 'Print costs'];
   await openComposer(page, titles);
 
-  await press(page, 'Send via…');
+  await pressControl(page, 'Send via…');
 
   await expect(page.getByText('Nudge logged')).toBeVisible();
   const [sharedText] = await getEffects(page, 'share');

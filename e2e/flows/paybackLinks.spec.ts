@@ -7,14 +7,14 @@ import {
   savePaymentMethods,
   sendReply,
 } from '../support/paybackLinks';
-import { getEffects, openRoute, press, signIn } from '../support/previewApp';
+import { getEffects, openRoute, pressControl, signIn } from '../support/previewApp';
 
 const STREAM_TIMEOUT_MS = 10_000;
 
 async function shareLink(page: Page, itemId: string) {
   await openRoute(page, `/items/${itemId}`);
-  await press(page, 'Payback link');
-  await press(page, 'Share link');
+  await pressControl(page, 'Payback link');
+  await pressControl(page, 'Share link');
   const [sharedText] = await getEffects(page, 'share');
   return sharedText.split('\n').at(-1)!;
 }
@@ -29,14 +29,14 @@ function getItem(page: Page, itemId: string) {
 
 test.beforeEach(({ page }) => signIn(page));
 
-test('acceptance 6: a request for more time reaches the owner', async ({ page, secondPage }) => {
+test('a request for more time reaches the owner', async ({ page, secondPage }) => {
   const itemId = await addItem(page);
   await secondPage.goto(await shareLink(page, itemId));
-  await press(page, 'Close');
+  await pressControl(page, 'Close');
 
   await secondPage.getByText('Need more time').click();
   await secondPage.getByLabel('When can you do it by?').fill(NEXT_WEEK);
-  await press(secondPage, 'Send date');
+  await pressControl(secondPage, 'Send date');
 
   await expect(secondPage.getByRole('heading', { name: 'Thank you' })).toBeVisible();
   await expect(page.getByText(/^Until .+ by payback link/)).toBeVisible({
@@ -53,8 +53,8 @@ test('Done works without JavaScript, and confirming closes the link', async ({ p
   const paybackPage = await browser.newPage({ javaScriptEnabled: false });
   await paybackPage.goto(url);
 
-  await press(paybackPage, 'Done');
-  await press(page, 'Confirm');
+  await pressControl(paybackPage, 'Done');
+  await pressControl(page, 'Confirm');
 
   await expect.poll(async () => (await paybackPage.goto(url))!.status()).toBe(404);
   await paybackPage.close();

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { createItem } from '@iou/core';
 import { buildActionContext, buildItemDraft } from '@iou/core/test';
 import { expect, test } from '../support/fixtures';
-import { commitMutations, findItemId, openRoute, press, signIn } from '../support/previewApp';
+import {
+  commitMutations,
+  findItemId,
+  openRoute,
+  pressControl,
+  signIn,
+} from '../support/previewApp';
 
 test('a purchase at the free limit saves the 11th item', async ({ page }) => {
   await signIn(page);
@@ -13,10 +19,10 @@ test('a purchase at the free limit saves the 11th item', async ({ page }) => {
   await commitMutations(page, mutations.flat());
   await openRoute(page, '/quick-add');
   await page.getByLabel('What are you waiting on?').fill('Zara borrowed my Camera');
-  await press(page, 'Save');
+  await pressControl(page, 'Save');
   await expect(page.getByText('You’re tracking 10. Go unlimited.')).toBeVisible();
 
-  await press(page, 'Continue');
+  await pressControl(page, 'Continue');
 
   await expect(page.getByLabel('What are you waiting on?')).toBeHidden();
   expect(await findItemId(page, 'Camera')).toBeDefined();

@@ -6,7 +6,7 @@ import {
   findItemId,
   openPreview,
   openRoute,
-  press,
+  pressControl,
   setOffline,
   signIn,
 } from '../support/previewApp';
@@ -34,9 +34,9 @@ for (const { name, locale, use } of VARIANTS) {
 test('settings of a free account', async ({ page }) => {
   await signIn(page);
   await captureRoute(page, '/settings', 'settings-free');
-  await press(page, /^Language/);
+  await pressControl(page, /^Language/);
   await captureScreen(page, 'settings-language');
-  await press(page, 'Close');
+  await pressControl(page, 'Close');
   await page.getByText('Delete account').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-end');
   await captureRoute(page, '/workspaces', 'workspaces-locked');
@@ -48,19 +48,19 @@ test('invalid payment methods', async ({ page }) => {
   await openRoute(page, '/settings/payment-methods');
   await page.getByLabel('PayPal.Me').fill('aisha@example.com');
   await page.getByLabel('Venmo').fill('https://venmo.com/u/Aisha-Khan');
-  await press(page, 'Save');
+  await pressControl(page, 'Save');
   await captureScreen(page, 'payment-methods-invalid');
 });
 
 test('workspace actions with a long name', async ({ page }) => {
   await signIn(page, { account: 'pro' });
   await openRoute(page, '/workspaces');
-  await press(page, 'New workspace');
-  await press(page, 'Save');
+  await pressControl(page, 'New workspace');
+  await pressControl(page, 'Save');
   await captureScreen(page, 'workspaces-new-invalid');
   await page.getByLabel('Name').fill('Wolfeschlegelsteinhausen Bergerdorff & Co');
-  await press(page, 'Save');
-  await press(page, /^Wolfe/);
+  await pressControl(page, 'Save');
+  await pressControl(page, /^Wolfe/);
   await captureScreen(page, 'workspaces-actions');
   await expectAccessible(page);
 });
@@ -99,10 +99,10 @@ test('sync states and account deletion', async ({ page, secondPage }) => {
 
 test('email sign-in', async ({ page }) => {
   await openPreview(page);
-  await press(page, 'Use email instead');
+  await pressControl(page, 'Use email instead');
   await captureScreen(page, 'sign-in-email');
   await page.getByRole('textbox', { name: 'Email' }).fill('aisha@example.com');
-  await press(page, 'Send code');
+  await pressControl(page, 'Send code');
   await page.getByLabel('Six-digit code').fill('482');
   await captureScreen(page, 'sign-in-code');
   await expectAccessible(page);

@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
 import { addPhoto, openNewItem } from '../support/photos';
-import { commitMutations, press, setOffline, signIn } from '../support/previewApp';
+import { commitMutations, pressControl, setOffline, signIn } from '../support/previewApp';
 import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
 
 for (const { name, locale, use } of VARIANTS) {
@@ -12,7 +12,7 @@ for (const { name, locale, use } of VARIANTS) {
       await openNewItem(page);
       await addPhoto(page);
       await addPhoto(page);
-      await press(page, 'Photo 2');
+      await pressControl(page, 'Photo 2');
       await commitMutations(page, [
         { type: 'updateProfile', fields: { locale }, updatedAt: Date.now() },
       ]);
@@ -45,8 +45,8 @@ test('attachment states', async ({ page }) => {
   await page.evaluate(() =>
     preview.services.imagePicker.state.setState({ outcome: 'permission_denied' }),
   );
-  await press(page, 'Add photo');
-  await press(page, 'Take a photo');
+  await pressControl(page, 'Add photo');
+  await pressControl(page, 'Take a photo');
   await captureScreen(page, 'attachments-permission');
 });
 

@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures';
-import { openRoute, press, signIn } from '../support/previewApp';
+import { openRoute, pressControl, signIn } from '../support/previewApp';
 import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
 
 const shareContent = (page, content) =>
@@ -61,7 +61,7 @@ for (const failure of [null, 'no_speech', 'permission_denied', 'unavailable']) {
       failure,
     );
     await openRoute(page, '/quick-add');
-    await press(page, 'Dictate');
+    await pressControl(page, 'Dictate');
     await captureScreen(page, `dictation-${failure ?? 'listening'}`);
     await expectAccessible(page);
   });

@@ -4,7 +4,7 @@ import {
   allowNotifications,
   openPreview,
   openRoute,
-  press,
+  pressControl,
   setOffline,
   signIn,
 } from '../support/previewApp';
@@ -41,7 +41,7 @@ test('Home without items, then offline', async ({ page }) => {
   await allowNotifications(page);
   await setOffline(page, true);
   await addItem(page);
-  await press(page, 'Due today', 'radio');
+  await pressControl(page, 'Due today', 'radio');
   await captureScreen(page, 'home-offline-empty-filter');
 });
 
@@ -54,7 +54,7 @@ test('Home with a swiped card, and the workspace switcher', async ({ page }) => 
   await page.mouse.move(60, y, { steps: 12 });
   await page.mouse.up();
   await captureScreen(page, 'home-swiped');
-  await press(page, 'Workspace: All');
+  await pressControl(page, 'Workspace: All');
   await captureScreen(page, 'home-workspace-switcher');
   await expectAccessible(page);
 });
@@ -85,4 +85,24 @@ test('Home with extreme content', async ({ page }) => {
   await addItem(page, EXTREME_DRAFT);
   await addItem(page, { ...EXTREME_DRAFT, direction: 'payable', personName: '' });
   await captureScreen(page, 'home-extreme');
+});
+
+test('Recovery after a render error', async ({ page, consoleProblems }) => {
+  await signIn(page);
+  await page.evaluate(() =>
+    preview.session.state.getState().account.store.state.setState({ rejections: null }),
+  );
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen(page, 'recovery');
+  // The error is logged on purpose.
+  consoleProblems.length = 0;
+});
+
+test('Sign-in after the session expired', async ({ page }) => {
+  await signIn(page);
+  await page.evaluate(() =>
+    preview.session.state.getState().account.api.request('DELETE', '/auth/session'),
+  );
+  await page.getByText('Please sign in again').waitFor();
+  await captureScreen(page, 'sign-in-expired');
 });

@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
 import { addItem, EXTREME_DRAFT } from '../support/items';
-import { findItemId, openRoute, press, signIn } from '../support/previewApp';
+import { findItemId, openRoute, pressControl, signIn } from '../support/previewApp';
 import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
 
 const SENTENCES = {
@@ -40,42 +40,42 @@ for (const { name, locale, use } of VARIANTS) {
 
 test('Quick Add states', async ({ page }) => {
   await signIn(page, { account: 'demo' });
-  await press(page, 'Add item');
-  await press(page, 'Save');
+  await pressControl(page, 'Add item');
+  await pressControl(page, 'Save');
   await captureScreen(page, 'quick-add-empty-error');
   await page.getByLabel('What are you waiting on?').fill('Sam Rivera owes me 100');
   await captureScreen(page, 'quick-add-duplicate');
   await page.getByLabel('Person', { exact: true }).fill('Pr');
   await page.getByLabel('Amount', { exact: true }).fill('1.2345');
   await captureScreen(page, 'quick-add-suggestion-invalid-amount');
-  await press(page, 'Currency: USD');
+  await pressControl(page, 'Currency: USD');
   await captureScreen(page, 'currency-picker');
   await expectAccessible(page);
-  await press(page, 'Close');
-  await press(page, 'Kind: Money');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Kind: Money');
   await captureScreen(page, 'kind-picker');
-  await press(page, 'Close');
-  await press(page, 'Close');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Close');
   await captureScreen(page, 'discard-dialog');
 });
 
 test('Payment, snooze and promise states', async ({ page }) => {
   await signIn(page, { account: 'demo' });
   await openRoute(page, `/items/${await findItemId(page, 'Concert tickets')}`);
-  await press(page, 'More actions');
-  await press(page, 'New promise');
+  await pressControl(page, 'More actions');
+  await pressControl(page, 'New promise');
   await captureScreen(page, 'item-promise');
-  await press(page, 'Close');
-  await press(page, 'Snooze');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Snooze');
   await captureScreen(page, 'item-snooze');
-  await press(page, 'Close');
-  await press(page, 'Add payment');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Add payment');
   await page.getByLabel('Amount', { exact: true }).fill('70');
   await captureScreen(page, 'item-payment-invalid');
-  await press(page, 'All · $60.00');
-  await press(page, 'Add payment');
+  await pressControl(page, 'All · $60.00');
+  await pressControl(page, 'Add payment');
   await captureScreen(page, 'item-paid-prompt');
-  await press(page, 'Resolve');
+  await pressControl(page, 'Resolve');
   await captureScreen(page, 'item-resolved-undo');
 });
 
@@ -96,7 +96,7 @@ test('Item screens with extreme content', async ({ page }) => {
   await openRoute(page, itemPath);
   await captureScreen(page, 'item-detail-extreme');
   await openRoute(page, `${itemPath}/payment`);
-  await press(page, /^All/);
+  await pressControl(page, /^All/);
   await captureScreen(page, 'item-payment-extreme');
   await openRoute(page, `${itemPath}/edit`);
   await captureScreen(page, 'item-edit-extreme');

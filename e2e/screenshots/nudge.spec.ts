@@ -7,7 +7,7 @@ import {
   commitMutations,
   findItemId,
   openRoute,
-  press,
+  pressControl,
   setOffline,
   signIn,
 } from '../support/previewApp';
@@ -47,10 +47,10 @@ test('combined nudge', async ({ page }) => {
 test('nudge in another language than the app', async ({ page }) => {
   await signIn(page, { account: 'demo' });
   await openDemoItems(page, ['Camera and 35 mm lens']);
-  await press(page, /Message language/);
+  await pressControl(page, /Message language/);
   await captureScreen(page, 'nudge-languages');
-  await press(page, 'اردو', 'radio');
-  await press(page, 'Copy');
+  await pressControl(page, 'اردو', 'radio');
+  await pressControl(page, 'Copy');
   await page.getByText('Mark as sent').waitFor();
   await captureScreen(page, 'nudge-copied');
 });
@@ -59,7 +59,7 @@ test('nudge after a failed Write while offline', async ({ page }) => {
   await signIn(page, { account: 'demo' });
   await openDemoItems(page, ['Concert tickets']);
   await setOffline(page, true);
-  await press(page, 'Write');
+  await pressControl(page, 'Write');
   await page.getByText('template used').waitFor();
   await captureScreen(page, 'nudge-offline');
 });

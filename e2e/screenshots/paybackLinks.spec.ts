@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { addDays } from '@iou/core';
 import type { Page } from '@playwright/test';
 import { test } from '../support/fixtures';
@@ -8,7 +9,7 @@ import {
   savePaymentMethods,
   sendReply,
 } from '../support/paybackLinks';
-import { openRoute, press, setOffline, signIn } from '../support/previewApp';
+import { openRoute, pressControl, setOffline, signIn } from '../support/previewApp';
 import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
 
 async function captureAccessibleScreen(page: Page, name: string) {
@@ -64,8 +65,8 @@ test('payback link states', async ({ page }) => {
   await page.getByText('Share link').waitFor();
   await captureAccessibleScreen(page, 'payback-link-extreme');
 
-  await press(page, 'Turn off link');
-  await press(page, 'Turn off');
+  await pressControl(page, 'Turn off link');
+  await pressControl(page, 'Turn off');
   await captureAccessibleScreen(page, 'payback-link-revoked');
 });
 
@@ -76,7 +77,7 @@ test('payback page states', async ({ page }) => {
   await sendReply(page, ' ');
   await captureAccessibleScreen(page, 'payback-page-invalid');
 
-  await press(page, 'Done');
+  await pressControl(page, 'Done');
   await captureAccessibleScreen(page, 'payback-page-thanks');
 
   await Promise.all(Array.from({ length: 19 }, () => postResponse(page, url, { action: 'done' })));
@@ -86,4 +87,16 @@ test('payback page states', async ({ page }) => {
 
   await page.goto(`${url}x`);
   await captureAccessibleScreen(page, 'payback-page-closed');
+});
+
+test('payback page after a server error', async ({ page }) => {
+  await signIn(page);
+  const itemId = await addItem(page);
+  const url = await createLinkUrl(page, itemId);
+  const database = new pg.Pool({ connectionString: process.env.E2E_DATABASE_URL });
+  await database.query("update items set currency = 'ZZZ' where id = $1", [itemId]);
+  await database.end();
+
+  await page.goto(url);
+  await captureAccessibleScreen(page, 'payback-page-server-error');
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { test } from '../support/fixtures';
-import { openRoute, press, setOffline, signIn } from '../support/previewApp';
+import { openRoute, pressControl, setOffline, signIn } from '../support/previewApp';
 import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
 
 function setStoreBehavior(page: Page, behavior: string) {
@@ -28,7 +28,7 @@ test('paywall outcomes', async ({ page }) => {
   await openRoute(page, '/paywall');
   for (const behavior of ['refuse', 'cancel', 'defer']) {
     await setStoreBehavior(page, behavior);
-    await press(page, 'Continue');
+    await pressControl(page, 'Continue');
     await captureScreen(page, `paywall-outcome-${behavior}`);
   }
 });
@@ -45,7 +45,7 @@ test('paywall without prices', async ({ page }) => {
 test('paywall of a subscriber', async ({ page }) => {
   await signIn(page);
   await openRoute(page, '/paywall');
-  await press(page, 'Continue');
+  await pressControl(page, 'Continue');
   await page.waitForURL((url) => url.pathname === '/');
   await openRoute(page, '/paywall');
   await captureScreen(page, 'paywall-subscribed');

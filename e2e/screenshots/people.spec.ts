@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
 import { chooseImportFile } from '../support/importFile';
-import { openRoute, press, signIn } from '../support/previewApp';
+import { openRoute, pressControl, signIn } from '../support/previewApp';
 import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
 
 const INVOICE_LINES = [
@@ -45,7 +45,7 @@ test('people states', async ({ page }) => {
   await openRoute(page, '/people');
   await captureScreen(page, 'people-empty');
 
-  await press(page, 'Import a spreadsheet');
+  await pressControl(page, 'Import a spreadsheet');
   await chooseImportFile(page, 'extreme.csv', [
     'Name;What;Amount',
     `${LONG_NAME};${LONG_NAME};IDR 98,765,432,100.50`,
@@ -53,24 +53,24 @@ test('people states', async ({ page }) => {
     `${LONG_NAME};Projector;`,
     'Priya Nair;Camera;',
   ]);
-  await press(page, 'Import 4 items');
+  await pressControl(page, 'Import 4 items');
   await captureScreen(page, 'import-done');
-  await press(page, 'See totals per person');
+  await pressControl(page, 'See totals per person');
   await captureScreen(page, 'people-extreme');
 
-  await press(page, 'Search people');
+  await pressControl(page, 'Search people');
   await page.keyboard.type('Zoe');
   await captureScreen(page, 'people-no-match');
-  await press(page, 'Close search');
+  await pressControl(page, 'Close search');
 
-  await press(page, /Internationale/);
+  await pressControl(page, /Internationale/);
   await captureScreen(page, 'person-extreme');
-  await press(page, 'Rename');
+  await pressControl(page, 'Rename');
   await captureScreen(page, 'person-rename');
   await page.getByRole('textbox', { name: 'Name' }).fill('priya nair');
-  await press(page, 'Save');
+  await pressControl(page, 'Save');
   await captureScreen(page, 'person-merge');
-  await press(page, 'Merge');
+  await pressControl(page, 'Merge');
   await page.getByRole('heading', { name: 'Priya Nair' }).waitFor();
 });
 

@@ -34,8 +34,9 @@ export default async function startServers() {
   const servers = fork('e2e/support/servers.ts', [previewDirectory], {
     execArgv: ['--import', 'tsx'],
   });
-  const [{ apiUrl, previewUrl }] = await once(servers, 'message');
+  const [{ apiUrl, databaseUrl, previewUrl }] = await once(servers, 'message');
   process.env.E2E_API_URL = apiUrl;
+  process.env.E2E_DATABASE_URL = databaseUrl;
   process.env.E2E_PREVIEW_URL = previewUrl;
 
   return async () => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createItem } from '@iou/core';
 import { buildActionContext, buildItemDraft } from '@iou/core/test';
 import { expect, type Page } from '@playwright/test';
-import { commitMutations, openRoute, press } from './previewApp';
+import { commitMutations, openRoute, pressControl } from './previewApp';
 
 /** Saves an item, opens its detail screen, and returns its id. */
 export async function openNewItem(page: Page) {
@@ -16,7 +16,7 @@ export async function openNewItem(page: Page) {
 }
 
 export async function addPhoto(page: Page) {
-  await press(page, 'Add photo');
-  await press(page, 'Choose from library');
+  await pressControl(page, 'Add photo');
+  await pressControl(page, 'Choose from library');
   await expect(page.getByText('Choose from library')).toBeHidden();
 }

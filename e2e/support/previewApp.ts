@@ -93,7 +93,7 @@ export function getEffects(page: Page, type: string): Promise<string[]> {
 }
 
 /** Presses the topmost visible control with that role and name. */
-export async function press(
+export async function pressControl(
   page: Page,
   name: string | RegExp,
   role: 'button' | 'radio' | 'tab' = 'button',

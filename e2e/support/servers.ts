@@ -23,7 +23,7 @@ const previewApp = express()
   .use((_request, response) => response.sendFile('index.html', { root: previewDirectory }));
 const preview = await listen(previewApp, { host, port: 0 });
 
-process.send!({ apiUrl, previewUrl: `http://${host}:${preview.port}` });
+process.send!({ apiUrl, databaseUrl, previewUrl: `http://${host}:${preview.port}` });
 await Promise.race([once(process, 'message'), once(process, 'disconnect')]);
 await api.close();
 await dropDatabase(databaseUrl);

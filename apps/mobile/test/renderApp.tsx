@@ -34,7 +34,7 @@ export async function renderApp(
 }
 
 /** Presses the topmost control with that role and name, and waits for its effects. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
   await advanceTime();
 }
@@ -47,5 +47,5 @@ export async function typeText(label: string, text: string) {
 /** Completes the open fake date or time picker. */
 export async function pickValue(type: 'date' | 'time', value: string) {
   fireEvent(screen.getByLabelText(`Pick a ${type}`), 'change', { target: { value } });
-  await press('Done');
+  await pressControl('Done');
 }

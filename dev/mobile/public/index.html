@@ -23,6 +23,11 @@
       textarea {
         field-sizing: content;
       }
+      /* react-native-web misplaces a switch's thumb in a right-to-left layout. */
+      [dir='rtl'] div:has(> input[role='switch']) {
+        direction: ltr;
+        transform: scaleX(-1);
+      }
       /* react-native-web ignores `thumbColor` while a switch is on. */
       div:has(> input[role='switch']) > div:nth-child(2) {
         background: #fff !important;

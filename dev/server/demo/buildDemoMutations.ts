@@ -85,20 +85,20 @@ function buildDraft(demoItem: DemoItem, workspaceId: string, now: Timestamp): It
 export function buildDemoMutations(userId: string, now: Timestamp): Mutation[] {
   const dataset = createDataset(userId);
   const history: Mutation[] = [];
-  const append = (mutations: Mutation[]): void => {
+  const appendMutations = (mutations: Mutation[]): void => {
     for (const mutation of mutations) applyMutation(dataset, mutation);
     history.push(...mutations);
   };
 
   const clientWorkspaceId = randomUUID();
-  append(createWorkspace(clientWorkspaceId, 'Freelance', buildContext(now, 170)));
+  appendMutations(createWorkspace(clientWorkspaceId, 'Freelance', buildContext(now, 170)));
   for (const demoItem of [...RESOLVED_DEMO_ITEMS, ...OPEN_DEMO_ITEMS]) {
     const itemId = randomUUID();
     const draft = buildDraft(demoItem, demoItem.isClientWork ? clientWorkspaceId : userId, now);
-    append(createItem(itemId, draft, buildContext(now, demoItem.daysAgo)));
+    appendMutations(createItem(itemId, draft, buildContext(now, demoItem.daysAgo)));
     for (const step of demoItem.steps ?? []) {
       const item = dataset.items.get(itemId);
-      if (item) append(buildStep(item, step, now));
+      if (item) appendMutations(buildStep(item, step, now));
     }
   }
   return history;

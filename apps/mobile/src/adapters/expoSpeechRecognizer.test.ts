@@ -21,7 +21,7 @@ beforeEach(() => {
 });
 
 /** Listens while the native module emits `events` and then `end`. */
-function listen(events, options = {}) {
+function runDictation(events, options = {}) {
   nativeModule.start.mockImplementation(() => {
     for (const [eventName, event] of [...events, ['end']]) listeners.get(eventName)(event);
   });
@@ -33,13 +33,13 @@ function listen(events, options = {}) {
 test('resolves with the last transcript that is not empty', async () => {
   const events = ['Sam', 'Sam owes me 50', ''].map(buildResultEvent);
 
-  expect(await listen(events)).toEqual({ status: 'recognized', text: 'Sam owes me 50' });
+  expect(await runDictation(events)).toEqual({ status: 'recognized', text: 'Sam owes me 50' });
 });
 
 test('reports partial transcripts', async () => {
   const onPartialText = jest.fn();
 
-  await listen([buildResultEvent('Sam')], { onPartialText });
+  await runDictation([buildResultEvent('Sam')], { onPartialText });
 
   expect(onPartialText).toHaveBeenCalledWith('Sam');
 });
@@ -47,7 +47,7 @@ test('reports partial transcripts', async () => {
 test('keeps what was said before an error', async () => {
   const events = [buildResultEvent('Sam owes'), ['error', { error: 'network' }]];
 
-  expect(await listen(events)).toEqual({ status: 'recognized', text: 'Sam owes' });
+  expect(await runDictation(events)).toEqual({ status: 'recognized', text: 'Sam owes' });
 });
 
 test.each([
@@ -56,7 +56,7 @@ test.each([
   ['network', 'offline'],
   ['language-not-supported', 'unavailable'],
 ])('maps the error %s to %s', async (error, failure) => {
-  expect(await listen([['error', { error }]])).toEqual({ status: 'failed', failure });
+  expect(await runDictation([['error', { error }]])).toEqual({ status: 'failed', failure });
 });
 
 test.each([
@@ -64,7 +64,7 @@ test.each([
   ['en', 'PK', 'en-US'],
   ['ar', 'EG', 'ar-SA'],
 ])('listens to %s in %s as %s', async (locale, region, lang) => {
-  await listen([], { locale, region });
+  await runDictation([], { locale, region });
 
   expect(nativeModule.start).toHaveBeenCalledWith(expect.objectContaining({ lang }));
 });
@@ -72,19 +72,19 @@ test.each([
 test('fails when the permission is denied', async () => {
   nativeModule.requestPermissionsAsync = async () => ({ granted: false });
 
-  expect(await listen([])).toEqual({ status: 'failed', failure: 'permission_denied' });
+  expect(await runDictation([])).toEqual({ status: 'failed', failure: 'permission_denied' });
 });
 
 test('fails on a device without a recognizer', async () => {
   nativeModule.isRecognitionAvailable = () => false;
 
-  expect(await listen([])).toEqual({ status: 'failed', failure: 'unavailable' });
+  expect(await runDictation([])).toEqual({ status: 'failed', failure: 'unavailable' });
 });
 
 test('does not start after an abort during the permission prompt', async () => {
   const controller = new AbortController();
 
-  const result = listen([], { signal: controller.signal });
+  const result = runDictation([], { signal: controller.signal });
   controller.abort();
   await result;
 
@@ -95,12 +95,12 @@ test('turns the microphone off on an abort while listening', async () => {
   const controller = new AbortController();
   const options = { signal: controller.signal, onPartialText: () => controller.abort() };
 
-  expect(await listen([buildResultEvent('Sam')], options)).toEqual({ status: 'cancelled' });
+  expect(await runDictation([buildResultEvent('Sam')], options)).toEqual({ status: 'cancelled' });
   expect(nativeModule.abort).toHaveBeenCalled();
 });
 
 test('removes its listeners at the end', async () => {
-  await listen([]);
+  await runDictation([]);
 
   expect(listeners.size).toBe(0);
 });

@@ -37,7 +37,7 @@ function transcribe(options: DictationOptions): Promise<DictationResult> {
   return new Promise((resolve) => {
     let text = '';
     let failure: DictationFailure = 'no_speech';
-    const abort = (): void => SpeechRecognition.abort();
+    const abortRecognition = (): void => SpeechRecognition.abort();
 
     const subscriptions = [
       SpeechRecognition.addListener('result', ({ results }) => {
@@ -51,12 +51,12 @@ function transcribe(options: DictationOptions): Promise<DictationResult> {
       }),
       SpeechRecognition.addListener('end', () => {
         for (const subscription of subscriptions) subscription.remove();
-        options.signal.removeEventListener('abort', abort);
+        options.signal.removeEventListener('abort', abortRecognition);
         if (options.signal.aborted) resolve({ status: 'cancelled' });
         else resolve(text === '' ? { status: 'failed', failure } : { status: 'recognized', text });
       }),
     ];
-    options.signal.addEventListener('abort', abort);
+    options.signal.addEventListener('abort', abortRecognition);
     SpeechRecognition.start({ lang: getSpeechLanguageTag(options), interimResults: true });
   });
 }

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { press, renderApp } from '../../test/renderApp';
+import { pressControl, renderApp } from '../../test/renderApp';
 import { nativeDateTimePickers } from './nativeDateTimePickers';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -16,14 +16,14 @@ async function selectInNativePicker(date: Date) {
     return;
   }
   fireEvent(screen.UNSAFE_getByType('NativeDateTimePicker'), 'valueChange', {}, date);
-  await press('Done');
+  await pressControl('Done');
 }
 
 test('returns the local date that the native picker selects', async () => {
   await renderApp('/quick-add', {
     prepare: (app) => (app.services.dateTimePickers = nativeDateTimePickers),
   });
-  await press('Promised');
+  await pressControl('Promised');
 
   await selectInNativePicker(new Date(2027, 1, 5, 23, 30));
 

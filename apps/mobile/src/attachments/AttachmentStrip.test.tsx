@@ -3,7 +3,7 @@ import { MAX_ITEM_ATTACHMENT_COUNT } from '@iou/core';
 import { buildItem } from '@iou/core/test';
 import { act, screen } from '@testing-library/react-native';
 import type { TestAppOptions } from '../../test/createTestApp';
-import { press, renderApp, typeText } from '../../test/renderApp';
+import { pressControl, renderApp, typeText } from '../../test/renderApp';
 import { acceptUploads, buildAttachment, buildUploadError } from '../../test/stubUploads';
 
 async function openItem({
@@ -22,8 +22,8 @@ async function openItem({
 }
 
 async function addPhoto(sourceName = 'Choose from library') {
-  await press('Add photo');
-  await press(sourceName);
+  await pressControl('Add photo');
+  await pressControl(sourceName);
 }
 
 test.each([
@@ -43,7 +43,7 @@ test.each(['free', 'lapsed'] as const)(
   async (tier) => {
     await openItem({ tier });
 
-    await press('Add photo');
+    await pressControl('Add photo');
 
     expect(screen.getByRole('heading', { name: 'Attach photos and receipts.' })).toBeVisible();
   },
@@ -90,7 +90,7 @@ test('retries a failed upload on request', async () => {
   app.uploadFile.mockResolvedValueOnce(buildUploadError(507, 'storage_full'));
   await addPhoto();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(app.getItems()[0].attachments).toHaveLength(1);
 });
@@ -126,7 +126,7 @@ test('uploads a photo from the form of a new item once the item is saved', async
   await typeText('Amount', '50');
   await addPhoto();
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getItems()[0].attachments).toHaveLength(1);
 });

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { advanceTime, press, renderApp } from '../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../test/renderApp';
 
 test('closes when a link opens another screen', async () => {
   await renderApp('/');
-  await press(/^Workspace:/);
+  await pressControl(/^Workspace:/);
   expect(screen.getByText('Manage workspaces')).toBeOnTheScreen();
 
   act(() => router.push('/quick-add'));

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { press, renderApp } from '../../test/renderApp';
+import { pressControl, renderApp } from '../../test/renderApp';
 
 async function startDictation(failure = null) {
   const app = await renderApp('/quick-add');
   app.services.speechRecognizer.state.setState({ spokenText: 'Priya has my drill', failure });
-  await press('Dictate');
+  await pressControl('Dictate');
   return app;
 }
 
@@ -18,7 +18,7 @@ test('shows the words heard so far', async () => {
 test('fills Quick Add with the spoken sentence', async () => {
   await startDictation();
 
-  await press('Done');
+  await pressControl('Done');
 
   expect(screen.getByDisplayValue('Priya has my drill')).toBeVisible();
 });
@@ -26,7 +26,7 @@ test('fills Quick Add with the spoken sentence', async () => {
 test('turns the microphone off when the sheet is closed', async () => {
   const { services } = await startDictation();
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(services.speechRecognizer.state.getState().isListening).toBe(false);
 });
@@ -51,7 +51,7 @@ test('listens again after hearing nothing', async () => {
   const { services } = await startDictation('no_speech');
   services.speechRecognizer.state.setState({ failure: null });
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('Listening…')).toBeVisible();
 });

@@ -22,7 +22,7 @@ export function useDictation(onText: (text: string) => void): Dictation {
 
   useEffect(() => () => activeController.current?.abort(), []);
 
-  async function listen(signal: AbortSignal): Promise<void> {
+  async function runDictation(signal: AbortSignal): Promise<void> {
     const result = await speechRecognizer
       .listen({
         locale,
@@ -47,7 +47,7 @@ export function useDictation(onText: (text: string) => void): Dictation {
       activeController.current?.abort();
       activeController.current = new AbortController();
       setState({ status: 'listening', partialText: '' });
-      void listen(activeController.current.signal);
+      void runDictation(activeController.current.signal);
     },
     cancelDictation() {
       activeController.current?.abort();

@@ -1,6 +1,6 @@
 import { buildItem } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
-import { press, renderApp } from '../../test/renderApp';
+import { pressControl, renderApp } from '../../test/renderApp';
 
 test('does not ask for the permission before the first item', async () => {
   await renderApp('/');
@@ -12,7 +12,7 @@ test('does not ask for the permission before the first item', async () => {
 test('disappears when the permission is granted', async () => {
   await renderApp('/', { items: [buildItem()] });
 
-  await press('Turn on');
+  await pressControl('Turn on');
 
   expect(screen.queryByText(/one reminder a day|Reminders are off/)).toBeNull();
 });
@@ -21,7 +21,7 @@ test('explains that reminders are off when the permission is denied', async () =
   const app = await renderApp('/', { items: [buildItem()] });
   app.services.notifications.state.setState({ promptAnswer: 'denied' });
 
-  await press('Turn on');
+  await pressControl('Turn on');
 
   expect(screen.getByText(/^Reminders are off/)).toBeOnTheScreen();
 });
@@ -32,7 +32,7 @@ test('opens the system settings while the permission is denied', async () => {
     prepare: ({ services }) => services.notifications.permission.setState('denied'),
   });
 
-  await press('Open Settings');
+  await pressControl('Open Settings');
 
   expect(app.getEffects('url')).toEqual(['app-settings:']);
 });

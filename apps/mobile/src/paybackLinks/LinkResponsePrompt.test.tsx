@@ -1,7 +1,7 @@
 import { getUnhandledLinkResponses } from '@iou/core';
 import { buildEvent, buildItem, buildPayment, getNoon, TODAY } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
-import { press, renderApp } from '../../test/renderApp';
+import { pressControl, renderApp } from '../../test/renderApp';
 
 const DONE = { type: 'link_done', payload: {} };
 
@@ -47,16 +47,16 @@ test.each([
 ])('%s updates the item', async (buttonName, response, expectedFields) => {
   const getItem = await renderHome([response]);
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(getItem()).toMatchObject(expectedFields);
 });
 
 test('Undo after a confirmation brings the prompt back', async () => {
   await renderHome([DONE]);
-  await press('Confirm');
+  await pressControl('Confirm');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('Confirm to log $100.00 and resolve this.')).toBeVisible();
 });
@@ -68,7 +68,7 @@ test.each([
 ])('%s decides a request for more time', async (buttonName, previousDate, expectedDate) => {
   const getItem = await renderMoreTimeRequest(previousDate);
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(getItem().promisedDate).toBe(expectedDate);
   expect(getUnhandledLinkResponses(getItem())).toEqual([]);

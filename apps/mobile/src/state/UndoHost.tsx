@@ -26,11 +26,11 @@ function UndoSnackbar(): ReactNode {
   }, [offer, isVisible, store]);
 
   if (!offer || isCoveredBySheet) return null;
-  const undo = async (): Promise<void> => {
+  const acceptOffer = async (): Promise<void> => {
     store.setState({ offer: null });
     await offer.undo();
   };
-  return <Snackbar message={offer.message} actionLabel={t`Undo`} onAction={undo} />;
+  return <Snackbar message={offer.message} actionLabel={t`Undo`} onAction={acceptOffer} />;
 }
 
 /** Shows the latest undoable action above `children`. */

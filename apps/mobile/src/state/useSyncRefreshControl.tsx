@@ -9,7 +9,7 @@ export function useSyncRefreshControl(): ReactElement<RefreshControlProps> {
   const { primary, surface } = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh(): Promise<void> {
+  async function refreshData(): Promise<void> {
     setIsRefreshing(true);
     await sync.syncNow();
     setIsRefreshing(false);
@@ -17,7 +17,7 @@ export function useSyncRefreshControl(): ReactElement<RefreshControlProps> {
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshData}
       tintColor={primary}
       colors={[primary]}
       progressBackgroundColor={surface}

@@ -22,7 +22,7 @@ import { undoAction } from './undoAction';
 const context = buildActionContext();
 const INPUT = { amountMinorUnits: 40_00, currency: 'USD', date: TODAY, note: null };
 
-const settle = (item: Item) =>
+const settleItem = (item: Item) =>
   resolveItem(item, { resolution: 'settled', source: 'owner' }, context);
 const getTimelineTypes = (item: Item) => buildTimeline(item).map(({ type }) => type);
 
@@ -72,7 +72,7 @@ describe('resolution', () => {
   test('settling logs the remaining balance as a payment', () => {
     const item = buildItem({ amountMinorUnits: 100_00 });
 
-    expect(getBalance(applyToItem(item, settle(item)))?.paidMinorUnits).toBe(100_00);
+    expect(getBalance(applyToItem(item, settleItem(item)))?.paidMinorUnits).toBe(100_00);
   });
 
   test('forgiving logs no payment', () => {
@@ -91,7 +91,7 @@ describe('resolution', () => {
 
   test('reopening does not reactivate the payback link', () => {
     const item = buildItem({ paybackLinks: [buildPaybackLink()] });
-    const resolvedItem = applyToItem(item, settle(item));
+    const resolvedItem = applyToItem(item, settleItem(item));
 
     const reopenedItem = applyToItem(resolvedItem, reopenItem(resolvedItem, context));
 
@@ -103,7 +103,7 @@ describe('undo', () => {
   test('restores the status and the balance after a resolution', () => {
     const item = buildItem({ amountMinorUnits: 100_00 });
 
-    const restoredItem = applyAndUndo(item, settle(item));
+    const restoredItem = applyAndUndo(item, settleItem(item));
 
     expect([restoredItem.status, getBalance(restoredItem)?.remainingMinorUnits]).toEqual([
       'waiting',
@@ -114,16 +114,16 @@ describe('undo', () => {
   test('leaves no entry in the timeline', () => {
     const item = buildItem();
 
-    expect(getTimelineTypes(applyAndUndo(item, settle(item)))).toEqual([]);
+    expect(getTimelineTypes(applyAndUndo(item, settleItem(item)))).toEqual([]);
   });
 
   test('allows settling again', () => {
     const item = buildItem();
-    const restoredItem = applyAndUndo(item, settle(item));
+    const restoredItem = applyAndUndo(item, settleItem(item));
 
-    expect(getBalance(applyToItem(restoredItem, settle(restoredItem)))?.remainingMinorUnits).toBe(
-      0,
-    );
+    expect(
+      getBalance(applyToItem(restoredItem, settleItem(restoredItem)))?.remainingMinorUnits,
+    ).toBe(0);
   });
 });
 

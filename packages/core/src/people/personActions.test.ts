@@ -48,11 +48,11 @@ describe('allocatePayment', () => {
     const amount = fc.integer({ min: 1, max: 1000 });
     const property = fc.property(fc.array(amount, { minLength: 1 }), amount, (debts, payment) => {
       const items = debts.map((amountMinorUnits) => buildItem({ amountMinorUnits }));
-      const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+      const sumValues = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
       const shares = allocateUsd(items, payment).map((share) => share.payment.amountMinorUnits);
 
-      expect(sum(shares)).toBe(Math.min(payment, sum(debts)));
+      expect(sumValues(shares)).toBe(Math.min(payment, sumValues(debts)));
     });
     fc.assert(property, { seed: 1 });
   });

@@ -28,7 +28,7 @@ function canJoinContent(token: Token): boolean {
 }
 
 /** Leaves "iPhone" as it is. */
-function capitalize(title: string): string {
+function capitalizeTitle(title: string): string {
   return /^\S+[A-Z]/.test(title) ? title : title.charAt(0).toUpperCase() + title.slice(1);
 }
 
@@ -50,5 +50,5 @@ export function buildTitle({ text, tokens }: Sentence): string {
     }
   }
   const title = runs.map(({ start, end }) => text.slice(start, end)).join(' ');
-  return capitalize(title.replace(/\s+/g, ' '));
+  return capitalizeTitle(title.replace(/\s+/g, ' '));
 }

@@ -18,29 +18,29 @@ function isObjectFromCompany(tokens: readonly Token[]): boolean {
 
 /** For a note with neither an amount nor a word that names its kind. */
 function inferKindFromVerbs(tokens: readonly Token[]): ItemKind {
-  const contains = (tag: Tag): boolean => containsTag(tokens, tag);
+  const hasTokenWith = (tag: Tag): boolean => containsTag(tokens, tag);
 
-  const isAboutMoney = contains('money') && !contains('object');
-  if (isAboutMoney && (contains('debt') || !contains('promise'))) return 'money';
-  if (contains('loan') && (contains('object') || !contains('debt'))) return 'item';
-  if (contains('promise')) return 'promise';
-  if (contains('debt')) return contains('object') ? 'item' : 'money';
-  if (contains('transit') || isObjectFromCompany(tokens)) return 'delivery';
-  if (contains('possession')) return 'item';
-  if (contains('handover') && contains('possessive')) return 'item';
-  if (contains('task')) return 'promise';
-  return contains('object') ? 'item' : 'other';
+  const isAboutMoney = hasTokenWith('money') && !hasTokenWith('object');
+  if (isAboutMoney && (hasTokenWith('debt') || !hasTokenWith('promise'))) return 'money';
+  if (hasTokenWith('loan') && (hasTokenWith('object') || !hasTokenWith('debt'))) return 'item';
+  if (hasTokenWith('promise')) return 'promise';
+  if (hasTokenWith('debt')) return hasTokenWith('object') ? 'item' : 'money';
+  if (hasTokenWith('transit') || isObjectFromCompany(tokens)) return 'delivery';
+  if (hasTokenWith('possession')) return 'item';
+  if (hasTokenWith('handover') && hasTokenWith('possessive')) return 'item';
+  if (hasTokenWith('task')) return 'promise';
+  return hasTokenWith('object') ? 'item' : 'other';
 }
 
 /** The first rule that applies wins, from the most specific cue to the least. */
 export function classifyKind(tokens: readonly Token[], hasAmount: boolean): ItemKind {
-  const contains = (tag: Tag): boolean => containsTag(tokens, tag);
+  const hasTokenWith = (tag: Tag): boolean => containsTag(tokens, tag);
 
-  if (contains('refund') || isMoneyReturned(tokens, hasAmount)) return 'refund';
-  if (contains('approval')) return 'approval';
+  if (hasTokenWith('refund') || isMoneyReturned(tokens, hasAmount)) return 'refund';
+  if (hasTokenWith('approval')) return 'approval';
   // "Sam owes me 20 for the delivery" is about the money.
-  if (hasAmount && (contains('debt') || contains('loan'))) return 'money';
-  if (contains('reply')) return 'reply';
-  if (contains('delivery') && !contains('promise')) return 'delivery';
+  if (hasAmount && (hasTokenWith('debt') || hasTokenWith('loan'))) return 'money';
+  if (hasTokenWith('reply')) return 'reply';
+  if (hasTokenWith('delivery') && !hasTokenWith('promise')) return 'delivery';
   return hasAmount ? 'money' : inferKindFromVerbs(tokens);
 }

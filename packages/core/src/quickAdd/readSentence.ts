@@ -3,7 +3,7 @@ import { getKnownSpelling } from './person/knownNames';
 import { isListedName } from './person/nameWords';
 import type { QuickAddContext } from './quickAddContext';
 import { containsAnyTag, hasAllTags, isUnknownWord } from './tokens/token';
-import { tokenize, type Sentence } from './tokens/tokenize';
+import { tokenizeText, type Sentence } from './tokens/tokenize';
 
 /** Whether the text speaks to someone ("you") or commits its writer ("I'll pay"). */
 function isDirectSpeech({ tokens }: Sentence): boolean {
@@ -13,7 +13,7 @@ function isDirectSpeech({ tokens }: Sentence): boolean {
 
 /** "Sam" is a name, but the label of "Reminder: I'll pay Sam" is not. */
 function isName(label: string, context: QuickAddContext): boolean {
-  return tokenize(label, context).tokens.some(
+  return tokenizeText(label, context).tokens.some(
     (token) => isUnknownWord(token) || isListedName(token),
   );
 }
@@ -25,10 +25,10 @@ export function readSentence(
 ): { sentence: Sentence; sender: string | null } {
   const message = parseChatMessage(text);
   if (message) {
-    const sentence = tokenize(message.body, context);
+    const sentence = tokenizeText(message.body, context);
     if (message.isSenderCertain || (isDirectSpeech(sentence) && isName(message.sender, context))) {
       return { sentence, sender: getKnownSpelling(message.sender, context.knownPersonNames) };
     }
   }
-  return { sentence: tokenize(text, context), sender: null };
+  return { sentence: tokenizeText(text, context), sender: null };
 }

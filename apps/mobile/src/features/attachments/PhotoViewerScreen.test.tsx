@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildItem } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, type TestApp } from '../../../test/renderApp';
+import { pressControl, renderApp, type TestApp } from '../../../test/renderApp';
 import { buildAttachment } from '../../../test/stubUploads';
 
 const ITEM = buildItem();
@@ -35,7 +35,7 @@ test.each([
 ])('"%s" shows %s', async (buttonName, label) => {
   await openFirstPhoto();
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(screen.getByLabelText(label)).toBeVisible();
 });
@@ -44,7 +44,7 @@ test('repeats a failed download on request', async () => {
   const app = await openFirstPhoto(() => undefined);
   acceptDownloads(app);
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByLabelText('Photo 1 of 3')).toBeVisible();
 });
@@ -55,8 +55,8 @@ test.each([
 ])('applies the answer "%s" to the deletion prompt', async (answer, expected) => {
   const app = await openFirstPhoto();
 
-  await press('Delete photo');
-  await press(answer);
+  await pressControl('Delete photo');
+  await pressControl(answer);
 
   expect(app.getItems()[0].attachments).toEqual(expected);
 });

@@ -34,7 +34,7 @@ function CodeForm({ email }: { email: string }): ReactNode {
     return () => clearTimeout(timer);
   }, [isResendDelayed]);
 
-  async function submit(completeCode: string): Promise<void> {
+  async function attemptSignIn(completeCode: string): Promise<void> {
     setIsSubmitting(true);
     const result = await submitCode(email, completeCode);
     setIsSubmitting(false);
@@ -48,7 +48,7 @@ function CodeForm({ email }: { email: string }): ReactNode {
     if (isSubmitting || nextCode === code) return;
     setCode(nextCode);
     setFailure(null);
-    if (nextCode.length === SIGN_IN_CODE_LENGTH) void submit(nextCode);
+    if (nextCode.length === SIGN_IN_CODE_LENGTH) void attemptSignIn(nextCode);
   }
 
   async function resendCode(): Promise<void> {
@@ -69,7 +69,7 @@ function CodeForm({ email }: { email: string }): ReactNode {
           label={t`Sign in`}
           isDisabled={code.length < SIGN_IN_CODE_LENGTH}
           isLoading={isSubmitting}
-          onPress={() => submit(code)}
+          onPress={() => attemptSignIn(code)}
         />
       }
     >

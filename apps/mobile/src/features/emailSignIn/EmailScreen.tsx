@@ -23,7 +23,7 @@ export function EmailScreen(): ReactNode {
   });
   const { field, fieldState } = useController({ control, name: 'email' });
 
-  const submit = handleSubmit(async ({ email }) => {
+  const submitEmail = handleSubmit(async ({ email }) => {
     const failure = await requestCode(email);
     if (failure) setError('email', { message: failure.message });
     else router.navigate({ pathname: '/sign-in/code', params: { email } });
@@ -32,7 +32,9 @@ export function EmailScreen(): ReactNode {
     <SignInStep
       title={t`What’s your email?`}
       message={t`We’ll send you a six-digit code. There’s no password to remember.`}
-      footer={<Button label={t`Send code`} isLoading={formState.isSubmitting} onPress={submit} />}
+      footer={
+        <Button label={t`Send code`} isLoading={formState.isSubmitting} onPress={submitEmail} />
+      }
     >
       <TextField
         label={t`Email`}
@@ -46,7 +48,7 @@ export function EmailScreen(): ReactNode {
         inputMode="email"
         returnKeyType="send"
         onChangeText={field.onChange}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitEmail()}
       />
     </SignInStep>
   );

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { CREDENTIALS } from '../../../test/createTestApp';
 import { buildErrorResponse } from '../../../test/fakes/stubNetwork';
-import { advanceTime, press, renderApp, typeText } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp, typeText } from '../../../test/renderApp';
 
 const EMAIL = 'aisha@example.com';
 const CODE_ROUTE = 'POST /auth/email/code';
@@ -18,7 +18,7 @@ async function requestCode({ email = EMAIL, handlers = {} } = {}) {
     },
   });
   await typeText('Email', email);
-  await press('Send code');
+  await pressControl('Send code');
   const getBodies = (route: string) =>
     app.network.requests.filter((request) => request.route === route).map(({ body }) => body);
   return { ...app, getBodies };
@@ -87,7 +87,7 @@ test('offers a new code only after 30 seconds', async () => {
   expect(screen.queryByText('Send a new code')).toBeNull();
 
   await advanceTime(30_000);
-  await press('Send a new code');
+  await pressControl('Send a new code');
 
   expect(app.getBodies(CODE_ROUTE)).toHaveLength(2);
 });

@@ -1,6 +1,6 @@
 import { buildItem, buildResolvedItem, getNoon } from '@iou/core/test';
 import { act, screen } from '@testing-library/react-native';
-import { advanceTime, press, renderApp, typeText } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp, typeText } from '../../../test/renderApp';
 
 const drill = buildItem({ kind: 'item', title: 'Drill', amountMinorUnits: null, currency: null });
 
@@ -26,7 +26,7 @@ test('offers no nudge for what the user owes', async () => {
 test('filters by chip', async () => {
   await renderApp('/', { items: [drill, buildItem({ title: 'Tickets' })] });
 
-  await press('Items', 'radio');
+  await pressControl('Items', 'radio');
 
   expect(screen.getByText('Drill')).toBeVisible();
   expect(screen.queryByText('Tickets')).toBeNull();
@@ -52,7 +52,7 @@ test('says that it is offline', async () => {
 test('finds a resolved item by search', async () => {
   await renderApp('/', { items: [buildResolvedItem({ title: 'Café tab' })] });
 
-  await press('Search');
+  await pressControl('Search');
   await typeText('Search', 'cafe');
 
   expect(screen.getByText('Café tab')).toBeVisible();

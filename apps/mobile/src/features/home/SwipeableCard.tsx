@@ -54,12 +54,12 @@ function SwipeButton({ action, onPress }: { action: SwipeAction; onPress: () => 
 function useSwipeActions(item: Item): Record<'start' | 'end', SwipeAction[]> {
   const { t } = useLingui();
   const { markAsResponded } = useItemActions(item);
-  const open = (path: string) => () => router.navigate(path);
+  const buildRouteOpener = (path: string) => () => router.navigate(path);
   const nudge: SwipeAction = {
     icon: Send,
     label: t`Nudge`,
     tint: 'primary',
-    run: open(`/nudge?itemIds=${item.id}`),
+    run: buildRouteOpener(`/nudge?itemIds=${item.id}`),
   };
   return {
     start: [
@@ -71,15 +71,20 @@ function useSwipeActions(item: Item): Record<'start' | 'end', SwipeAction[]> {
         icon: AlarmClock,
         label: t`Snooze`,
         tint: 'neutral',
-        run: open(`/items/${item.id}/snooze`),
+        run: buildRouteOpener(`/items/${item.id}/snooze`),
       },
       {
         icon: CalendarClock,
         label: t`New promise`,
         tint: 'warning',
-        run: open(`/items/${item.id}/promise`),
+        run: buildRouteOpener(`/items/${item.id}/promise`),
       },
-      { icon: Check, label: t`Resolve`, tint: 'primary', run: open(`/items/${item.id}/resolve`) },
+      {
+        icon: Check,
+        label: t`Resolve`,
+        tint: 'primary',
+        run: buildRouteOpener(`/items/${item.id}/resolve`),
+      },
     ],
   };
 }

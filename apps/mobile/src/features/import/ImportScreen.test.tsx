@@ -3,7 +3,7 @@ import { buildItem } from '@iou/core/test';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { buildEntitlementChange, type TestAppOptions } from '../../../test/createTestApp';
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import type { PickedDocument } from '../../services/documentPicker';
 
 const HEADER = 'Name,What,Amount';
@@ -21,7 +21,7 @@ async function chooseDocument(overrides: Partial<PickedDocument>, options: TestA
     readText,
     ...overrides,
   });
-  await press('Choose a CSV file');
+  await pressControl('Choose a CSV file');
   return app;
 }
 
@@ -39,7 +39,7 @@ test('previews the items without saving them', async () => {
 test('saves the previewed items', async () => {
   const app = await chooseFile([HEADER, 'Priya,Lunch,12.50']);
 
-  await press('Import 1 item');
+  await pressControl('Import 1 item');
 
   expect(app.getItems()).toMatchObject([{ personName: 'Priya', amountMinorUnits: 12_50 }]);
 });
@@ -47,7 +47,7 @@ test('saves the previewed items', async () => {
 test('keeps the order of the file among items of one date', async () => {
   const app = await chooseFile(buildLines(4));
 
-  await press('Import 4 items');
+  await pressControl('Import 4 items');
 
   const titles = app
     .getItems()
@@ -58,9 +58,9 @@ test('keeps the order of the file among items of one date', async () => {
 
 test('undo deletes only the imported items', async () => {
   const app = await chooseFile(buildLines(2), { items: [buildItem({ title: 'Earlier' })] });
-  await press('Import 2 items');
+  await pressControl('Import 2 items');
 
-  await press('Undo import');
+  await pressControl('Undo import');
 
   expect(app.getItems()).toMatchObject([{ title: 'Earlier' }]);
 });
@@ -92,8 +92,8 @@ describe('questions', () => {
   test('dates follow the chosen order', async () => {
     const app = await chooseFile(AMBIGUOUS_LINES);
 
-    await press(/Apr 3, 2026/, 'radio');
-    await press('Import 1 item');
+    await pressControl(/Apr 3, 2026/, 'radio');
+    await pressControl('Import 1 item');
 
     expect(app.getItems()).toMatchObject([{ startedAt: '2026-04-03' }]);
   });
@@ -101,9 +101,9 @@ describe('questions', () => {
   test('an unknown column can be mapped', async () => {
     const app = await chooseFile(['Name,Betrag', 'Priya,5']);
 
-    await press(/Betrag/);
-    await press('Amount', 'radio');
-    await press('Import 1 item');
+    await pressControl(/Betrag/);
+    await pressControl('Amount', 'radio');
+    await pressControl('Import 1 item');
 
     expect(app.getItems()).toMatchObject([{ amountMinorUnits: 5_00 }]);
   });
@@ -114,8 +114,8 @@ describe('questions', () => {
       '2026-10-03,Dinner,General,84.00,EUR,42.00,-42.00',
     ]);
 
-    await press('Sam', 'radio');
-    await press('Import 1 item');
+    await pressControl('Sam', 'radio');
+    await pressControl('Import 1 item');
 
     expect(app.getItems()).toMatchObject([{ personName: 'Priya', direction: 'payable' }]);
   });
@@ -143,7 +143,7 @@ describe('large imports', () => {
     const app = await chooseFile(buildLines(250));
     const commit = jest.spyOn(app.getAccount().store, 'commit');
 
-    await press('Import 250 items');
+    await pressControl('Import 250 items');
 
     const results = await Promise.all(commit.mock.results.map(({ value }) => value));
     const itemCounts = results.map(
@@ -160,7 +160,7 @@ describe('large imports', () => {
       .mockRejectedValue(new Error('Disk full'))
       .mockImplementationOnce(writeValues);
 
-    await press('Import 150 items');
+    await pressControl('Import 150 items');
 
     expect(screen.getByText('100 items imported')).toBeVisible();
     expect(screen.getByText(/The rest couldn’t be saved/)).toBeVisible();
@@ -171,7 +171,7 @@ describe('the free limit', () => {
   test.each(['free', 'lapsed'] as const)('opens the Paywall for a %s user', async (tier) => {
     const app = await chooseFile(buildLines(11), { tier });
 
-    await press('Import 11 items');
+    await pressControl('Import 11 items');
 
     expect(app.getPathname()).toBe('/paywall');
     expect(app.getItems()).toEqual([]);
@@ -181,14 +181,14 @@ describe('the free limit', () => {
     const rows = Array<string>(11).fill('Sam,5,Paid');
     const app = await chooseFile(['Name,Amount,Status', ...rows], { tier: 'free' });
 
-    await press('Import 11 items');
+    await pressControl('Import 11 items');
 
     expect(app.getItems()).toHaveLength(11);
   });
 
   test('saves the draft after a purchase', async () => {
     const app = await chooseFile(buildLines(11), { tier: 'free' });
-    await press('Import 11 items');
+    await pressControl('Import 11 items');
 
     app.server.writeChanges([buildEntitlementChange('pro')]);
     await act(() => app.getAccount().sync.syncNow());

@@ -1,6 +1,6 @@
 import { buildItem, buildPayment, buildResolvedItem, getNoon } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 
 function buildPaidItem(paidAt: string, amountMinorUnits: number, currency = 'USD') {
   const payments = [buildPayment({ paidAt, amountMinorUnits, currency })];
@@ -29,7 +29,7 @@ describe.each(['free', 'lapsed'] as const)('a %s user', (tier) => {
   test('opens the Paywall from the locked screen', async () => {
     const app = await renderApp('/insights', { tier });
 
-    await press('Unlock Insights');
+    await pressControl('Unlock Insights');
 
     expect(app.getPathnameWithParams()).toBe('/paywall?feature=insights');
   });
@@ -53,7 +53,7 @@ test('opens on the latest month with data', async () => {
 test('shows the month of a pressed bar', async () => {
   await renderApp('/insights', { items });
 
-  await press(/^January 2027/, 'radio');
+  await pressControl(/^January 2027/, 'radio');
 
   expect(screen.getByText('Recovered in January')).toBeOnTheScreen();
   expect(screen.getByText('$100.00 less than December')).toBeOnTheScreen();
@@ -62,7 +62,7 @@ test('shows the month of a pressed bar', async () => {
 test('pages back to earlier months', async () => {
   await renderApp('/insights', { items: [buildPaidItem('2026-03-05', 25_00)] });
 
-  await press('Earlier months');
+  await pressControl('Earlier months');
 
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('March 2026: $25.00');
 });
@@ -70,8 +70,8 @@ test('pages back to earlier months', async () => {
 test('shows one currency at a time', async () => {
   await renderApp('/insights', { items: [...items, buildPaidItem('2026-12-09', 8_00, 'EUR')] });
 
-  await press('Currency: USD');
-  await press(/^EUR/, 'radio');
+  await pressControl('Currency: USD');
+  await pressControl(/^EUR/, 'radio');
 
   expect(screen.getByRole('radio', { name: 'December 2026: €8.00' })).toBeOnTheScreen();
 });
@@ -103,7 +103,7 @@ test('sums up the selected month in the recap', async () => {
 test('shares the recap as an image', async () => {
   const app = await renderApp('/insights', { items });
 
-  await press('Share recap');
+  await pressControl('Share recap');
 
   expect(app.getEffects('image')).toEqual(['December 2026 recap']);
 });
@@ -112,7 +112,7 @@ test('says so when the recap cannot be shared', async () => {
   const app = await renderApp('/insights', { items });
   app.services.imageSharer.shareView = () => Promise.reject(new Error('The capture failed'));
 
-  await press('Share recap');
+  await pressControl('Share recap');
 
   expect(app.getEffects('toast')).toEqual(['Couldn’t share the image. Try again.']);
 });

@@ -1,19 +1,19 @@
 import type { Item } from '@iou/core';
 import { buildItem, buildPayment, buildResolvedItem } from '@iou/core/test';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, press, renderApp, typeText } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp, typeText } from '../../../test/renderApp';
 
 async function chooseAction(label: string, item: Item = buildItem()) {
   const app = await renderApp('/', { items: [item] });
-  await press('Actions for Sam Rivera');
-  await press(label);
+  await pressControl('Actions for Sam Rivera');
+  await pressControl(label);
   return app;
 }
 
 test('snoozes for the chosen number of days', async () => {
   const app = await chooseAction('Snooze');
 
-  await press(/3 days/);
+  await pressControl(/3 days/);
 
   expect(app.getItems()).toMatchObject([{ status: 'snoozed', snoozedUntil: '2027-01-16' }]);
 });
@@ -27,8 +27,8 @@ test('pauses reminders when the person responded', async () => {
 test('logs a new promise', async () => {
   const app = await chooseAction('New promise');
 
-  await press('In a week', 'radio');
-  await press('Save');
+  await pressControl('In a week', 'radio');
+  await pressControl('Save');
 
   expect(app.getItems()).toMatchObject([{ promisedDate: '2027-01-20' }]);
 });
@@ -40,7 +40,7 @@ test.each([
 ])('resolves a balance by %s as %s', async (label, resolution) => {
   const app = await chooseAction('Resolve');
 
-  await press(label);
+  await pressControl(label);
 
   expect(app.getItems()).toMatchObject([{ status: 'resolved', resolution }]);
 });
@@ -50,9 +50,9 @@ test('returns a resolved item to Home on Undo', async () => {
     'Resolve',
     buildItem({ kind: 'item', amountMinorUnits: null, currency: null }),
   );
-  await press(/Returned/);
+  await pressControl(/Returned/);
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('Waiting 0 days')).toBeVisible();
 });
@@ -60,18 +60,18 @@ test('returns a resolved item to Home on Undo', async () => {
 test('deletes after a confirmation', async () => {
   const app = await chooseAction('Delete');
 
-  await press('Delete');
+  await pressControl('Delete');
 
   expect([app.getItems(), app.getPathname()]).toEqual([[], '/']);
 });
 
 test('returns to the list from which a deleted item was opened', async () => {
   const app = await renderApp('/resolved', { items: [buildResolvedItem()] });
-  await press(/^Sam Rivera/);
-  await press('More actions');
-  await press('Delete');
+  await pressControl(/^Sam Rivera/);
+  await pressControl('More actions');
+  await pressControl('Delete');
 
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(app.getPathname()).toBe('/resolved');
 });
@@ -79,8 +79,8 @@ test('returns to the list from which a deleted item was opened', async () => {
 test('reopens from the Resolved list', async () => {
   const app = await renderApp('/resolved', { items: [buildResolvedItem()] });
 
-  await press('Actions for Sam Rivera');
-  await press('Reopen');
+  await pressControl('Actions for Sam Rivera');
+  await pressControl('Reopen');
 
   expect(app.getItems()).toMatchObject([{ status: 'waiting' }]);
 });
@@ -90,7 +90,7 @@ test('opens the Paywall instead of reopening an eleventh item', async () => {
   const items = [item, ...Array.from({ length: 10 }, () => buildItem())];
   const app = await renderApp(`/items/${item.id}`, { items, tier: 'lapsed' });
 
-  await press('Reopen');
+  await pressControl('Reopen');
 
   expect(app.getPathname()).toBe('/paywall');
 });
@@ -102,7 +102,7 @@ test('opens one menu on a double tap', async () => {
   fireEvent.press(menuButton);
   await advanceTime();
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(app.getPathname()).toBe('/');
 });
@@ -122,7 +122,7 @@ test('offers no nudge for an open item that is paid in full', async () => {
   const payments = [buildPayment({ amountMinorUnits: 100_00 })];
   await renderApp('/', { items: [buildItem({ amountMinorUnits: 100_00, payments })] });
 
-  await press('Actions for Sam Rivera');
+  await pressControl('Actions for Sam Rivera');
 
   expect(screen.queryAllByText('Nudge', { includeHiddenElements: true })).toEqual([]);
 });
@@ -130,12 +130,12 @@ test('offers no nudge for an open item that is paid in full', async () => {
 test('withdraws Undo after a later change', async () => {
   const item = buildItem();
   await renderApp(`/items/${item.id}`, { items: [item] });
-  await press('Snooze');
-  await press(/3 days/);
+  await pressControl('Snooze');
+  await pressControl(/3 days/);
 
-  await press('Edit');
+  await pressControl('Edit');
   await typeText('For', 'Dinner');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

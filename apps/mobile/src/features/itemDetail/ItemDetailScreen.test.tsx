@@ -1,7 +1,7 @@
 import type { Item } from '@iou/core';
 import { buildEvent, buildItem, buildPayment } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 
 function buildPaidItem(amountMinorUnits: number): Item {
   const payment = buildPayment({ amountMinorUnits });
@@ -26,8 +26,8 @@ test('shows an overpayment', async () => {
 test('voids a payment from the timeline', async () => {
   await renderDetail(buildPaidItem(40_00));
 
-  await press(/^Payment/);
-  await press('Remove');
+  await pressControl(/^Payment/);
+  await pressControl('Remove');
 
   expect(screen.getByText('$0.00 of $100.00 paid')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { toItemRecord } from '@iou/core';
 import { buildItem, buildPayment } from '@iou/core/test';
 import { act, screen } from '@testing-library/react-native';
-import { press, renderApp, typeText } from '../../../test/renderApp';
+import { pressControl, renderApp, typeText } from '../../../test/renderApp';
 
 const item = buildItem({
   amountMinorUnits: 100_00,
@@ -18,7 +18,7 @@ test('keeps a field that another device changed while the form was open', async 
   ]);
   await act(() => app.getAccount().sync.syncNow());
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getItems()).toMatchObject([{ notes: 'Second row', promisedDate: '2027-02-01' }]);
 });
@@ -30,7 +30,7 @@ test.each([
   await renderForm();
 
   await typeText('Amount', amountText);
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(message);
 });
@@ -38,7 +38,7 @@ test.each([
 test('locks the currency after a payment', async () => {
   const app = await renderForm();
 
-  await press('Currency: USD');
+  await pressControl('Currency: USD');
 
   expect(app.getEffects('toast')).toEqual(['The currency can’t change after a payment.']);
 });
@@ -48,7 +48,7 @@ test.each(['free', 'lapsed'] as const)(
   async (tier) => {
     const app = await renderApp(`/items/${item.id}/edit`, { items: [item], tier });
 
-    await press(/Keep reminding me/);
+    await pressControl(/Keep reminding me/);
 
     expect(app.getPathnameWithParams()).toMatch(/^\/paywall.*feature=reminderSequence/);
   },

@@ -29,7 +29,7 @@ function EditItemForm({ item }: { item: Item }): ReactNode {
   const commit = useCommit();
   const deleteItem = useDeleteItem(item);
 
-  async function save(): Promise<void> {
+  async function saveItem(): Promise<void> {
     if (!form.validate()) return;
     if (
       !(await commit((context) => editItem(item, form.draft, context), { confirmation: t`Saved` }))
@@ -40,7 +40,7 @@ function EditItemForm({ item }: { item: Item }): ReactNode {
   }
   return (
     <Sheet title={t`Edit item`}>
-      <ScrollBody footer={<Button label={t`Save`} onPress={save} />}>
+      <ScrollBody footer={<Button label={t`Save`} onPress={saveItem} />}>
         <ItemFormFields form={form} itemId={item.id} isCurrencyLocked={isCurrencyLocked(item)} />
         <Button label={t`Delete`} variant="danger" icon={Trash2} onPress={deleteItem} />
       </ScrollBody>

@@ -27,10 +27,10 @@ export function NewItemScreen(): ReactNode {
   const hasPhotos = useItemPhotos(itemId).length > 0;
   const hasContent = `${personName}${title}${amountText}` !== '';
   const allowLeaving = useDiscardGuard(form.hasEdits || hasContent || hasPhotos);
-  const save = useSaveNewItem(itemId, form, allowLeaving);
+  const saveItem = useSaveNewItem(itemId, form, allowLeaving);
   return (
     <Sheet title={t`New item`}>
-      <ScrollBody footer={<Button label={t`Save`} onPress={save} />}>
+      <ScrollBody footer={<Button label={t`Save`} onPress={saveItem} />}>
         <ItemFormFields form={form} itemId={itemId} />
       </ScrollBody>
     </Sheet>

@@ -9,7 +9,7 @@ const buildDueItem = (fields: Partial<Item> = {}) =>
 const listDates = (notifications: { id: string }[]) =>
   notifications.map(({ id }) => id.replace('digest-', '')).sort();
 
-test('acceptance check 2: the digest of a 3-day-old item fires, and the next is 2 days later', async () => {
+test('the digest of a 3-day-old item fires, and the next is 2 days later', async () => {
   const item = buildDueItem();
   const app = await startNotificationApp({ items: [item] });
 
@@ -20,7 +20,7 @@ test('acceptance check 2: the digest of a 3-day-old item fires, and the next is 
   expect(getReminderState(item, context).nextReminderDate).toBe(addDays(TODAY, 2));
 });
 
-test('acceptance check 3: a promise for 10 June gives a reminder on 11 June at the digest time', async () => {
+test('a promise for 10 June gives a reminder on 11 June at the digest time', async () => {
   const app = await startNotificationApp({ items: [buildItem({ promisedDate: '2027-06-10' })] });
 
   app.setTime('2027-06-11', '08:00');
@@ -28,7 +28,7 @@ test('acceptance check 3: a promise for 10 June gives a reminder on 11 June at t
   expect(app.getDelivered()).toMatchObject([{ trigger: { date: '2027-06-11', time: '08:00' } }]);
 });
 
-test('acceptance check 5: no digest arrives on a day when nothing is due', async () => {
+test('no digest arrives on a day when nothing is due', async () => {
   const app = await startNotificationApp({ items: [buildItem()] });
 
   app.setTime(TODAY, '23:59');

@@ -10,7 +10,7 @@ function listRegistrations(app: App) {
   return app.network.requests.filter(({ route }) => route === 'PUT /push-token');
 }
 
-async function reconnect(app: App) {
+async function restoreConnection(app: App) {
   app.device.connectivity.setValue(false);
   app.device.connectivity.setValue(true);
   await waitForRebuild();
@@ -19,7 +19,7 @@ async function reconnect(app: App) {
 test('registers the push token once', async () => {
   const app = await startNotificationApp({ handlers });
 
-  await reconnect(app);
+  await restoreConnection(app);
 
   expect(listRegistrations(app)).toMatchObject([{ body: { pushToken: expect.any(String) } }]);
 });
@@ -33,7 +33,7 @@ test('registers no push token without the permission', async () => {
 test('retries a failed registration on reconnection', async () => {
   const app = await startNotificationApp();
 
-  await reconnect(app);
+  await restoreConnection(app);
 
   expect(listRegistrations(app)).toHaveLength(2);
 });

@@ -1,7 +1,7 @@
 import { buildItem } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { press } from '../../../test/renderApp';
+import { pressControl } from '../../../test/renderApp';
 import { getMessageText, renderNudgeComposer } from '../../../test/renderNudgeComposer';
 
 const PHONE_NUMBER = '(415) 555-0132';
@@ -18,7 +18,7 @@ test.each([
 ])('opens a %s draft to %s', async (label, contact, expectedUrlStart) => {
   const app = await renderNudgeComposer({ items: [buildItem({ contact })] });
 
-  await press(label);
+  await pressControl(label);
 
   expect(app.getEffects('url')).toEqual([expect.stringContaining(expectedUrlStart)]);
 });
@@ -30,7 +30,7 @@ test.each([
   const app = await renderNudgeComposer({ items: [buildItem({ contact: PHONE_NUMBER })] });
   jest.spyOn(app.services.urlOpener, 'openUrl').mockResolvedValue(isOpened);
 
-  await press('WhatsApp');
+  await pressControl('WhatsApp');
 
   expect(app.getNudgeEvents()).toHaveLength(expectedCount);
 });
@@ -38,7 +38,7 @@ test.each([
 test('saves a picked contact on the item and keeps its person name', async () => {
   const app = await renderNudgeComposer();
 
-  await press(PICK_LABEL);
+  await pressControl(PICK_LABEL);
 
   expect(app.getItems()).toMatchObject([{ contact: '+1 415 555 0177', personName: 'Sam Rivera' }]);
 });
@@ -46,7 +46,7 @@ test('saves a picked contact on the item and keeps its person name', async () =>
 test('offers drafts for a picked contact', async () => {
   await renderNudgeComposer();
 
-  await press(PICK_LABEL);
+  await pressControl(PICK_LABEL);
 
   expect(screen.getByRole('button', { name: 'WhatsApp' })).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ test('offers drafts for a picked contact', async () => {
 test('greets the picked contact when the item names nobody', async () => {
   await renderNudgeComposer({ items: [buildItem({ personName: '' })] });
 
-  await press(PICK_LABEL);
+  await pressControl(PICK_LABEL);
 
   expect(getMessageText()).toContain('Hey Maya!');
 });
@@ -63,7 +63,7 @@ test('explains a picked contact without a phone number or email', async () => {
   const app = await renderNudgeComposer();
   app.services.contactPicker.state.setState({ pickedContact: { name: 'Maya', contact: null } });
 
-  await press(PICK_LABEL);
+  await pressControl(PICK_LABEL);
 
   expect(app.getEffects('toast')).toEqual(['That contact has no phone number or email.']);
 });
@@ -71,9 +71,9 @@ test('explains a picked contact without a phone number or email', async () => {
 test('offers the system settings when the contacts permission is denied', async () => {
   const app = await renderNudgeComposer();
   app.services.contactPicker.state.setState({ isPermissionGranted: false });
-  await press(PICK_LABEL);
+  await pressControl(PICK_LABEL);
 
-  await press('Open Settings');
+  await pressControl('Open Settings');
 
   expect(app.getEffects('url')).toEqual(['app-settings:']);
 });

@@ -2,7 +2,7 @@ import { getUnhandledLinkResponses } from '@iou/core';
 import { buildEvent, buildItem } from '@iou/core/test';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorResponse, type StubResponse } from '../../../test/fakes/stubNetwork';
-import { advanceTime, press, typeText } from '../../../test/renderApp';
+import { advanceTime, pressControl, typeText } from '../../../test/renderApp';
 import { getLinkUrl, getMessageText, renderNudgeComposer } from '../../../test/renderNudgeComposer';
 
 const ITEM = buildItem();
@@ -12,7 +12,7 @@ test('shares the edited text with the payback link', async () => {
   const app = await renderNudgeComposer({ items: [ITEM] });
   await typeText('Message', 'My own words');
 
-  await press('Send via…');
+  await pressControl('Send via…');
 
   expect(app.getEffects('share')).toEqual([
     `My own words\n\nYou can answer here, no app needed:\n${getLinkUrl(ITEM)}`,
@@ -21,9 +21,9 @@ test('shares the edited text with the payback link', async () => {
 
 test('logs the tone and language of a shared nudge on the free tier', async () => {
   const app = await renderNudgeComposer({ tier: 'free' });
-  await press('Firm', 'radio');
+  await pressControl('Firm', 'radio');
 
-  await press('Send via…');
+  await pressControl('Send via…');
 
   expect(app.getNudgeEvents()).toMatchObject([{ payload: { tone: 'firm', locale: 'en' } }]);
 });
@@ -32,7 +32,7 @@ test('closes without a question after sending edited text', async () => {
   const app = await renderNudgeComposer();
   await typeText('Message', 'My own words');
 
-  await press('Send via…');
+  await pressControl('Send via…');
 
   expect(app.getPathname()).toBe('/');
 });
@@ -44,23 +44,23 @@ test.each([
   const app = await renderNudgeComposer();
   app.services.shareSheet.state.setState({ outcome });
 
-  await press('Send via…');
+  await pressControl('Send via…');
 
   expect(app.getNudgeEvents()).toHaveLength(expectedCount);
 });
 
 test('voids the nudge on Undo', async () => {
   const app = await renderNudgeComposer();
-  await press('Send via…');
+  await pressControl('Send via…');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(app.getNudgeEvents()).toEqual([]);
 });
 
 test('still offers Undo after a minute in another app', async () => {
   const app = await renderNudgeComposer();
-  await press('Send via…');
+  await pressControl('Send via…');
 
   act(() => app.device.foreground.setValue(false));
   await advanceTime(60_000);
@@ -82,7 +82,7 @@ test('creates no link when the switch is off', async () => {
   const app = await renderNudgeComposer({ items: [ITEM] });
   fireEvent(screen.getByLabelText('Add payback link'), 'valueChange', false);
 
-  await press('Send via…');
+  await pressControl('Send via…');
 
   expect(app.network.requests.map(({ route }) => route)).not.toContain(LINK_ROUTE);
 });
@@ -92,7 +92,7 @@ test('shares the template without a link while offline', async () => {
   act(() => app.device.connectivity.setValue(false));
   const template = getMessageText();
 
-  await press('Send via…');
+  await pressControl('Send via…');
 
   expect(app.getEffects('share')).toEqual([template]);
 });
@@ -103,20 +103,23 @@ test.each([
 ])('after a link failure, "%s" shares %i messages', async (choice, expectedCount) => {
   const handlers = { [LINK_ROUTE]: () => buildErrorResponse(500, 'internal_error') };
   const app = await renderNudgeComposer({ items: [ITEM], handlers });
-  await press('Send via…');
+  await pressControl('Send via…');
 
-  await press(choice);
+  await pressControl(choice);
 
   expect(app.getEffects('share')).toHaveLength(expectedCount);
 });
 
 test('shares nothing when the composer closes while the link loads', async () => {
-  const respond = () =>
+  const buildLinkResponse = () =>
     new Promise<StubResponse>((resolve) => setTimeout(resolve, 1000, { body: { url: 'url' } }));
-  const app = await renderNudgeComposer({ items: [ITEM], handlers: { [LINK_ROUTE]: respond } });
-  await press('Send via…');
+  const app = await renderNudgeComposer({
+    items: [ITEM],
+    handlers: { [LINK_ROUTE]: buildLinkResponse },
+  });
+  await pressControl('Send via…');
 
-  await press('Close');
+  await pressControl('Close');
   await advanceTime(1000);
 
   expect(app.getEffects('share')).toEqual([]);
@@ -126,7 +129,7 @@ test('gives each item of a combined nudge its own link and event', async () => {
   const items = [buildItem(), buildItem(), buildItem()];
   const app = await renderNudgeComposer({ items });
 
-  await press('Send via…');
+  await pressControl('Send via…');
 
   expect(app.getEffects('share')[0]?.match(/https:\S+/g)).toEqual(items.map(getLinkUrl));
   expect(new Set(app.getNudgeEvents().map(({ itemId }) => itemId)).size).toBe(3);
@@ -135,7 +138,7 @@ test('gives each item of a combined nudge its own link and event', async () => {
 test('copies the message with its link, and logs nothing', async () => {
   const app = await renderNudgeComposer({ items: [ITEM] });
 
-  await press('Copy');
+  await pressControl('Copy');
 
   expect(app.getEffects('clipboard')).toEqual([expect.stringContaining(getLinkUrl(ITEM))]);
   expect(app.getNudgeEvents()).toEqual([]);
@@ -143,21 +146,21 @@ test('copies the message with its link, and logs nothing', async () => {
 
 test('logs a copied message that is marked as sent', async () => {
   const app = await renderNudgeComposer();
-  await press('Copy');
+  await pressControl('Copy');
 
-  await press('Mark as sent');
+  await pressControl('Mark as sent');
 
   expect(app.getNudgeEvents()).toHaveLength(1);
 });
 
 test('leaves a response to the copied message unhandled', async () => {
   const app = await renderNudgeComposer({ items: [ITEM] });
-  await press('Copy');
+  await pressControl('Copy');
   const response = buildEvent({ type: 'link_done', payload: {} }, { itemId: ITEM.id });
   app.server.writeChanges([{ type: 'event', record: response }]);
   await act(() => app.getAccount().sync.syncNow());
 
-  await press('Mark as sent');
+  await pressControl('Mark as sent');
 
   expect(getUnhandledLinkResponses(app.getItems()[0]!)).toEqual([response]);
 });

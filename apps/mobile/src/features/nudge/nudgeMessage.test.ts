@@ -2,7 +2,7 @@ import { editItem } from '@iou/core';
 import { buildEvent, buildItem, buildResolvedItem } from '@iou/core/test';
 import { act, screen } from '@testing-library/react-native';
 import { buildErrorResponse, type StubResponse } from '../../../test/fakes/stubNetwork';
-import { advanceTime, press, renderApp, typeText } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp, typeText } from '../../../test/renderApp';
 import { getMessageText, renderNudgeComposer } from '../../../test/renderNudgeComposer';
 
 const FAILURE_MESSAGE = "Couldn't write message, template used.";
@@ -29,9 +29,9 @@ test('opens in the tone and language of the latest nudge', async () => {
 
 test('shows the template of the selected language', async () => {
   await renderNudgeComposer();
-  await press('Message language: English');
+  await pressControl('Message language: English');
 
-  await press('Español', 'radio');
+  await pressControl('Español', 'radio');
 
   expect(getMessageText()).toContain('¡Hola, Sam!');
 });
@@ -44,9 +44,9 @@ test.each([
   async (choice, expectedText) => {
     await renderNudgeComposer();
     await typeText('Message', 'My own words');
-    await press('Firm', 'radio');
+    await pressControl('Firm', 'radio');
 
-    await press(choice);
+    await pressControl(choice);
 
     expect(getMessageText()).toContain(expectedText);
   },
@@ -55,7 +55,7 @@ test.each([
 test('adds the greeting to a written message', async () => {
   await renderNudgeComposer({ handlers: { 'POST /ai/nudge': () => WRITTEN_RESPONSE } });
 
-  await press('Write');
+  await pressControl('Write');
 
   expect(getMessageText()).toBe('Hey Sam!\nPlease pay.');
 });
@@ -64,10 +64,10 @@ test('requests the next wording in the selected tone on a second Write', async (
   const item = buildItem();
   const writeNudge = jest.fn(() => WRITTEN_RESPONSE);
   await renderNudgeComposer({ items: [item], handlers: { 'POST /ai/nudge': writeNudge } });
-  await press('Firm', 'radio');
-  await press('Write');
+  await pressControl('Firm', 'radio');
+  await pressControl('Write');
 
-  await press('Write');
+  await pressControl('Write');
 
   expect(writeNudge).toHaveBeenLastCalledWith({
     itemId: item.id,
@@ -92,7 +92,7 @@ test('requests no message while an edit of the item cannot be pushed', async () 
     app.getAccount().store.commit((context) => editItem(item, { title: 'Rent' }, context)),
   );
 
-  await press('Write');
+  await pressControl('Write');
 
   expect(writeNudge).not.toHaveBeenCalled();
 });
@@ -102,7 +102,7 @@ test('uses the template when writing fails', async () => {
   await renderNudgeComposer({ handlers });
   const template = getMessageText();
 
-  await press('Write');
+  await pressControl('Write');
 
   expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
   expect(getMessageText()).toBe(template);
@@ -110,7 +110,7 @@ test('uses the template when writing fails', async () => {
 
 test('accepts a message that arrives within 15 s', async () => {
   await renderNudgeComposer({ handlers: { 'POST /ai/nudge': respondAfter(14_900) } });
-  await press('Write');
+  await pressControl('Write');
 
   await advanceTime(14_900);
 
@@ -120,7 +120,7 @@ test('accepts a message that arrives within 15 s', async () => {
 test('uses the template when writing takes over 15 s', async () => {
   await renderNudgeComposer({ handlers: { 'POST /ai/nudge': respondAfter(15_100) } });
   const template = getMessageText();
-  await press('Write');
+  await pressControl('Write');
 
   await advanceTime(15_100);
 
@@ -130,7 +130,7 @@ test('uses the template when writing takes over 15 s', async () => {
 
 test('keeps text typed while a message is being written', async () => {
   await renderNudgeComposer({ handlers: { 'POST /ai/nudge': respondAfter(1000) } });
-  await press('Write');
+  await pressControl('Write');
   await typeText('Message', 'My own words');
 
   await advanceTime(1000);
@@ -143,7 +143,7 @@ test.each(['free', 'lapsed'] as const)(
   async (tier) => {
     const app = await renderNudgeComposer({ tier });
 
-    await press('Write · Pro');
+    await pressControl('Write · Pro');
 
     expect(app.getPathnameWithParams()).toBe('/paywall?feature=aiNudges');
   },

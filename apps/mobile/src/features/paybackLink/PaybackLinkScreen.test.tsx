@@ -2,7 +2,7 @@ import { createItem, NO_PAYMENT_METHODS } from '@iou/core';
 import { buildItem, buildItemDraft, buildPaybackLink, buildResolvedItem } from '@iou/core/test';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../test/fakes/stubNetwork';
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 
 const item = buildItem({ paybackLinks: [buildPaybackLink()] });
 const [link] = item.paybackLinks;
@@ -19,8 +19,8 @@ function renderSheet(options = {}) {
 }
 
 async function revokeLink() {
-  await press('Turn off link');
-  await press('Turn off');
+  await pressControl('Turn off link');
+  await pressControl('Turn off');
 }
 
 async function showPaymentMethods() {
@@ -41,7 +41,7 @@ test.each([
 ])('%s passes the URL to the %s service', async (buttonName, effectType, expectedText) => {
   const app = await renderSheet();
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(app.getEffects(effectType)).toEqual([expectedText]);
 });
@@ -89,7 +89,7 @@ test('does not offer the old link again while its revocation is unsynced', async
   delete app.network.handlers['POST /sync/push'];
   await revokeLink();
 
-  await press('Create a new link');
+  await pressControl('Create a new link');
 
   expect(screen.getByText('Couldn’t get the link')).toBeVisible();
 });
@@ -122,7 +122,7 @@ test('retries after a server error', async () => {
   const app = await renderSheet({ handlers });
   app.network.handlers[`POST ${PATH}`] = respondWithLink;
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText(url)).toBeVisible();
 });

@@ -65,7 +65,7 @@ export function LedgerEntryForm({
     ? undefined
     : getAmountErrorMessage(amountText, amountContext, i18n, validateAmount);
 
-  async function submit(): Promise<void> {
+  async function submitEntry(): Promise<void> {
     if (amountMinorUnits === null || isSubmitted) return;
     setIsSubmitted(true);
     const cleanNote = removeUnstorableCharacters(note).trim() || null;
@@ -78,7 +78,7 @@ export function LedgerEntryForm({
 
   return (
     <ScrollBody
-      footer={<Button label={submitLabel} isDisabled={error !== undefined} onPress={submit} />}
+      footer={<Button label={submitLabel} isDisabled={error !== undefined} onPress={submitEntry} />}
     >
       <AmountEntry
         label={t`Amount`}

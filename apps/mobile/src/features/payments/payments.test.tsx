@@ -1,7 +1,7 @@
 import { getBalance } from '@iou/core';
 import { buildItem, buildPayment } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
-import { pickValue, press, renderApp, typeText } from '../../../test/renderApp';
+import { pickValue, pressControl, renderApp, typeText } from '../../../test/renderApp';
 
 const item = buildItem({
   amountMinorUnits: 100_00,
@@ -24,7 +24,7 @@ test('rejects a payment above the remaining balance', async () => {
 test('offers to resolve when a payment brings the balance to 0', async () => {
   const app = await enterAmount('payment', '60');
 
-  await press('Add payment');
+  await pressControl('Add payment');
 
   expect(app.getBalance().remainingMinorUnits).toBe(0);
   expect(screen.getByText('Nothing is left to pay. Resolve it now?')).toBeVisible();
@@ -33,9 +33,9 @@ test('offers to resolve when a payment brings the balance to 0', async () => {
 test('stores the chosen payment date', async () => {
   const app = await enterAmount('payment', '10,50');
 
-  await press(/Paid on/);
+  await pressControl(/Paid on/);
   await pickValue('date', '2027-01-11');
-  await press('Add payment');
+  await pressControl('Add payment');
 
   expect(app.getItems()[0].payments).toContainEqual(
     expect.objectContaining({ amountMinorUnits: 10_50, paidAt: '2027-01-11' }),
@@ -44,9 +44,9 @@ test('stores the chosen payment date', async () => {
 
 test('undoes a payment', async () => {
   const app = await enterAmount('payment', '10');
-  await press('Add payment');
+  await pressControl('Add payment');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(app.getBalance().remainingMinorUnits).toBe(60_00);
 });
@@ -54,7 +54,7 @@ test('undoes a payment', async () => {
 test('raises the total by an increase', async () => {
   const app = await enterAmount('increase', '25');
 
-  await press('Add to total');
+  await pressControl('Add to total');
 
   expect(app.getBalance().totalMinorUnits).toBe(125_00);
 });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import type { TestAppOptions } from '../../../test/createTestApp';
 import { buildErrorResponse } from '../../../test/fakes/stubNetwork';
-import { advanceTime, press, renderApp, type TestApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp, type TestApp } from '../../../test/renderApp';
 import {
   getSubmittedReceipts,
   grantPurchases,
@@ -46,8 +46,8 @@ test.each(['free', 'lapsed'] as const)(
 test('buys the selected plan', async () => {
   const app = await openPaywall();
 
-  await press(/Lifetime/, 'radio');
-  await press('Continue');
+  await pressControl(/Lifetime/, 'radio');
+  await pressControl('Continue');
 
   expect(getSubmittedReceipts(app)[0]).toMatchObject({ product: 'lifetime' });
 });
@@ -55,7 +55,7 @@ test('buys the selected plan', async () => {
 test('closes once the purchased entitlement is synced', async () => {
   const app = await openPaywall();
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect([app.getPathname(), app.getDataset().entitlement?.isActive]).toEqual(['/', true]);
 });
@@ -70,7 +70,7 @@ test.each([
     const app = await openPaywall();
     app.services.billing.state.setState({ behavior });
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByText(message)).toBeVisible();
     expect(app.getDataset().entitlement).toBeNull();
@@ -84,7 +84,7 @@ test.each([
 ])("explains the server's %i %s", async (status, code, message) => {
   await openPaywall({ handlers: { [PURCHASE_ROUTE]: () => buildErrorResponse(status, code) } });
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(screen.getByText(message)).toBeVisible();
 });
@@ -94,7 +94,7 @@ test('prevents a second payment while the first is unconfirmed', async () => {
     handlers: { [PURCHASE_ROUTE]: () => buildErrorResponse(503, 'store_unavailable') },
   });
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
@@ -102,7 +102,7 @@ test('prevents a second payment while the first is unconfirmed', async () => {
 test('closes when a deferred purchase is approved', async () => {
   const app = await openPaywall();
   app.services.billing.state.setState({ behavior: 'defer' });
-  await press('Continue');
+  await pressControl('Continue');
 
   app.services.billing.approveDeferredPurchase();
   await advanceTime();
@@ -125,7 +125,7 @@ test('loads the plans on retry after the store was unavailable', async () => {
   });
   app.services.billing.state.setState({ behavior: 'grant' });
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByRole('radio', { name: /Yearly/ })).toBeChecked();
 });
@@ -140,7 +140,7 @@ test("restores the store account's purchase", async () => {
   const app = await openPaywall();
   app.services.billing.state.setState({ ownedReceipts: [RECEIPT] });
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(app.getEffects('toast')).toEqual(['Welcome to Iou Pro']);
 });
@@ -148,7 +148,7 @@ test("restores the store account's purchase", async () => {
 test('says when there is nothing to restore', async () => {
   await openPaywall();
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(screen.getByText(/no active purchase to restore/)).toBeVisible();
 });
@@ -158,7 +158,7 @@ test('restores a plan that the store reports as already owned', async () => {
   app.services.billing.state.setState({ ownedReceipts: [RECEIPT] });
   jest.spyOn(app.services.billing, 'startCheckout').mockResolvedValue({ status: 'already_owned' });
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(getSubmittedReceipts(app)).toEqual([RECEIPT]);
 });
@@ -169,7 +169,7 @@ test.each([
 ])('opens the %s page', async (name, url) => {
   const app = await openPaywall();
 
-  await press(name, 'link');
+  await pressControl(name, 'link');
 
   expect(app.getEffects('url')).toEqual([url]);
 });
@@ -177,7 +177,7 @@ test.each([
 test("sends a subscriber to the store's subscription settings", async () => {
   const app = await openPaywall({ tier: 'pro' });
 
-  await press('Manage subscription');
+  await pressControl('Manage subscription');
 
   expect(app.getEffects('store')).toEqual(['manage yearly']);
 });

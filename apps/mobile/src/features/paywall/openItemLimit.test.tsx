@@ -1,6 +1,6 @@
 import { buildItem } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
-import { advanceTime, press, renderApp, typeText } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp, typeText } from '../../../test/renderApp';
 import { grantPurchases } from '../../../test/stubPurchases';
 
 const FIELD_LABEL = 'What are you waiting on?';
@@ -10,12 +10,12 @@ async function addItemAfter(openItemCount: number, tier: 'free' | 'lapsed' = 'fr
   const items = Array.from({ length: openItemCount }, () => buildItem());
   const app = await renderApp('/quick-add', { items, tier, prepare: grantPurchases });
   await typeText(FIELD_LABEL, SENTENCE);
-  await press('Save');
+  await pressControl('Save');
   return app;
 }
 
 test.each(['free', 'lapsed'] as const)(
-  'acceptance check 9: the 11th open item of a %s user opens the Paywall',
+  'the 11th open item of a %s user opens the Paywall',
   async (tier) => {
     const app = await addItemAfter(10, tier);
 
@@ -35,7 +35,7 @@ test('saves the 10th open item of a free user', async () => {
 test('saves the draft after a purchase', async () => {
   const app = await addItemAfter(10);
 
-  await press('Continue');
+  await pressControl('Continue');
   await advanceTime();
 
   expect([app.getPathname(), app.getItems().length]).toEqual(['/', 11]);
@@ -44,7 +44,7 @@ test('saves the draft after a purchase', async () => {
 test('keeps the draft unsaved when the Paywall is closed', async () => {
   const app = await addItemAfter(10);
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue(SENTENCE);
   expect(app.getItems()).toHaveLength(10);

@@ -47,7 +47,7 @@ export function startPurchaseDelivery(services: Services, account: Account): Uns
     retryTimer = setTimeout(checkStore, getRetryDelayMs(failureCount));
   }
 
-  async function deliver(transaction: StoreTransaction): Promise<void> {
+  async function deliverOnce(transaction: StoreTransaction): Promise<void> {
     const { token } = transaction.receipt;
     if (isStopped || deliveredTokens.has(token)) return;
     const result = await deliverTransaction(services, account, transaction);
@@ -59,12 +59,12 @@ export function startPurchaseDelivery(services: Services, account: Account): Uns
     if (isStopped || !connectivity.getValue() || !foreground.getValue()) return;
     billing
       .getTransactions()
-      .then((transactions) => Promise.all(transactions.map(deliver)))
+      .then((transactions) => Promise.all(transactions.map(deliverOnce)))
       .catch(reportError);
   }
 
   const subscriptions = [
-    billing.addTransactionListener((transaction) => void deliver(transaction)),
+    billing.addTransactionListener((transaction) => void deliverOnce(transaction)),
     connectivity.subscribe(checkStore),
     foreground.subscribe(checkStore),
   ];

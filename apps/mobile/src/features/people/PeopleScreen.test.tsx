@@ -1,6 +1,6 @@
 import { buildItem, buildPayment, buildResolvedItem } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, typeText } from '../../../test/renderApp';
+import { pressControl, renderApp, typeText } from '../../../test/renderApp';
 
 const getRow = (name: string) => screen.getByRole('button', { name: new RegExp(name) });
 
@@ -33,7 +33,7 @@ test('shows how long a settled person usually takes', async () => {
 test('search ignores accents and hides the other people', async () => {
   await renderApp('/people', { items: [buildItem({ personName: 'José' }), buildItem()] });
 
-  await press('Search people');
+  await pressControl('Search people');
   await typeText('Search people', 'jose');
 
   expect(screen.getByText('José')).toBeVisible();
@@ -43,7 +43,7 @@ test('search ignores accents and hides the other people', async () => {
 test('offers an import while there is nobody', async () => {
   const app = await renderApp('/people');
 
-  await press('Import a spreadsheet');
+  await pressControl('Import a spreadsheet');
 
   expect(app.getPathname()).toBe('/import');
 });
@@ -51,7 +51,7 @@ test('offers an import while there is nobody', async () => {
 test.each(['A&B / Co?', '100% Juice', '50%25 #1', 'عائشہ'])('opens the person %s', async (name) => {
   await renderApp('/people', { items: [buildItem({ personName: name })] });
 
-  await press(/1 open/);
+  await pressControl(/1 open/);
 
   expect(screen.getByRole('heading', { name })).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { getRemainingMoney } from '@iou/core';
 import { buildItem, buildResolvedItem } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, typeText, type TestApp } from '../../../test/renderApp';
+import { pressControl, renderApp, typeText, type TestApp } from '../../../test/renderApp';
 
 const SAM_URL = '/person?personName=Sam%20Rivera';
 
@@ -20,7 +20,7 @@ test('one nudge covers the open items that the person owes, oldest first', async
   const items = [newer, older, buildItem({ direction: 'payable' }), buildResolvedItem()];
   const app = await renderApp(SAM_URL, { items });
 
-  await press('Nudge about 2 items');
+  await pressControl('Nudge about 2 items');
 
   expect(decodeURIComponent(app.getPathnameWithParams())).toContain(
     `itemIds=${older.id},${newer.id}`,
@@ -43,9 +43,9 @@ describe('rename', () => {
   async function renameSam(name: string) {
     const items = [buildItem(), buildResolvedItem(), buildItem({ personName: 'Priya' })];
     const app = await renderApp(SAM_URL, { items });
-    await press('Rename');
+    await pressControl('Rename');
     await typeText('Name', name);
-    await press('Save');
+    await pressControl('Save');
     return app;
   }
 
@@ -62,7 +62,7 @@ describe('rename', () => {
   test('merges with a name in use after a confirmation', async () => {
     const app = await renameSam('priya');
 
-    await press('Merge');
+    await pressControl('Merge');
 
     expect(getNames(app)).toEqual(['Priya', 'Priya', 'Priya']);
   });
@@ -70,7 +70,7 @@ describe('rename', () => {
   test('changes nothing when the merge is declined', async () => {
     const app = await renameSam('Priya');
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(getNames(app)).toEqual(['Priya', 'Sam Rivera', 'Sam Rivera']);
   });
@@ -97,7 +97,7 @@ describe('one payment for several debts', () => {
       buildItem({ title: 'Flyer', amountMinorUnits: 80_00, currency: 'EUR' }),
     ];
     const app = await renderApp(SAM_URL, { items });
-    await press('Add payment');
+    await pressControl('Add payment');
     await typeText('Amount', amountText);
     return app;
   }
@@ -111,7 +111,7 @@ describe('one payment for several debts', () => {
   test('pays and resolves the oldest debt first', async () => {
     const app = await enterPayment('50');
 
-    await press('Save payment');
+    await pressControl('Save payment');
 
     expect(getStates(app)).toEqual({
       Logo: ['resolved', 0],
@@ -123,8 +123,8 @@ describe('one payment for several debts', () => {
   test('goes to the chosen currency', async () => {
     const app = await enterPayment('50');
 
-    await press('EUR', 'radio');
-    await press('Save payment');
+    await pressControl('EUR', 'radio');
+    await pressControl('Save payment');
 
     expect(getStates(app)).toMatchObject({ Logo: ['waiting', 30_00], Flyer: ['waiting', 30_00] });
   });
@@ -132,16 +132,16 @@ describe('one payment for several debts', () => {
   test('rejects more than the total in that currency', async () => {
     await enterPayment('130.01');
 
-    await press('Save payment');
+    await pressControl('Save payment');
 
     expect(screen.getByText('Exceeds amount owed.')).toBeVisible();
   });
 
   test('Undo restores every debt', async () => {
     const app = await enterPayment('130');
-    await press('Save payment');
+    await pressControl('Save payment');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(getStates(app)).toMatchObject({
       Logo: ['waiting', 30_00],

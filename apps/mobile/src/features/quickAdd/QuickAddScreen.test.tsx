@@ -1,15 +1,15 @@
 import { buildItem } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, typeText } from '../../../test/renderApp';
+import { pressControl, renderApp, typeText } from '../../../test/renderApp';
 
 const SENTENCE_LABEL = 'What are you waiting on?';
 
 test('saves a sentence as a money card with its promised date', async () => {
   await renderApp('/', { tier: 'free' });
 
-  await press('Add');
+  await pressControl('Add');
   await typeText(SENTENCE_LABEL, 'Sam owes me 50 Friday');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: 'Sam' })).toHaveTextContent(/Money.*\$50\.00/);
   expect(screen.getByText('Waiting 0 days')).toBeVisible();
@@ -21,7 +21,7 @@ test('keeps an edited field when the sentence changes', async () => {
   await typeText('Amount', '65');
 
   await typeText(SENTENCE_LABEL, 'Sam owes me 500');
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getItems()).toMatchObject([{ amountMinorUnits: 65_00 }]);
 });
@@ -37,7 +37,7 @@ test('keeps an invalid amount and explains it beside the field', async () => {
   await renderApp('/quick-add?text=Sam owes me');
 
   await typeText('Amount', '1.2345');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a valid amount for this currency.');
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1.2345');
@@ -46,7 +46,7 @@ test('keeps an invalid amount and explains it beside the field', async () => {
 test('refuses to save an empty item', async () => {
   await renderApp('/quick-add');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Say who or what you’re waiting on.');
 });
@@ -57,7 +57,7 @@ test('reports a failed storage write and stays open', async () => {
     throw new Error('The disk is full');
   };
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getEffects('toast')).toEqual(['Not saved. Free up space and try again.']);
   expect(app.getPathname()).toBe('/quick-add');
@@ -67,7 +67,7 @@ test('suggests a known person', async () => {
   await renderApp('/quick-add', { items: [buildItem({ personName: 'Priya Nair' })] });
 
   await typeText('Person', 'pri');
-  await press('Priya Nair');
+  await pressControl('Priya Nair');
 
   expect(screen.getByLabelText('Person')).toHaveDisplayValue('Priya Nair');
 });
@@ -83,9 +83,9 @@ test('warns of a likely duplicate', async () => {
 test('carries its fields into the full form', async () => {
   const app = await renderApp('/quick-add?text=Sam owes me 50');
 
-  await press('More');
+  await pressControl('More');
   await typeText('Notes', '100% sure & "quoted"');
-  await press('Save');
+  await pressControl('Save');
 
   expect(app.getItems()).toMatchObject([
     { personName: 'Sam', amountMinorUnits: 50_00, notes: '100% sure & "quoted"' },
@@ -96,7 +96,7 @@ test('keeps a percent sign in the title on the way to the full form', async () =
   await renderApp('/quick-add');
   await typeText('For', '50%25 deposit, 10% fee');
 
-  await press('More');
+  await pressControl('More');
 
   expect(screen.getByLabelText('For')).toHaveDisplayValue('50%25 deposit, 10% fee');
 });
@@ -105,8 +105,8 @@ test('asks before discarding typed text', async () => {
   const app = await renderApp('/quick-add');
   await typeText(SENTENCE_LABEL, 'Sam owes me 50');
 
-  await press('Close');
-  await press('Keep editing');
+  await pressControl('Close');
+  await pressControl('Keep editing');
 
   expect(app.getPathname()).toBe('/quick-add');
 });

@@ -45,7 +45,7 @@ function QuickAddForm({
   });
   const isEmpty = text.trim() === '' && !form.hasEdits;
   const allowLeaving = useDiscardGuard(text !== initialText || form.hasEdits);
-  const { isPending, handlePress: save } = usePendingPress(
+  const { isPending, handlePress: saveItem } = usePendingPress(
     useSaveNewItem(useNewItemId(), form, allowLeaving),
   );
 
@@ -66,7 +66,7 @@ function QuickAddForm({
       returnKeyType="done"
       submitBehavior="submit"
       onChangeText={setText}
-      onSubmitEditing={save}
+      onSubmitEditing={saveItem}
       style={styles.sentence}
     />
   );
@@ -80,7 +80,7 @@ function QuickAddForm({
       />
 
       <Button label={t`More`} variant="surface" onPress={openFullForm} />
-      <Button label={t`Save`} isLoading={isPending} onPress={save} style={styles.saveButton} />
+      <Button label={t`Save`} isLoading={isPending} onPress={saveItem} style={styles.saveButton} />
     </View>
   );
   return (

@@ -1,11 +1,11 @@
 import { NO_PAYMENT_METHODS } from '@iou/core';
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, typeText } from '../../../test/renderApp';
+import { pressControl, renderApp, typeText } from '../../../test/renderApp';
 
 async function openForm(methods = {}) {
   const paymentMethods = { ...NO_PAYMENT_METHODS, ...methods };
   const app = await renderApp('/settings', { profile: { paymentMethods } });
-  await press(/How to pay/);
+  await pressControl(/How to pay/);
   return () => app.getDataset().profile?.paymentMethods;
 }
 
@@ -16,7 +16,7 @@ test('saves the identifiers of a pasted link, an @name and a $tag', async () => 
   await typeText('Venmo', '@Aisha-Khan');
   await typeText('Cash App', '$aishak');
   await typeText('Bank details', ' IBAN GB00 ');
-  await press('Save');
+  await pressControl('Save');
 
   expect(getMethods()).toEqual({
     paypal: 'aishak',
@@ -31,7 +31,7 @@ test('refuses a link to another site', async () => {
   const getMethods = await openForm();
 
   await typeText('PayPal.Me', 'https://example.com/aishak');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Enter your PayPal.Me name/);
   expect(getMethods()).toEqual(NO_PAYMENT_METHODS);
@@ -41,7 +41,7 @@ test('removes a method whose field is cleared', async () => {
   const getMethods = await openForm({ upi: 'aisha@okhdfc' });
 
   await typeText('UPI', '');
-  await press('Save');
+  await pressControl('Save');
 
   expect(getMethods()).toEqual(NO_PAYMENT_METHODS);
 });
@@ -50,7 +50,7 @@ test('asks before discarding edits', async () => {
   await openForm();
 
   await typeText('UPI', 'aisha@okhdfc');
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });

@@ -1,13 +1,13 @@
 import { buildItem } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
-import { pickValue, press, renderApp, typeText } from '../../../test/renderApp';
+import { pickValue, pressControl, renderApp, typeText } from '../../../test/renderApp';
 
 test('saves the name', async () => {
   await renderApp('/settings', { profile: { displayName: '' } });
 
-  await press(/Add your name/);
+  await pressControl(/Add your name/);
   await typeText('Name', ' Aisha K ');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Aisha K')).toBeVisible();
 });
@@ -15,7 +15,7 @@ test('saves the name', async () => {
 test('saves the digest time', async () => {
   const app = await renderApp('/settings');
 
-  await press(/Digest time/);
+  await pressControl(/Digest time/);
   await pickValue('time', '18:30');
 
   expect(app.getDataset().profile?.digestTime).toBe('18:30');
@@ -24,8 +24,8 @@ test('saves the digest time', async () => {
 test('saves the default currency', async () => {
   const app = await renderApp('/settings');
 
-  await press(/Default currency/);
-  await press(/EUR/, 'radio');
+  await pressControl(/Default currency/);
+  await pressControl(/EUR/, 'radio');
 
   expect(app.getDataset().profile?.defaultCurrency).toBe('EUR');
 });
@@ -33,8 +33,8 @@ test('saves the default currency', async () => {
 test('applies the dark appearance at once', async () => {
   await renderApp('/settings');
 
-  await press(/Appearance/);
-  await press('Dark', 'radio');
+  await pressControl(/Appearance/);
+  await pressControl('Dark', 'radio');
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#EFF3F0' });
 });
@@ -46,7 +46,7 @@ test.each([
 ])('describes the plan of a %s user, and opens the Paywall', async (tier, expectedText) => {
   const app = await renderApp('/settings', { tier, items: [buildItem()] });
 
-  await press(RegExp(expectedText));
+  await pressControl(RegExp(expectedText));
 
   expect(app.getPathname()).toBe('/paywall');
 });
@@ -56,7 +56,7 @@ test("opens the system's settings when notifications are denied", async () => {
     prepare: ({ services }) => services.notifications.permission.setState('denied', true),
   });
 
-  await press('Off');
+  await pressControl('Off');
 
   expect(app.getEffects('url')).toEqual(['app-settings:']);
 });
@@ -64,7 +64,7 @@ test("opens the system's settings when notifications are denied", async () => {
 test.each(['free', 'lapsed'])('exports the data of a %s user as JSON', async (tier) => {
   const app = await renderApp('/settings', { tier, items: [buildItem({ title: 'Dinner' })] });
 
-  await press(/Export my data/);
+  await pressControl(/Export my data/);
 
   const [fileName, ...lines] = app.getEffects('file')[0].split('\n');
   expect(fileName).toBe('iou-2027-01-13.json');
@@ -76,7 +76,7 @@ test('reports an export that fails', async () => {
   app.services.shareSheet.shareFile = () => Promise.reject(new Error('No space left on device'));
   app.services.reportError = jest.fn();
 
-  await press(/Export my data/);
+  await pressControl(/Export my data/);
 
   expect(app.getEffects('toast')).toEqual(['Couldn’t export. Free up space and try again.']);
 });
@@ -84,7 +84,7 @@ test('reports an export that fails', async () => {
 test("opens the privacy policy in the app's language", async () => {
   const app = await renderApp('/settings');
 
-  await press('Privacy policy');
+  await pressControl('Privacy policy');
 
   expect(app.getEffects('url')).toEqual(['https://api.example/privacy?lang=en']);
 });

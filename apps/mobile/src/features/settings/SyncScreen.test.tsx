@@ -1,6 +1,6 @@
 import { buildItem, buildPayment } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, type TestApp } from '../../../test/renderApp';
+import { pressControl, renderApp, type TestApp } from '../../../test/renderApp';
 
 const ITEM = buildItem({ personName: 'Sam', title: 'Dinner' });
 
@@ -40,7 +40,7 @@ test('reports an unreachable server', async () => {
   const app = await renderApp('/settings/sync');
   delete app.network.handlers['GET /sync/pull'];
 
-  await press('Sync now');
+  await pressControl('Sync now');
 
   expect(screen.getByText('Can’t connect')).toBeVisible();
 });
@@ -48,7 +48,7 @@ test('reports an unreachable server', async () => {
 test('leads from Settings to a rejected change and its cause', async () => {
   await renderApp('/settings', { items: [ITEM], prepare: commitRejectedPayment });
 
-  await press(/1 change not saved/);
+  await pressControl(/1 change not saved/);
 
   expect(screen.getByText('Payment · $40.00 · Sam · Dinner')).toBeVisible();
   expect(screen.getByText(/currency was changed on another device/)).toBeVisible();
@@ -57,7 +57,7 @@ test('leads from Settings to a rejected change and its cause', async () => {
 test('removes a dismissed rejection', async () => {
   await renderApp('/settings/sync', { items: [ITEM], prepare: commitRejectedPayment });
 
-  await press('Dismiss');
+  await pressControl('Dismiss');
 
   expect(screen.queryByText(/Payment/)).toBeNull();
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildItem, USER_ID } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../test/fakes/stubNetwork';
-import { press, renderApp, type TestApp } from '../../../test/renderApp';
+import { pressControl, renderApp, type TestApp } from '../../../test/renderApp';
 
 const ITEM = buildItem();
 const DELETION_ROUTE = 'DELETE /account';
@@ -22,16 +22,16 @@ function addPendingPhoto({ services }: TestApp) {
 }
 
 async function deleteAccount() {
-  await press('Delete my account');
-  await press('Delete');
+  await pressControl('Delete my account');
+  await pressControl('Delete');
 }
 
 describe('sign-out', () => {
   test('removes the local data', async () => {
     const app = await renderApp('/settings', { items: [ITEM] });
 
-    await press('Sign out');
-    await press('Sign out');
+    await pressControl('Sign out');
+    await pressControl('Sign out');
 
     expect([app.getPathname(), await getUserKeys(app)]).toEqual(['/sign-in', []]);
   });
@@ -39,7 +39,7 @@ describe('sign-out', () => {
   test('counts the unsynced changes before asking', async () => {
     await renderApp('/settings', { items: [ITEM], prepare: commitOffline });
 
-    await press('Sign out');
+    await pressControl('Sign out');
 
     expect(screen.getByText(/^1 change hasn’t synced yet/)).toBeVisible();
   });
@@ -47,7 +47,7 @@ describe('sign-out', () => {
   test('counts a photo that is not uploaded as an unsynced change', async () => {
     await renderApp('/settings', { items: [ITEM], prepare: addPendingPhoto });
 
-    await press('Sign out');
+    await pressControl('Sign out');
 
     expect(screen.getByText(/^1 change hasn’t synced yet/)).toBeVisible();
   });
@@ -55,8 +55,8 @@ describe('sign-out', () => {
   test('does nothing when cancelled', async () => {
     const app = await renderApp('/settings');
 
-    await press('Sign out');
-    await press('Cancel');
+    await pressControl('Sign out');
+    await pressControl('Cancel');
 
     expect(app.session.state.getState().status).toBe('signedIn');
   });
@@ -100,8 +100,8 @@ describe('account deletion', () => {
   test('sends no request when cancelled', async () => {
     const app = await renderApp('/settings/delete-account');
 
-    await press('Delete my account');
-    await press('Cancel');
+    await pressControl('Delete my account');
+    await pressControl('Cancel');
 
     expect(app.network.requests.map(({ route }) => route)).not.toContain(DELETION_ROUTE);
   });

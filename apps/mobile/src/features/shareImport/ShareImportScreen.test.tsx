@@ -4,7 +4,7 @@ import {
   SAMPLE_IMAGE_URIS,
 } from '../../../../../dev/mobile/fakes/fakeTextRecognizer';
 import { buildEntitlementChange, CREDENTIALS } from '../../../test/createTestApp';
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 
 const NOTE = { type: 'text', text: 'Sam owes me 50 & a coffee' };
 const SCREENSHOT = { type: 'image', imageUri: SAMPLE_IMAGE_URIS.chat };
@@ -63,7 +63,7 @@ test('shows progress while a screenshot is read', async () => {
 test("prefills the screenshot's best match with its sender", async () => {
   const app = await startWithScreenshot();
 
-  await press('Use this message');
+  await pressControl('Use this message');
 
   expect(getQuickAddText(app)).toBe(
     "Sam Rivera: “I'll send you the $60 for the tickets on Friday”",
@@ -73,8 +73,8 @@ test("prefills the screenshot's best match with its sender", async () => {
 test('prefills another message that the user picks', async () => {
   const app = await startWithScreenshot();
 
-  await press(/your charger/, 'radio');
-  await press('Use this message');
+  await pressControl(/your charger/, 'radio');
+  await pressControl('Use this message');
 
   expect(getQuickAddText(app)).toBe('Sam Rivera: “Also I still have your charger”');
 });
@@ -82,8 +82,8 @@ test('prefills another message that the user picks', async () => {
 test("prefills the chat's other person for the user's own message", async () => {
   await startWithScreenshot();
 
-  await press(/No rush/, 'radio');
-  await press('Use this message');
+  await pressControl(/No rush/, 'radio');
+  await pressControl('Use this message');
 
   expect(screen.getByDisplayValue('Sam Rivera')).toBeVisible();
 });
@@ -97,7 +97,7 @@ test('saves nothing without a press', async () => {
 test('clears the shared content when the sheet closes', async () => {
   const app = await startWithScreenshot();
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(app.services.shareInbox.getContent()).toBeNull();
 });
@@ -127,7 +127,7 @@ test('explains an image that cannot be decoded', async () => {
 test("sends a free user's screenshot to the Paywall", async () => {
   const app = await startWithScreenshot(SCREENSHOT, { tier: 'free' });
 
-  await press('Unlock screenshots');
+  await pressControl('Unlock screenshots');
 
   expect(app.getPathnameWithParams()).toBe('/paywall?feature=screenshotImport');
 });
@@ -145,7 +145,7 @@ test('reads a locked screenshot after an upgrade', async () => {
 test('reads a screenshot picked in the app', async () => {
   await renderApp('/share-import');
 
-  await press('Choose a screenshot');
+  await pressControl('Choose a screenshot');
   await advanceTime(RECOGNITION_DURATION_MS);
 
   expect(screen.getByRole('radio', { name: /\$60/, checked: true })).toBeVisible();
@@ -155,7 +155,7 @@ test('prefills a pasted message on the free tier', async () => {
   const app = await renderApp('/share-import', { tier: 'free' });
   await app.services.clipboard.copyText(NOTE.text);
 
-  await press('Paste a message');
+  await pressControl('Paste a message');
 
   expect(getQuickAddText(app)).toBe(NOTE.text);
 });

@@ -14,7 +14,7 @@ export function AddShortcut(): null {
     launcherShortcuts.setAddShortcut(title).catch(reportError);
   }, [launcherShortcuts, reportError, title]);
   useEffect(
-    () => launcherShortcuts.subscribe(() => router.push(buildQuickAddPath())),
+    () => launcherShortcuts.subscribe(() => router.navigate(buildQuickAddPath())),
     [launcherShortcuts],
   );
   return null;

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { CREDENTIALS } from '../../../test/createTestApp';
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 
 const QUICK_ADD_URL = 'iou://quick-add?text=Sam%20%26%20Al%20owe%2050%25';
 
@@ -51,7 +51,7 @@ test('returns to Home from a deferred link', async () => {
   await receiveUrl(QUICK_ADD_URL);
   await signIn(app);
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(app.getPathname()).toBe('/');
 });

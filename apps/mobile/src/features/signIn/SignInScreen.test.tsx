@@ -1,15 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 import { CREDENTIALS } from '../../../test/createTestApp';
 import { buildErrorResponse } from '../../../test/fakes/stubNetwork';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 
 const IDENTITY_HANDLER = {
   'POST /dev/identity-token': () => ({ body: { identityToken: 'token' } }),
 };
 
 async function signInWithGoogle() {
-  await press('Sign in with Google');
-  await press('New account');
+  await pressControl('Sign in with Google');
+  await pressControl('New account');
 }
 
 test('opens Home after a sign-in', async () => {

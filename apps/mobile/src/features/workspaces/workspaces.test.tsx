@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getWorkspaceItems } from '@iou/core';
 import { buildItem, buildResolvedItem, USER_ID } from '@iou/core/test';
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, typeText, type TestApp } from '../../../test/renderApp';
+import { pressControl, renderApp, typeText, type TestApp } from '../../../test/renderApp';
 
 const WORKSPACE = {
   id: randomUUID(),
@@ -32,12 +32,12 @@ function getNames(app: TestApp) {
 
 async function saveName(name: string) {
   await typeText('Name', name);
-  await press('Save');
+  await pressControl('Save');
 }
 
 async function selectAction(label: string | RegExp) {
-  await press(/Harbor/);
-  await press(label);
+  await pressControl(/Harbor/);
+  await pressControl(label);
 }
 
 test("shows a workspace's open items and the amount owed", async () => {
@@ -51,7 +51,7 @@ test("shows a workspace's open items and the amount owed", async () => {
 test('lists a new workspace after saving it', async () => {
   await renderWorkspaces();
 
-  await press('New workspace');
+  await pressControl('New workspace');
   await saveName(' Northwind ');
 
   expect(screen.getByRole('button', { name: /^Northwind/ })).toBeVisible();
@@ -83,7 +83,7 @@ test("moves a deleted workspace's items to Personal", async () => {
 
   await selectAction('Delete workspace');
   expect(screen.getByText('Its 3 items move to Personal.')).toBeVisible();
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(getWorkspaceItems(app.getDataset(), USER_ID)).toHaveLength(4);
 });
@@ -92,7 +92,7 @@ test('keeps the workspace when the deletion is cancelled', async () => {
   const app = await renderWorkspaces();
 
   await selectAction('Delete workspace');
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(getNames(app)).toContain(WORKSPACE.name);
 });
@@ -100,7 +100,7 @@ test('keeps the workspace when the deletion is cancelled', async () => {
 test('offers neither renaming nor deletion for Personal', async () => {
   await renderWorkspaces();
 
-  await press(/Personal/);
+  await pressControl(/Personal/);
 
   expect(screen.queryByText(/Rename|Delete/)).toBeNull();
 });
@@ -121,7 +121,7 @@ test('explains a link to a deleted workspace', async () => {
 });
 
 test.each(['pro', 'lapsed'])(
-  'acceptance check 11: a %s user exports three items as a header row and three rows',
+  'a %s user exports three items as a header row and three rows',
   async (tier) => {
     const app = await renderWorkspaces({ tier });
 
@@ -148,7 +148,7 @@ test('names the exported file without path separators', async () => {
 test.each(['free', 'lapsed'])('opens the Paywall when a %s user adds a workspace', async (tier) => {
   const app = await renderWorkspaces({ tier });
 
-  await press('Unlock workspaces');
+  await pressControl('Unlock workspaces');
 
   expect(app.getPathnameWithParams()).toBe('/paywall?feature=workspaces');
 });

@@ -107,7 +107,7 @@ function lookUpPhrases(
 }
 
 /** Returns one token for each known name, vocabulary phrase, number, other word and symbol. */
-export function tokenize(text: string, context: QuickAddContext): Sentence {
+export function tokenizeText(text: string, context: QuickAddContext): Sentence {
   let words = splitText(text);
   const vocabularies = detectLanguages(words, context.locale);
   const lexicons = vocabularies.map(getLexicon);

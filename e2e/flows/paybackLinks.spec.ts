@@ -1,12 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import {
-  addItem,
-  createLinkUrl,
-  NEXT_WEEK,
-  savePaymentMethods,
-  sendReply,
-} from '../support/paybackLinks';
+import { addItem } from '../support/items';
+import { createLinkUrl, NEXT_WEEK, savePaymentMethods, sendReply } from '../support/paybackLinks';
 import { getEffects, openRoute, pressControl, signIn } from '../support/previewApp';
 
 const STREAM_TIMEOUT_MS = 10_000;

@@ -2,13 +2,8 @@ import pg from 'pg';
 import { addDays } from '@iou/core';
 import type { Page } from '@playwright/test';
 import { test } from '../support/fixtures';
-import {
-  addItem,
-  createLinkUrl,
-  NEXT_WEEK,
-  savePaymentMethods,
-  sendReply,
-} from '../support/paybackLinks';
+import { addItem } from '../support/items';
+import { createLinkUrl, NEXT_WEEK, savePaymentMethods, sendReply } from '../support/paybackLinks';
 import { openRoute, pressControl, setOffline, signIn } from '../support/previewApp';
 import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
 

@@ -1,18 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { addDays, createItem, getLocalDate, type ItemDraft } from '@iou/core';
-import { buildActionContext, buildItemDraft } from '@iou/core/test';
+import { addDays, getLocalDate } from '@iou/core';
 import type { Page } from '@playwright/test';
 import { commitMutations } from './previewApp';
 
 export const NEXT_WEEK = addDays(getLocalDate(Date.now()), 7);
-
-/** Adds an item in the signed-in `page`, and returns its id. */
-export async function addItem(page: Page, overrides: Partial<ItemDraft> = {}) {
-  const itemId = randomUUID();
-  const draft = buildItemDraft({ startedAt: getLocalDate(Date.now()), ...overrides });
-  await commitMutations(page, createItem(itemId, draft, buildActionContext({ now: Date.now() })));
-  return itemId;
-}
 
 export function savePaymentMethods(page: Page) {
   const paymentMethods = {

@@ -34,7 +34,7 @@ export async function startSmtpServer() {
     configuration: {
       SMTP_URL: `smtp://iou:p%40ssword@127.0.0.1:${port}`,
       SMTP_REQUIRE_TLS: 'false' as const,
-      MAIL_FROM: 'Iou <no-reply@iou.example>',
+      MAIL_FROM: 'IOU <no-reply@iou.example>',
     },
     refusedAddresses,
     /** Waits for a mail to `address`, and removes it from the inbox. */

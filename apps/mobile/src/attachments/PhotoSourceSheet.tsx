@@ -26,7 +26,7 @@ export function PhotoSourceSheet({
   const { addPhoto } = useAttachmentStore();
   const [failure, setFailure] = useState<Failure | null>(null);
   const failureMessages: Record<Failure, string> = {
-    permission_denied: t`Iou isn’t allowed to use your camera or photos.`,
+    permission_denied: t`IOU isn’t allowed to use your camera or photos.`,
     camera_unavailable: t`The camera isn’t available. Choose a photo from your library.`,
     failed: t`Couldn’t open that photo. Try another one.`,
     not_saved: t`Couldn’t save the photo. Free up space or try another one.`,

@@ -10,7 +10,7 @@ test('delivers the sender, subject and both bodies in UTF-8', async () => {
   await createSmtpMailer(smtp.configuration).sendMail(MAIL);
 
   expect(await smtp.receiveMail(MAIL.to)).toMatchObject({
-    from: { value: [{ name: 'Iou', address: 'no-reply@iou.example' }] },
+    from: { value: [{ name: 'IOU', address: 'no-reply@iou.example' }] },
     subject: MAIL.subject,
     text: MAIL.text,
     html: MAIL.html,

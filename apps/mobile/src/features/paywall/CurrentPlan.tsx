@@ -42,7 +42,7 @@ export function CurrentPlan({ product }: { product: Product }): ReactNode {
   );
   return (
     <ScrollBody footer={footer}>
-      <EmptyState icon={BadgeCheck} title={t`You have Iou Pro`} message={descriptions[product]} />
+      <EmptyState icon={BadgeCheck} title={t`You have IOU Pro`} message={descriptions[product]} />
       <Card>
         <BenefitList />
       </Card>

@@ -34,7 +34,7 @@ const EXPLANATIONS: Record<ExplainedStatus, [keyof typeof STYLES, MessageDescrip
   ],
   other_account: [
     'failure',
-    msg`This purchase belongs to another Iou account. Sign in to that account to use it.`,
+    msg`This purchase belongs to another IOU account. Sign in to that account to use it.`,
   ],
   store_unavailable: ['failure', msg`The store didn’t respond. Please try again.`],
 };

@@ -78,7 +78,7 @@ test.each([
 );
 
 test.each([
-  [409, 'purchase_of_other_account', /belongs to another Iou account/],
+  [409, 'purchase_of_other_account', /belongs to another IOU account/],
   [422, 'invalid_receipt', /didn’t recognise this purchase/],
   [503, 'store_unavailable', /no need to pay again/],
 ])("explains the server's %i %s", async (status, code, message) => {
@@ -142,7 +142,7 @@ test("restores the store account's purchase", async () => {
 
   await pressControl('Restore');
 
-  expect(app.getEffects('toast')).toEqual(['Welcome to Iou Pro']);
+  expect(app.getEffects('toast')).toEqual(['Welcome to IOU Pro']);
 });
 
 test('says when there is nothing to restore', async () => {

@@ -27,7 +27,7 @@ export function PaywallScreen(): ReactNode {
   const hasUpgraded = initialTier === 'free' && tier === 'pro';
   const closeAfterUpgrade = useEffectEvent(() => {
     haptics.play('success');
-    toaster.showSuccess(t`Welcome to Iou Pro`);
+    toaster.showSuccess(t`Welcome to IOU Pro`);
     goBack();
   });
   useEffect(() => {

@@ -47,7 +47,7 @@ export function DataRows(): ReactNode {
       <Row
         icon={FileUp}
         label={t`Import a CSV file`}
-        description={t`From a spreadsheet, Splitwise or Iou`}
+        description={t`From a spreadsheet, Splitwise or IOU`}
         onPress={() => router.navigate('/import')}
       />
       <Row

@@ -34,7 +34,7 @@ export function SubscriptionRow(): ReactNode {
   }
   return (
     <Row
-      label={tier === 'pro' ? t`Iou Pro` : t`Get Iou Pro`}
+      label={tier === 'pro' ? t`IOU Pro` : t`Get IOU Pro`}
       description={describePlan()}
       leading={<IconBadge icon={Sparkles} tint="primary" size={44} />}
       onPress={() => router.navigate('/paywall')}

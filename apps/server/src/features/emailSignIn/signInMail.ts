@@ -17,31 +17,31 @@ interface MailText {
 
 const MAIL_TEXTS: Record<Locale, MailText> = {
   en: {
-    subject: 'Your Iou sign-in code',
+    subject: 'Your IOU sign-in code',
     introduction: 'Your sign-in code is:',
     validity: `It works once, for ${MINUTES} minutes. Don’t share it with anyone.`,
     disclaimer: 'If you didn’t ask for a code, you can ignore this email.',
   },
   es: {
-    subject: 'Tu código de acceso a Iou',
+    subject: 'Tu código de acceso a IOU',
     introduction: 'Tu código de acceso es:',
     validity: `Sirve una sola vez y caduca en ${MINUTES} minutos. No lo compartas con nadie.`,
     disclaimer: 'Si no pediste ningún código, puedes ignorar este correo.',
   },
   hi: {
-    subject: 'आपका Iou साइन-इन कोड',
+    subject: 'आपका IOU साइन-इन कोड',
     introduction: 'आपका साइन-इन कोड है:',
     validity: `यह ${MINUTES} मिनट तक, सिर्फ़ एक बार काम करेगा। इसे किसी को न बताएँ।`,
     disclaimer: 'अगर आपने कोड नहीं माँगा था, तो इस ईमेल को अनदेखा कर दें।',
   },
   ur: {
-    subject: 'آپ کا Iou سائن اِن کوڈ',
+    subject: 'آپ کا IOU سائن اِن کوڈ',
     introduction: 'آپ کا سائن اِن کوڈ ہے:',
     validity: `یہ ${MINUTES} منٹ تک، صرف ایک بار کام کرے گا۔ اسے کسی کو نہ بتائیں۔`,
     disclaimer: 'اگر آپ نے کوڈ نہیں مانگا تھا تو اس ای میل کو نظر انداز کر دیں۔',
   },
   ar: {
-    subject: 'رمز تسجيل الدخول إلى Iou',
+    subject: 'رمز تسجيل الدخول إلى IOU',
     introduction: 'رمز تسجيل الدخول الخاص بك هو:',
     validity: `يُستخدم مرة واحدة وتنتهي صلاحيته بعد ${MINUTES} دقائق. لا تشاركه مع أحد.`,
     disclaimer: 'إذا لم تطلب رمزًا، فيمكنك تجاهل هذه الرسالة.',

@@ -55,7 +55,7 @@ export async function renderLegalPage(name: DocumentName, locale: Locale): Promi
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${title} · Iou</title>
+        <title>${title} · IOU</title>
         <link rel="icon" href="data:," />
         ${raw(`<style>${STYLESHEET}</style>`)}
       </head>

@@ -5,18 +5,18 @@ export const en: LegalTexts = {
   privacy: {
     title: 'Privacy policy',
     summary:
-      'Iou stores what you enter so that it can sync, remind you and serve your payback links. It shows no ads, does not track you and does not sell your data.',
+      'IOU stores what you enter so that it can sync, remind you and serve your payback links. It shows no ads, does not track you and does not sell your data.',
     sections: {
       stored: [
         'What our server stores',
-        'Your account: the identifier and email address from your sign-in, your name, language, currency, digest time, time zone and any payment details you save. For each signed-in device, a session and its notification token. For Apple sign-in, a token that lets us disconnect Iou from your Apple Account.',
+        'Your account: the identifier and email address from your sign-in, your name, language, currency, digest time, time zone and any payment details you save. For each signed-in device, a session and its notification token. For Apple sign-in, a token that lets us disconnect IOU from your Apple Account.',
         'Your records: workspaces and items, with the names, contacts, amounts, notes, payments, history, replies and photos in them. They are not end-to-end encrypted.',
         'Your purchases: the product, its status and the store’s receipt. We never see your card.',
         'To limit abuse, request counters under a hash of your IP address, email address or account, for about a day at most. Our request logs hold no addresses and none of your records.',
       ],
       device: [
         'What stays on your phone',
-        'Screenshots are read on your phone and are not uploaded. Iou keeps only the contact you pick, never your address book. Reminders are scheduled on your phone. Nudges go out through the app you choose, and only when you send them.',
+        'Screenshots are read on your phone and are not uploaded. IOU keeps only the contact you pick, never your address book. Reminders are scheduled on your phone. Nudges go out through the app you choose, and only when you send them.',
       ],
       links: [
         'What a payback link shows',
@@ -35,31 +35,31 @@ export const en: LegalTexts = {
       ],
       contact: [
         'Contact',
-        'For questions and requests about your data, use the support contact on Iou’s App Store or Google Play page.',
+        'For questions and requests about your data, use the support contact on IOU’s App Store or Google Play page.',
       ],
     },
   },
   terms: {
     title: 'Terms of use',
-    summary: 'These terms apply when you use the Iou app or one of its payback links.',
+    summary: 'These terms apply when you use the IOU app or one of its payback links.',
     sections: {
       service: [
-        'What Iou does',
-        'Iou keeps your own record of what you are owed and helps you follow up. It does not lend, hold, move or collect money. A record or a link answer is not proof of a debt, and nothing in Iou is legal or financial advice.',
+        'What IOU does',
+        'IOU keeps your own record of what you are owed and helps you follow up. It does not lend, hold, move or collect money. A record or a link answer is not proof of a debt, and nothing in IOU is legal or financial advice.',
       ],
       content: [
         'Your content and messages',
-        'What you enter remains yours. You let us store and process it only to run Iou.',
-        'You are responsible for what you record and send. Read each suggested message first: it can be wrong. Don’t use Iou to harass or deceive anyone, or to break the law.',
+        'What you enter remains yours. You let us store and process it only to run IOU.',
+        'You are responsible for what you record and send. Read each suggested message first: it can be wrong. Don’t use IOU to harass or deceive anyone, or to break the law.',
       ],
       purchases: [
-        'Iou Pro',
-        'Pro is sold through the App Store or Google Play, monthly, yearly or as one lifetime payment, at the price shown before you buy. A purchase belongs to one Iou account.',
+        'IOU Pro',
+        'Pro is sold through the App Store or Google Play, monthly, yearly or as one lifetime payment, at the price shown before you buy. A purchase belongs to one IOU account.',
         'A subscription renews automatically until you cancel it in your store account, at least 24 hours before it renews. Refunds follow the store’s rules. When Pro ends, you can still read, edit, resolve and export everything.',
       ],
       availability: [
         'Availability',
-        'Iou is provided as it is. Sync can be interrupted, and your phone can delay or drop a reminder. As far as the law allows, we are not liable for missed reminders, unpaid debts or lost data. Your rights as a consumer are not affected.',
+        'IOU is provided as it is. Sync can be interrupted, and your phone can delay or drop a reminder. As far as the law allows, we are not liable for missed reminders, unpaid debts or lost data. Your rights as a consumer are not affected.',
       ],
       termination: [
         'Ending your account',

@@ -5,18 +5,18 @@ export const es: LegalTexts = {
   privacy: {
     title: 'Política de privacidad',
     summary:
-      'Iou guarda lo que anotas para sincronizarlo, recordártelo y mostrar tus enlaces de devolución. No muestra anuncios, no te rastrea y no vende tus datos.',
+      'IOU guarda lo que anotas para sincronizarlo, recordártelo y mostrar tus enlaces de devolución. No muestra anuncios, no te rastrea y no vende tus datos.',
     sections: {
       stored: [
         'Qué guarda nuestro servidor',
-        'Tu cuenta: el identificador y el correo con los que inicias sesión, tu nombre, idioma, moneda, hora del aviso, zona horaria y los datos de pago que guardes. Por cada dispositivo, una sesión y su token de notificaciones. Si entras con Apple, un token que nos permite desvincular Iou de tu cuenta de Apple.',
+        'Tu cuenta: el identificador y el correo con los que inicias sesión, tu nombre, idioma, moneda, hora del aviso, zona horaria y los datos de pago que guardes. Por cada dispositivo, una sesión y su token de notificaciones. Si entras con Apple, un token que nos permite desvincular IOU de tu cuenta de Apple.',
         'Tus registros: espacios y pendientes, con sus nombres, contactos, importes, notas, pagos, historial, respuestas y fotos. No están cifrados de extremo a extremo.',
         'Tus compras: el producto, su estado y el recibo de la tienda. Nunca vemos tu tarjeta.',
         'Para evitar abusos, contadores de solicitudes bajo un hash de tu dirección IP, correo o cuenta, durante un día como máximo, aproximadamente. Nuestro historial de solicitudes no contiene direcciones ni tus registros.',
       ],
       device: [
         'Qué se queda en tu teléfono',
-        'Las capturas de pantalla se leen en tu teléfono y no se suben. Iou solo conserva el contacto que eliges, nunca tu agenda. Los avisos se programan en tu teléfono. Los recordatorios salen por la app que elijas y solo cuando tú los envías.',
+        'Las capturas de pantalla se leen en tu teléfono y no se suben. IOU solo conserva el contacto que eliges, nunca tu agenda. Los avisos se programan en tu teléfono. Los recordatorios salen por la app que elijas y solo cuando tú los envías.',
       ],
       links: [
         'Qué muestra un enlace de devolución',
@@ -35,32 +35,32 @@ export const es: LegalTexts = {
       ],
       contact: [
         'Contacto',
-        'Para dudas y solicitudes sobre tus datos, usa el contacto de soporte de la ficha de Iou en App Store o Google Play.',
+        'Para dudas y solicitudes sobre tus datos, usa el contacto de soporte de la ficha de IOU en App Store o Google Play.',
       ],
     },
   },
   terms: {
     title: 'Condiciones de uso',
     summary:
-      'Estas condiciones se aplican cuando usas la app Iou o uno de sus enlaces de devolución.',
+      'Estas condiciones se aplican cuando usas la app IOU o uno de sus enlaces de devolución.',
     sections: {
       service: [
-        'Qué hace Iou',
-        'Iou lleva tu propio registro de lo que te deben y te ayuda a darle seguimiento. No presta, custodia, transfiere ni cobra dinero. Un registro o una respuesta no prueban una deuda, y nada en Iou es asesoramiento legal o financiero.',
+        'Qué hace IOU',
+        'IOU lleva tu propio registro de lo que te deben y te ayuda a darle seguimiento. No presta, custodia, transfiere ni cobra dinero. Un registro o una respuesta no prueban una deuda, y nada en IOU es asesoramiento legal o financiero.',
       ],
       content: [
         'Tu contenido y tus mensajes',
-        'Lo que anotas sigue siendo tuyo. Nos permites guardarlo y tratarlo solo para que Iou funcione.',
-        'Eres responsable de lo que anotas y envías. Lee antes cada mensaje sugerido: puede tener errores. No uses Iou para acosar o engañar a nadie ni para infringir la ley.',
+        'Lo que anotas sigue siendo tuyo. Nos permites guardarlo y tratarlo solo para que IOU funcione.',
+        'Eres responsable de lo que anotas y envías. Lee antes cada mensaje sugerido: puede tener errores. No uses IOU para acosar o engañar a nadie ni para infringir la ley.',
       ],
       purchases: [
-        'Iou Pro',
-        'Pro se vende en App Store o Google Play, por mes, por año o con un único pago de por vida, al precio que ves antes de comprar. Cada compra pertenece a una sola cuenta de Iou.',
+        'IOU Pro',
+        'Pro se vende en App Store o Google Play, por mes, por año o con un único pago de por vida, al precio que ves antes de comprar. Cada compra pertenece a una sola cuenta de IOU.',
         'La suscripción se renueva automáticamente hasta que la canceles en tu cuenta de la tienda, al menos 24 horas antes de la renovación. Los reembolsos siguen las normas de la tienda. Cuando Pro termina, puedes seguir leyendo, editando, resolviendo y exportando todo.',
       ],
       availability: [
         'Disponibilidad',
-        'Iou se ofrece tal cual. La sincronización puede interrumpirse y tu teléfono puede retrasar u omitir un aviso. En la medida en que la ley lo permita, no respondemos por avisos perdidos, deudas impagadas o pérdida de datos. Tus derechos como consumidor no se ven afectados.',
+        'IOU se ofrece tal cual. La sincronización puede interrumpirse y tu teléfono puede retrasar u omitir un aviso. En la medida en que la ley lo permita, no respondemos por avisos perdidos, deudas impagadas o pérdida de datos. Tus derechos como consumidor no se ven afectados.',
       ],
       termination: [
         'Cerrar tu cuenta',

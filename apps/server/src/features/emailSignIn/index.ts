@@ -3,6 +3,7 @@ import { Router } from 'express';
 import * as v from 'valibot';
 import { signIn } from '../../accounts/signIn';
 import type { Feature } from '../../http/feature';
+import { getClientAddress } from '../../http/getClientAddress';
 import { parseInput, readJsonBody } from '../../http/parseInput';
 import { createRateLimit } from '../../http/rateLimit';
 import type { Services } from '../../services/services';
@@ -34,7 +35,7 @@ export function createEmailSignInFeature(services: Services): Feature {
   const limitAddressDaily = createRateLimit(services.database, RATE_LIMITS.addressDaily);
 
   router.post('/auth/email/code', readJsonBody, async (request, response) => {
-    await limitClientCodes(request.ip ?? '');
+    await limitClientCodes(getClientAddress(request));
     const input = parseInput(signInCodeRequestSchema, request.body);
     await limitAddressBurst(input.email);
     await limitAddressDaily(input.email);
@@ -43,7 +44,7 @@ export function createEmailSignInFeature(services: Services): Feature {
   });
 
   router.post('/auth/email', readJsonBody, async (request, response) => {
-    await limitClientAttempts(request.ip ?? '');
+    await limitClientAttempts(getClientAddress(request));
     const { email, code, profileDefaults } = parseInput(emailSignInRequestSchema, request.body);
     await redeemCode(services, email, code);
     const identity = { provider: 'email', subject: email, email, displayName: '' } as const;

@@ -39,7 +39,7 @@ export async function writeNudge(
   const item = items.get(itemId);
   if (!item || !profile) throw new HttpError(404, 'item_not_found', 'No item has this itemId');
   if (!canNudge(item)) {
-    throw new HttpError(409, 'item_not_nudgeable', 'The item is resolved or payable');
+    throw new HttpError(409, 'item_not_nudgeable', 'The item is resolved, payable or paid in full');
   }
 
   const today = getDateInTimeZone(services.clock.getTime(), profile.timeZone);

@@ -9,7 +9,7 @@ export const httpUrlSchema = v.pipe(
   v.transform((url) => url.replace(/\/$/, '')),
 );
 
-export const integerSchema = v.pipe(
+const integerSchema = v.pipe(
   v.string(),
   v.regex(/^\d{1,9}$/, 'must be a non-negative integer'),
   v.transform(Number),

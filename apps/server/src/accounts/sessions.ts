@@ -30,7 +30,7 @@ export async function createSession(services: Services, userId: string): Promise
   });
 }
 
-export function buildSessionError(): HttpError {
+function buildSessionError(): HttpError {
   return new HttpError(401, 'invalid_session', 'The session token is missing, expired or revoked');
 }
 

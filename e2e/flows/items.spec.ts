@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
+import { swipeCard } from '../support/items';
 import { openPreview, pressControl, setOffline, signIn } from '../support/previewApp';
 
 async function addWithQuickAdd(page: Page, sentence: string) {
@@ -42,4 +43,14 @@ test('an item added offline reaches a second device when the connection returns'
   await setOffline(page, false);
 
   await expect(secondPage.getByText('Sam', { exact: true })).toBeVisible();
+});
+
+test('a swipe on a card offers Resolve', async ({ page }) => {
+  await signIn(page);
+  await addWithQuickAdd(page, 'Sam owes me 50 Friday');
+
+  await swipeCard(page, 'Waiting 0 days');
+  await pressControl(page, 'Resolve');
+
+  await expect(page.getByText('$50.00 is still open')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures';
-import { addItem, EXTREME_DRAFT } from '../support/items';
+import { addItem, EXTREME_DRAFT, swipeCard } from '../support/items';
 import {
   allowNotifications,
   openPreview,
@@ -48,11 +48,7 @@ test('Home without items, then offline', async ({ page }) => {
 test('Home with a swiped card, and the workspace switcher', async ({ page }) => {
   await signIn(page, { account: 'demo' });
   await allowNotifications(page);
-  const { y } = (await page.getByText('Camera and 35 mm lens').boundingBox())!;
-  await page.mouse.move(340, y);
-  await page.mouse.down();
-  await page.mouse.move(60, y, { steps: 12 });
-  await page.mouse.up();
+  await swipeCard(page, 'Camera and 35 mm lens');
   await captureScreen(page, 'home-swiped');
   await pressControl(page, 'Workspace: All');
   await captureScreen(page, 'home-workspace-switcher');

@@ -19,3 +19,13 @@ export async function addItem(page: Page, overrides: Partial<ItemDraft> = {}) {
   await commitMutations(page, createItem(itemId, draft, buildActionContext({ now })));
   return itemId;
 }
+
+/** Drags the card that shows `text` towards the left edge. */
+export async function swipeCard(page: Page, text: string) {
+  await page.getByText(text).hover();
+  const { y } = (await page.getByText(text).boundingBox())!;
+  await page.mouse.move(200, y);
+  await page.mouse.down();
+  await page.mouse.move(10, y, { steps: 20 });
+  await page.mouse.up();
+}

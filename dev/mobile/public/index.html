@@ -24,9 +24,9 @@
         field-sizing: content;
       }
       /* react-native-web misplaces a switch's thumb in a right-to-left layout. */
-      [dir='rtl'] div:has(> input[role='switch']) {
-        direction: ltr;
-        transform: scaleX(-1);
+      [dir='rtl'] div:has(> input[role='switch']:checked) > div:nth-child(2) {
+        inset: auto auto auto 0;
+        margin: 0 !important;
       }
       /* react-native-web ignores `thumbColor` while a switch is on. */
       div:has(> input[role='switch']) > div:nth-child(2) {

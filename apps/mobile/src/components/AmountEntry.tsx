@@ -42,7 +42,9 @@ export function AmountEntry({
       onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
     >
       <View style={[styles.row, direction === 'rtl' && styles.reversedRow]}>
-        <Text {...textProps}>{symbol}</Text>
+        <Text {...textProps} style={/\p{L}/u.test(symbol) && styles.letterSymbol}>
+          {symbol}
+        </Text>
         <View>
           {/* The invisible copy gives the input the width of its text. */}
           <Text {...textProps} aria-hidden style={styles.sizer}>
@@ -73,7 +75,8 @@ export function AmountEntry({
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs, paddingTop: SPACING.lg },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
+  letterSymbol: { marginHorizontal: 6 },
   // Urdu and Arabic write the currency symbol to the left of the digits.
   reversedRow: { flexDirection: 'row-reverse' },
   sizer: { opacity: 0, paddingEnd: CARET_WIDTH },

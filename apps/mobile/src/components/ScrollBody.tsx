@@ -21,6 +21,7 @@ export function ScrollBody({ footer, refreshControl, children }: ScrollBodyProps
     <>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + SPACING.xl}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         style={styles.scrollView}

@@ -39,7 +39,13 @@ function CardAmount({ item, balance }: { item: Item; balance: Balance | null }):
   );
 }
 
-export const ItemCard = memo(function ItemCard({ item }: { item: Item }): ReactNode {
+interface ItemCardProps {
+  item: Item;
+  /** Stops a press from opening the item. */
+  isDisabled?: boolean;
+}
+
+export const ItemCard = memo(function ItemCard({ item, isDisabled }: ItemCardProps): ReactNode {
   const language = useLanguage();
   const reminderContext = useReminderContext();
   const { today } = reminderContext;
@@ -47,14 +53,18 @@ export const ItemCard = memo(function ItemCard({ item }: { item: Item }): ReactN
   const openDetail = (): void => router.navigate(`/items/${item.id}`);
   return (
     <Card style={styles.card}>
-      <Touchable onPress={openDetail} style={[styles.wrappingRow, styles.summary]}>
+      <Touchable
+        disabled={isDisabled}
+        onPress={openDetail}
+        style={[styles.wrappingRow, styles.summary]}
+      >
         <View style={styles.identity}>
           <ItemIdentity item={item} maxLineCount={1} />
         </View>
         <CardAmount item={item} balance={getBalance(item)} />
       </Touchable>
       <View style={[styles.wrappingRow, styles.status]}>
-        <Touchable onPress={openDetail} style={styles.waitingTime}>
+        <Touchable disabled={isDisabled} onPress={openDetail} style={styles.waitingTime}>
           <Text variant="heading" color={getWaitingTimeColor(item, today)}>
             {describeWaitingTime(item, today, language)}
           </Text>

@@ -134,9 +134,7 @@ export const SwipeableCard = memo(function SwipeableCard({ item }: { item: Item 
         containerStyle={styles.container}
       >
         <DirectionView direction={direction}>
-          <View style={isSwiped && styles.inert}>
-            <ItemCard item={item} />
-          </View>
+          <ItemCard item={item} isDisabled={isSwiped} />
         </DirectionView>
       </Swipeable>
     </DirectionView>
@@ -145,7 +143,6 @@ export const SwipeableCard = memo(function SwipeableCard({ item }: { item: Item 
 
 const styles = StyleSheet.create({
   container: { borderRadius: RADII.card },
-  inert: { pointerEvents: 'none' },
   buttons: { flex: 1, flexDirection: 'row', gap: SPACING.xs },
   endButtons: { justifyContent: 'flex-end' },
   button: {

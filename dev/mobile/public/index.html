@@ -25,7 +25,7 @@
       }
       /* react-native-web misplaces a switch's thumb in a right-to-left layout. */
       [dir='rtl'] div:has(> input[role='switch']:checked) > div:nth-child(2) {
-        inset: auto auto auto 0;
+        inset: auto auto auto 0 !important;
         margin: 0 !important;
       }
       /* react-native-web ignores `thumbColor` while a switch is on. */

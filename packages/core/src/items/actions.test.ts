@@ -86,7 +86,7 @@ describe('resolution', () => {
   test('two devices that settle the same item count one payment', () => {
     const item = buildItem();
 
-    expect(applyToItem(item, [...settle(item), ...settle(item)]).payments).toHaveLength(1);
+    expect(applyToItem(item, [...settleItem(item), ...settleItem(item)]).payments).toHaveLength(1);
   });
 
   test('reopening does not reactivate the payback link', () => {

@@ -39,7 +39,7 @@ test('a request for more time reaches the owner', async ({ page, secondPage }) =
   });
   expect(await getItem(page, itemId)).toMatchObject({
     promisedDate: NEXT_WEEK,
-    events: [{ type: 'created' }, { type: 'link_more_time' }],
+    events: [{ type: 'link_more_time' }],
   });
 });
 

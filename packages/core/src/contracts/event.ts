@@ -37,7 +37,6 @@ function buildEventSchema<Type extends string, Payload extends v.ObjectEntries>(
 }
 
 export const itemEventSchema = v.variant('type', [
-  buildEventSchema('created', {}),
   buildEventSchema('nudge', { tone: v.picklist(NUDGE_TONES), locale: localeSchema }),
   buildEventSchema('payment', { paymentId: idSchema }),
   buildEventSchema('payment_voided', { paymentId: idSchema }),

@@ -61,7 +61,6 @@ export function createImportedItem(
   };
   const mutations: Mutation[] = [
     { type: 'putItem', item },
-    buildEventInsert(itemId, { type: 'created', payload: {} }, context),
     ...createPayment(itemId, importedItem, paymentDate, context),
   ];
   if (resolution) {

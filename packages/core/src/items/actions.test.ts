@@ -114,7 +114,7 @@ describe('undo', () => {
   test('leaves no entry in the timeline', () => {
     const item = buildItem();
 
-    expect(getTimelineTypes(applyAndUndo(item, settleItem(item)))).toEqual([]);
+    expect(getTimelineTypes(applyAndUndo(item, settleItem(item)))).toEqual(['created']);
   });
 
   test('allows settling again', () => {
@@ -137,7 +137,7 @@ describe('ledger', () => {
       voidPayment(paidItem, paidItem.payments[0], context),
     );
 
-    expect(getTimelineTypes(correctedItem)).toEqual(['payment_voided']);
+    expect(getTimelineTypes(correctedItem)).toEqual(['payment_voided', 'created']);
   });
 
   test('the timeline omits a voided increase', () => {
@@ -146,7 +146,7 @@ describe('ledger', () => {
 
     const mutations = voidAmountIncrease(increasedItem, increasedItem.amountIncreases[0], context);
 
-    expect(getTimelineTypes(applyToItem(increasedItem, mutations))).toEqual([]);
+    expect(getTimelineTypes(applyToItem(increasedItem, mutations))).toEqual(['created']);
   });
 });
 

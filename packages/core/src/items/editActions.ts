@@ -20,10 +20,7 @@ export function createItem(itemId: string, draft: ItemDraft, context: ActionCont
     createdAt: estimateServerTime(context),
     groupUpdatedAt: {},
   };
-  return [
-    { type: 'putItem', item },
-    buildEventInsert(itemId, { type: 'created', payload: {} }, context),
-  ];
+  return [{ type: 'putItem', item }];
 }
 
 /**

@@ -61,7 +61,6 @@ export function Timeline({ item }: { item: Item }): ReactNode {
   const { t } = useLingui();
   const entries = useMemo(() => buildTimeline(item), [item]);
   const [visibleCount, setVisibleCount] = useState(PAGE_ENTRY_COUNT);
-  if (entries.length === 0) return null;
   return (
     <RowGroup>
       {entries.slice(0, visibleCount).map((entry) => (

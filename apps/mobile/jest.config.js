@@ -25,4 +25,10 @@ function buildProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(buildProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(buildProject),
+  testTimeout: 120_000,
+  // The limit also makes Jest use a worker on a machine with two cores, where a pending timer
+  // would otherwise keep the main process alive.
+  workerIdleMemoryLimit: '2GB',
+};

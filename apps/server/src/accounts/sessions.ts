@@ -34,8 +34,7 @@ function buildSessionError(): HttpError {
   return new HttpError(401, 'invalid_session', 'The session token is missing, expired or revoked');
 }
 
-/** Returns `null` unless the bearer token is signed and unexpired. It can still be revoked. */
-export function readSessionToken({ settings, clock }: Services, request: Request): Session | null {
+function verifySessionToken({ settings, clock }: Services, request: Request): Session | null {
   const token = request.get('Authorization')?.replace(/^Bearer /, '');
   if (!token) return null;
   try {
@@ -49,6 +48,16 @@ export function readSessionToken({ settings, clock }: Services, request: Request
   } catch {
     return null;
   }
+}
+
+/** The rate limit and `requireSession` both read the token of each request. */
+const sessionsByRequest = new WeakMap<Request, Session | null>();
+
+/** Returns `null` unless the bearer token is signed and unexpired. It can still be revoked. */
+export function readSessionToken(services: Services, request: Request): Session | null {
+  if (!sessionsByRequest.has(request))
+    sessionsByRequest.set(request, verifySessionToken(services, request));
+  return sessionsByRequest.get(request) ?? null;
 }
 
 /** Responds with 401 unless the request has a valid session. Place it before the body parser. */

@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { listen } from '../../apps/server/src/http/listen';
+import { startHttpListener } from '../../apps/server/src/http/httpListener';
 import { startServerProcess } from '../../apps/server/test/startServerProcess';
 import { createTestUser } from '../../apps/server/test/testUser';
 import { startDatabaseProxy } from './support/databaseProxy';
@@ -124,7 +124,11 @@ test('finishes an active push at shutdown, with event streams open', async () =>
 });
 
 test('ends a request that outlasts the shutdown timeout', async () => {
-  const listener = await listen(() => void listener.close(), { host: '127.0.0.1', port: 0 }, 10);
+  const listener = await startHttpListener(
+    () => void listener.close(),
+    { host: '127.0.0.1', port: 0 },
+    10,
+  );
 
   await expect(fetch(`http://127.0.0.1:${listener.port}`)).rejects.toThrow();
 });

@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import express from 'express';
 import getPort from 'get-port';
-import { listen } from '../../apps/server/src/http/listen';
+import { startHttpListener } from '../../apps/server/src/http/httpListener';
 import { createLogger } from '../../apps/server/src/logger';
 import { createTestDatabase } from '../../apps/server/test/testDatabase';
 import { createDevelopmentServices } from '../../dev/server/createDevelopmentServices';
@@ -21,7 +21,7 @@ const api = await startDevelopmentServer(services, { host, port: apiPort });
 const previewApp = express()
   .use(express.static(previewDirectory))
   .use((_request, response) => response.sendFile('index.html', { root: previewDirectory }));
-const preview = await listen(previewApp, { host, port: 0 });
+const preview = await startHttpListener(previewApp, { host, port: 0 });
 
 process.send!({ apiUrl, databaseUrl, previewUrl: `http://${host}:${preview.port}` });
 await Promise.race([once(process, 'message'), once(process, 'disconnect')]);

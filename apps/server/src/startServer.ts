@@ -1,7 +1,7 @@
 import type { RequestListener } from 'node:http';
 import { createApp, type App } from './createApp';
 import { migrateDatabase } from './database/migrate';
-import { listen } from './http/listen';
+import { startHttpListener } from './http/httpListener';
 import { startWorker } from './jobs/startWorker';
 import type { Services } from './services/services';
 
@@ -25,7 +25,7 @@ export async function startServer(
   await migrateDatabase(services.database);
   const { handler, features } = createApp(services);
   const worker = await startWorker(services, features);
-  const listener = await listen(wrapHandler(handler), { host, port });
+  const listener = await startHttpListener(wrapHandler(handler), { host, port });
   return {
     port: listener.port,
     async close() {

@@ -2,7 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import express from 'express';
 import jwt from 'jsonwebtoken';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { listen } from '../http/listen';
+import { startHttpListener } from '../http/httpListener';
 import { createAppleRestAuthorization } from './appleRestAuthorization';
 
 const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
@@ -13,7 +13,7 @@ beforeEach(() => {
   reply = { status: 200, body: { refresh_token: 'refresh-token' } };
 });
 
-const apple = await listen(
+const apple = await startHttpListener(
   express().post('/auth/:operation', express.urlencoded(), (request, response) => {
     received = { path: request.path, form: request.body };
     response.status(reply.status).send(reply.body);

@@ -2,7 +2,7 @@ import { getNudgeFacts } from '@iou/core';
 import { buildItem, TODAY } from '@iou/core/test';
 import express, { type Request, type Response } from 'express';
 import { expect, onTestFinished, test } from 'vitest';
-import { listen } from '../http/listen';
+import { startHttpListener } from '../http/httpListener';
 import { createConfiguredNudgeWriter } from './configuredNudgeWriter';
 
 function buildBrief(item = {}) {
@@ -22,7 +22,7 @@ async function startMockApi(respond: (response: Response) => void = sendCompleti
     requests.push(request);
     respond(response);
   });
-  const listener = await listen(app, { host: '127.0.0.1', port: 0 });
+  const listener = await startHttpListener(app, { host: '127.0.0.1', port: 0 });
   onTestFinished(listener.close);
   const writer = createConfiguredNudgeWriter({
     LANGUAGE_MODEL_API_KEY: 'test-key',

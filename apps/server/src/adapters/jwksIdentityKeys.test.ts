@@ -1,14 +1,14 @@
 import { generateKeyPairSync } from 'node:crypto';
 import express from 'express';
 import { afterAll, expect, test } from 'vitest';
-import { listen } from '../http/listen';
+import { startHttpListener } from '../http/httpListener';
 import { createJwksIdentityKeys } from './jwksIdentityKeys';
 
 const { publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 const KEY = { ...publicKey.export({ format: 'jwk' }), kid: 'key-1', alg: 'RS256', use: 'sig' };
 
 let requestCount = 0;
-const provider = await listen(
+const provider = await startHttpListener(
   express()
     .get('/apple', (_request, response) => {
       requestCount += 1;

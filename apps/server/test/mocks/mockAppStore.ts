@@ -10,7 +10,7 @@ import { STORE_PRODUCT_IDS } from '@iou/core';
 import express from 'express';
 import jwt from 'jsonwebtoken';
 import { afterAll } from 'vitest';
-import { listen } from '../../src/http/listen';
+import { startHttpListener } from '../../src/http/httpListener';
 import { createAppStoreSigner, generateKeyPair } from './appStoreSigner';
 
 const BUNDLE_ID = 'com.example.iou';
@@ -47,7 +47,7 @@ export async function startMockAppStore() {
     const latest = { originalTransactionId: id, status, signedTransactionInfo, signedRenewalInfo };
     return response.json({ data: [{ lastTransactions: [latest] }] });
   });
-  const listener = await listen(app, { host: '127.0.0.1', port: 0 });
+  const listener = await startHttpListener(app, { host: '127.0.0.1', port: 0 });
   afterAll(listener.close);
 
   const url = `http://127.0.0.1:${listener.port}`;

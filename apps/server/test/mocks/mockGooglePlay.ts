@@ -4,7 +4,7 @@ import { DAY_MS, STORE_PRODUCT_IDS, type Product } from '@iou/core';
 import express from 'express';
 import { afterAll } from 'vitest';
 import { createGooglePlayBilling } from '../../src/adapters/googlePlayBilling';
-import { listen } from '../../src/http/listen';
+import { startHttpListener } from '../../src/http/httpListener';
 
 const PACKAGE_NAME = 'com.example.iou';
 const PURCHASES_PATH = `/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases`;
@@ -43,7 +43,7 @@ export async function startMockGooglePlay() {
       response.sendStatus(204);
     },
   );
-  const listener = await listen(app, { host: '127.0.0.1', port: 0 });
+  const listener = await startHttpListener(app, { host: '127.0.0.1', port: 0 });
   afterAll(listener.close);
 
   const client = new auth.OAuth2();

@@ -5,7 +5,7 @@ import { startTestServer } from '../../../test/testServer';
 import { createTestUser, type TestUser } from '../../../test/testUser';
 import { getSession, requireSession } from '../../accounts/sessions';
 import { handleErrors } from '../../http/handleErrors';
-import { listen } from '../../http/listen';
+import { startHttpListener } from '../../http/httpListener';
 import { createEventStreams } from './eventStreams';
 
 const server = await startTestServer();
@@ -19,7 +19,7 @@ async function startStreamServer() {
       streams.open(getSession(response), response),
     )
     .use(handleErrors(services.logger));
-  const listener = await listen(handler, { host: '127.0.0.1', port: 0 });
+  const listener = await startHttpListener(handler, { host: '127.0.0.1', port: 0 });
   onTestFinished(async () => void (await Promise.all([listener.close(), streams.close()])));
 
   function openStream({ sessionToken }: TestUser) {

@@ -35,7 +35,7 @@ export function createEventStreams(services: Services, options = DEFAULT_OPTIONS
   const streamsByUserId = new Map<string, Set<EventStream>>();
   let isClosed = false;
 
-  function deliver(notification: UserNotification): void {
+  function deliverNotification(notification: UserNotification): void {
     for (const stream of streamsByUserId.get(notification.userId) ?? []) {
       if (notification.type === 'changed') {
         sendMessage(stream, notification.message);
@@ -87,7 +87,7 @@ export function createEventStreams(services: Services, options = DEFAULT_OPTIONS
   }
 
   const listener = createNotificationListener(services, {
-    onNotification: deliver,
+    onNotification: deliverNotification,
     onDisconnect: endAllStreams,
   });
   const heartbeatTimer = setInterval(() => {

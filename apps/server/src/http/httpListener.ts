@@ -13,7 +13,7 @@ export interface HttpListener {
   close: () => Promise<void>;
 }
 
-export async function listen(
+export async function startHttpListener(
   handler: RequestListener,
   address: { host: string; port: number },
   shutdownTimeoutMs = SHUTDOWN_TIMEOUT_MS,

@@ -2,7 +2,7 @@ import {
   formatAmountInput,
   MAX_LENGTHS,
   parseAmount,
-  removeUnstorableCharacters,
+  cleanInputText,
   type AmountError,
   type CurrencyCode,
   type LedgerInput,
@@ -68,7 +68,7 @@ export function LedgerEntryForm({
   async function submitEntry(): Promise<void> {
     if (amountMinorUnits === null || isSubmitted) return;
     setIsSubmitted(true);
-    const cleanNote = removeUnstorableCharacters(note).trim() || null;
+    const cleanNote = cleanInputText(note) || null;
     const isSaved = await onSubmit({ amountMinorUnits, currency, date, note: cleanNote });
     setIsSubmitted(isSaved);
     if (!isSaved) return;

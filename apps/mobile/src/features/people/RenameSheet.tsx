@@ -3,7 +3,7 @@ import {
   findPerson,
   getPersonKey,
   MAX_LENGTHS,
-  removeUnstorableCharacters,
+  cleanInputText,
   setPersonName,
   type Person,
 } from '@iou/core';
@@ -35,7 +35,7 @@ export function RenameSheet({ person, onDismiss }: RenameSheetProps): ReactNode 
   const commitInChunks = useChunkedCommit();
   const nameSchema = z
     .string()
-    .transform((name) => removeUnstorableCharacters(name).trim())
+    .transform(cleanInputText)
     .refine((name) => getPersonKey(name) !== '', t`Enter a name.`);
   const form = useForm({
     resolver: standardSchemaResolver(z.object({ name: nameSchema })),

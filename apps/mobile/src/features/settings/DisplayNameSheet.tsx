@@ -1,4 +1,4 @@
-import { MAX_LENGTHS, removeUnstorableCharacters } from '@iou/core';
+import { MAX_LENGTHS, cleanInputText } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { z } from 'zod/v3';
@@ -6,7 +6,7 @@ import { NameSheet } from '../../components/NameSheet';
 import { useProfile } from '../../state/useLocalState';
 import { useUpdateProfile } from './useUpdateProfile';
 
-const displayNameSchema = z.string().transform((text) => removeUnstorableCharacters(text).trim());
+const displayNameSchema = z.string().transform(cleanInputText);
 
 export function DisplayNameSheet(): ReactNode {
   const { t } = useLingui();

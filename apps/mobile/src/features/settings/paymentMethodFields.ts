@@ -1,6 +1,6 @@
 import {
   parsePaymentIdentifier,
-  removeUnstorableCharacters,
+  cleanInputText,
   type PaymentIdentifierType,
   type PaymentMethods,
 } from '@iou/core';
@@ -77,6 +77,6 @@ export function buildFormSchema(
     upi: buildIdentifierSchema('upi'),
     venmo: buildIdentifierSchema('venmo'),
     cashApp: buildIdentifierSchema('cashApp'),
-    bankDetails: z.string().transform((text) => removeUnstorableCharacters(text).trim() || null),
+    bankDetails: z.string().transform((text) => cleanInputText(text) || null),
   });
 }

@@ -1,4 +1,4 @@
-import { MAX_LENGTHS, normalizeText, removeUnstorableCharacters, type Workspace } from '@iou/core';
+import { MAX_LENGTHS, normalizeText, cleanInputText, type Workspace } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { z } from 'zod/v3';
@@ -22,7 +22,7 @@ export function WorkspaceNameSheet({
     .map(({ label }) => normalizeText(label));
   const schema = z
     .string()
-    .transform((text) => removeUnstorableCharacters(text).trim())
+    .transform(cleanInputText)
     .refine((name) => name !== '', t`Give the workspace a name.`)
     .refine(
       (name) => !otherNames.includes(normalizeText(name)),

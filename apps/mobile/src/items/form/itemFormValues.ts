@@ -7,7 +7,7 @@ import {
   ITEM_KINDS,
   MAX_LENGTHS,
   parseAmount,
-  removeUnstorableCharacters,
+  cleanInputText,
   type CalendarDate,
   type CurrencyCode,
   type ItemDraft,
@@ -92,22 +92,18 @@ export function toFormValues(
   };
 }
 
-function cleanText(text: string): string {
-  return removeUnstorableCharacters(text).trim();
-}
-
 /** An empty title becomes the kind's name. */
 export function toItemDraft(values: ItemFormValues, { locale, languageTag }: Language): ItemDraft {
   const { amountText, currency, ...fields } = values;
   const amountMinorUnits = parseAmount(amountText, { currency, locale: languageTag });
   return {
     ...fields,
-    title: cleanText(values.title) || getKindName(values.kind, locale),
-    personName: cleanText(values.personName),
-    contact: cleanText(values.contact) || null,
+    title: cleanInputText(values.title) || getKindName(values.kind, locale),
+    personName: cleanInputText(values.personName),
+    contact: cleanInputText(values.contact) || null,
     amountMinorUnits,
     currency: amountMinorUnits === null ? null : currency,
-    itemDescription: cleanText(values.itemDescription) || null,
-    notes: cleanText(values.notes) || null,
+    itemDescription: cleanInputText(values.itemDescription) || null,
+    notes: cleanInputText(values.notes) || null,
   };
 }

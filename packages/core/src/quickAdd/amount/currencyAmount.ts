@@ -5,7 +5,7 @@ import {
   hasAnyTag,
   hasTag,
   isCurrency,
-  isFreeNumber,
+  isUnconsumedNumber,
   isNounLike,
   isUnknownWord,
   type Token,
@@ -32,15 +32,15 @@ function isPrefixCurrency(token: Token | undefined): boolean {
 /** "20 pound dumbbells" and "5 pounds of flour" are weights. */
 function isWeight(tokens: readonly Token[], unitIndex: number): boolean {
   const nextToken = tokens[unitIndex + 1];
-  const isBeforeThing = hasTag(nextToken, 'object') || nextToken?.key === 'of';
+  const precedesNoun = hasTag(nextToken, 'object') || nextToken?.key === 'of';
   const isAttribute = isUnknownWord(nextToken) && hasTag(tokens[unitIndex - 2], 'determiner');
-  return hasTag(tokens[unitIndex], 'measure') && (isBeforeThing || isAttribute);
+  return hasTag(tokens[unitIndex], 'measure') && (precedesNoun || isAttribute);
 }
 
 function isSuffixCurrency(tokens: readonly Token[], index: number): boolean {
   const [previousToken, token, nextToken] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (token?.field !== null || !isCurrency(token) || isWeight(tokens, index)) return false;
-  if (!isFreeNumber(nextToken) || areAttached(previousToken, token)) return true;
+  if (!isUnconsumedNumber(nextToken) || areAttached(previousToken, token)) return true;
   // In "iPhone 13 $500" the sign belongs to the second number.
   return !hasAnyTag(tokens[index - 2], ['identifier', 'model']) && !areAttached(token, nextToken);
 }
@@ -52,7 +52,9 @@ function readSubunits(
   isUnitOptional: boolean,
 ): { subunitCount: number; end: number } | null {
   const index = hasAnyTag(tokens[start], ['and', 'beforeSubunit']) ? start + 1 : start;
-  const subunitCount = isFreeNumber(tokens[index]) ? getValue(tokens[index], 'number') : undefined;
+  const subunitCount = isUnconsumedNumber(tokens[index])
+    ? getValue(tokens[index], 'number')
+    : undefined;
   if (subunitCount === undefined || !Number.isInteger(subunitCount)) return null;
 
   const nextToken = tokens[index + 1];
@@ -97,10 +99,10 @@ export function readCurrencyAmount(tokens: readonly Token[], index: number): Amo
   if (!currencyToken) return null;
 
   const match = { numberToken: tokens[index], currencyToken, start, end };
-  // "$20 and half the pizza" names a second thing.
-  const isPortionOfThing =
+  // "$20 and half the pizza" names a second object.
+  const isPortionOfNoun =
     isNounLike(tokens[end + 2]) || hasAnyTag(tokens[end + 2], ['article', 'one', 'operator']);
-  const portion = isPortionOfThing ? undefined : getAddedPortion(tokens, end);
+  const portion = isPortionOfNoun ? undefined : getAddedPortion(tokens, end);
   if (portion !== undefined) return { ...match, portion, end: end + 2 };
   return { ...match, ...readSubunits(tokens, end, end > index + 1) };
 }

@@ -7,7 +7,7 @@ import {
   type Money,
 } from '../../money';
 import type { QuickAddContext } from '../quickAddContext';
-import { consumeTokens, getValue, hasTag, isFreeNumber, type Token } from '../tokens/token';
+import { consumeTokens, getValue, hasTag, isUnconsumedNumber, type Token } from '../tokens/token';
 import { findTopic, isBareAmount } from './bareNumber';
 import { readCurrencyAmount, type AmountMatch } from './currencyAmount';
 import { selectAmount } from './selectAmount';
@@ -17,7 +17,7 @@ function isArticleBeforeWord(tokens: readonly Token[], index: number): boolean {
   return (
     hasTag(tokens[index], 'one') &&
     tokens[index + 1]?.type === 'word' &&
-    !isFreeNumber(tokens[index + 2])
+    !isUnconsumedNumber(tokens[index + 2])
   );
 }
 
@@ -25,7 +25,7 @@ function findAmountMatches(tokens: readonly Token[]): AmountMatch[] {
   const topic = findTopic(tokens);
   const matches: AmountMatch[] = [];
   for (let index = 0; index < tokens.length; index++) {
-    const isNumber = isFreeNumber(tokens[index]);
+    const isNumber = isUnconsumedNumber(tokens[index]);
     if (!isNumber && !isArticleBeforeWord(tokens, index)) continue;
 
     const currencyMatch = readCurrencyAmount(tokens, index);

@@ -3,7 +3,7 @@ import {
   hasAnyTag,
   hasTag,
   hasValue,
-  isFreeNumber,
+  isUnconsumedNumber,
   isUnknownWord,
   type Token,
 } from '../tokens/token';
@@ -28,7 +28,7 @@ function isRightOperand(tokens: readonly Token[], { start }: AmountMatch): boole
   if (!hasTag(tokens[operatorIndex], 'operator')) return false;
   const operand = tokens[operatorIndex - 1];
   return (
-    isFreeNumber(operand) ||
+    isUnconsumedNumber(operand) ||
     hasValue(operand, 'portion') ||
     operand?.type === 'digitGroups' ||
     operand?.key === '%'
@@ -36,7 +36,7 @@ function isRightOperand(tokens: readonly Token[], { start }: AmountMatch): boole
 }
 
 function isNumberWord(token: Token | undefined): boolean {
-  return isFreeNumber(token) && token?.type === 'word' && !/\d/.test(token.text);
+  return isUnconsumedNumber(token) && token?.type === 'word' && !/\d/.test(token.text);
 }
 
 /** "twelve fifty" is either 12.50 or 1,250. */

@@ -80,7 +80,7 @@ export function findDateExpressions(
     const match = patternMatch && resolveWeekdayNumber(tokens, patternMatch, referenceDate);
     if (!match || isPersonName(tokens, match)) continue;
     if (isAmountBeforeDate(tokens, match, region)) continue;
-    // "Saturday's plans" describes a thing.
+    // "Saturday's plans" modifies a noun.
     if (tokens[match.end]?.key === "'s" && hasValue(tokens[match.end - 1], 'weekday')) continue;
 
     const previousExpression = expressions.at(-1);

@@ -34,17 +34,17 @@ import {
 export type DatePattern = readonly DateSymbol[];
 
 function combinePatterns(
-  firsts: readonly DatePattern[],
-  seconds: readonly DatePattern[],
+  heads: readonly DatePattern[],
+  tails: readonly DatePattern[],
 ): DatePattern[] {
-  return firsts.flatMap((first) => seconds.map((second) => [...first, ...second]));
+  return heads.flatMap((head) => tails.map((tail) => [...head, ...tail]));
 }
 
 function combineInBothOrders(
-  firsts: readonly DatePattern[],
-  seconds: readonly DatePattern[],
+  heads: readonly DatePattern[],
+  tails: readonly DatePattern[],
 ): DatePattern[] {
-  return [...combinePatterns(firsts, seconds), ...combinePatterns(seconds, firsts)];
+  return [...combinePatterns(heads, tails), ...combinePatterns(tails, heads)];
 }
 
 /** Adds a copy of each pattern with `prefix` in front. */
@@ -88,7 +88,7 @@ const NTH_WEEKDAYS = allowPrefix(matchBeforeDay, [
 /** What follows "end of" or "the last Friday of". */
 const PERIODS = [[matchMonth], [matchMonth, matchYear], [matchUnit], ...SHIFTED_UNITS];
 /** "3 days", "أسبوعين" */
-const LENGTHS = [[matchCount, matchUnit], [matchDuration]];
+const DURATIONS = [[matchCount, matchUnit], [matchDuration]];
 
 /** The patterns hold for every language, because each has both word orders. */
 export const DATE_PATTERNS: readonly DatePattern[] = [
@@ -107,12 +107,12 @@ export const DATE_PATTERNS: readonly DatePattern[] = [
   [matchUnitEnd],
 ];
 export const FUTURE_DURATION_PATTERNS = [
-  ...combinePatterns([[matchBeforeDuration]], LENGTHS),
-  ...combinePatterns(LENGTHS, [[matchAfterDuration]]),
+  ...combinePatterns([[matchBeforeDuration]], DURATIONS),
+  ...combinePatterns(DURATIONS, [[matchAfterDuration]]),
   [matchBeforeDuration, matchCount, matchUnit, matchAfterDuration],
   [matchCountRange, matchUnit],
 ];
 export const PAST_DURATION_PATTERNS = [
-  ...combinePatterns([[matchAgoBefore]], LENGTHS),
-  ...combinePatterns(LENGTHS, [[matchAgoAfter]]),
+  ...combinePatterns([[matchAgoBefore]], DURATIONS),
+  ...combinePatterns(DURATIONS, [[matchAgoAfter]]),
 ];

@@ -57,7 +57,7 @@ export const matchBareDay: DateSymbol = (tokens, index) => {
   return isAdjective || isCount || hasTag(token, 'noun') ? null : matchDay(tokens, index);
 };
 
-/** "the twelfth" is a day without a preposition, but "the second" can be any thing. */
+/** "the twelfth" is a day without a preposition, but "the second" can be a pronoun. */
 export const matchStandaloneDay: DateSymbol = (tokens, index) => {
   const isLateOrdinal = (getValue(tokens[index], 'ordinal') ?? 0) > MAX_OCCURRENCE;
   return isLateOrdinal && hasTag(tokens[index - 1], 'article') ? matchBareDay(tokens, index) : null;

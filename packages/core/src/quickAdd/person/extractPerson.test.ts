@@ -48,6 +48,6 @@ test('prefers a common given name to an unlisted lower-case noun', () => {
   expect(parseNote('pickleball 25 jenna').personName).toBe('jenna');
 });
 
-test('reads the recipient of an unlisted lower-case thing as the person', () => {
+test('reads the recipient of an unlisted lower-case object as the person', () => {
   expect(parseNote('lent theremin to zeke').personName).toBe('zeke');
 });

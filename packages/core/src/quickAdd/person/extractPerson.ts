@@ -52,10 +52,10 @@ function isRoleBeforeName(tokens: readonly Token[], { end }: TokenRange): boolea
 /** The "Dining" of "Dining table delivery", which only its position capitalises. */
 function isLeadingAdjective(tokens: readonly Token[], { start, end }: TokenRange): boolean {
   if (start > 0 || end > 1 || isListedName(tokens[start])) return false;
-  const isBeforeThing =
+  const precedesNoun =
     hasAnyTag(tokens[end], ['object', 'noun']) &&
     !hasAnyTag(tokens[end], ['delivery', 'approval', 'refund']);
-  return isBeforeThing && containsAnyTag(tokens, ['delivery', 'transit', 'approval']);
+  return precedesNoun && containsAnyTag(tokens, ['delivery', 'transit', 'approval']);
 }
 
 function findBestRange({ text, tokens }: Sentence): TokenRange | null {

@@ -14,9 +14,8 @@ export function findNextCue(tokens: readonly Token[], index: number): Token | un
 function findNameStart(tokens: readonly Token[], run: TokenRange, isMarkedAtEnd: boolean): number {
   const previousToken = tokens[run.start - 1];
   const isQuantity = previousToken?.type === 'digits' && previousToken.field === null;
-  const startsWithThing = isQuantity || hasTag(previousToken, 'determiner');
-  if (hasTag(previousToken, 'beforePerson') || (isMarkedAtEnd && !startsWithThing))
-    return run.start;
+  const startsWithNoun = isQuantity || hasTag(previousToken, 'determiner');
+  if (hasTag(previousToken, 'beforePerson') || (isMarkedAtEnd && !startsWithNoun)) return run.start;
 
   const listedOffset = tokens.slice(run.start, run.end).findIndex(isListedName);
   if (listedOffset === -1) return isMarkedAtEnd ? run.end - 1 : run.start;
@@ -32,7 +31,7 @@ function findListedNameEnd(tokens: readonly Token[], start: number, maxEnd: numb
   return maxEnd;
 }
 
-/** Without capitals, a run of unlisted words can hold a thing as well: "meri guitar ravi ke paas". */
+/** Without capitals, a run of unlisted words can include a common noun: "meri guitar ravi ke paas". */
 function narrowUncapitalizedRun(tokens: readonly Token[], run: TokenRange): TokenRange {
   const isMarkedAtEnd = hasAnyTag(findNextCue(tokens, run.end), [
     'afterPerson',

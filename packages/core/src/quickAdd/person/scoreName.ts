@@ -2,7 +2,7 @@ import {
   hasAnyTag,
   hasTag,
   isCapitalized,
-  isFreeNumber,
+  isUnconsumedNumber,
   type Token,
   type TokenRange,
 } from '../tokens/token';
@@ -16,14 +16,14 @@ const SCORES = {
   givenName: 3,
   listedName: 2,
   capitalized: 2,
-  ownerOfAwaitedThing: 2,
+  possessorOfAwaitedNoun: 2,
   weakCue: 1,
   sentenceStart: 1,
   ambiguousName: -1,
   afterArticle: -1,
-  thing: -3,
+  commonNoun: -3,
 };
-const AWAITED_THING_TAGS: Tag[] = ['approval', 'reply', 'refund', 'money', 'delivery'];
+const AWAITED_NOUN_TAGS: Tag[] = ['approval', 'reply', 'refund', 'money', 'delivery'];
 
 function scoreForm(nameTokens: readonly Token[], isFirst: boolean, hasCase: boolean): number {
   const [firstToken] = nameTokens;
@@ -46,7 +46,7 @@ export function findPhraseStart(tokens: readonly Token[], nameStart: number): nu
 }
 
 /** The "snowboard" of "lent snowboard to eli" and the "waffle" of "lent waffle iron to carla". */
-function isLentThing(tokens: readonly Token[], { start, end }: TokenRange): boolean {
+function isDirectObject(tokens: readonly Token[], { start, end }: TokenRange): boolean {
   const isCommonNoun =
     !isCapitalized(tokens[start]) &&
     !isListedName(tokens[start]) &&
@@ -59,13 +59,13 @@ function isLentThing(tokens: readonly Token[], { start, end }: TokenRange): bool
 
 function scorePreviousToken(tokens: readonly Token[], { start, end }: TokenRange): number {
   const token = tokens[start - 1];
-  if (isLentThing(tokens, { start, end })) return SCORES.thing;
+  if (isDirectObject(tokens, { start, end })) return SCORES.commonNoun;
   if (hasTag(token, 'beforePerson')) return SCORES.cue;
   if (hasTag(token, 'maybeBeforePerson')) return SCORES.weakCue;
   // "my Costco order"
-  const isAwaitedThingNext =
-    hasTag(tokens[end], 'transit') || hasAnyTag(tokens[end], AWAITED_THING_TAGS);
-  if (hasTag(tokens[start], 'refundable') && isAwaitedThingNext) return 0;
+  const precedesAwaitedNoun =
+    hasTag(tokens[end], 'transit') || hasAnyTag(tokens[end], AWAITED_NOUN_TAGS);
+  if (hasTag(tokens[start], 'refundable') && precedesAwaitedNoun) return 0;
   // "los Pérez" and "the IRS" are names, but "my Kindle" is not.
   const isProperNoun = isCapitalized(tokens[start]) && !hasTag(tokens[end], 'maybeAfterPerson');
   if (hasAnyTag(token, ['article', 'beforeReason']) && isProperNoun) return SCORES.afterArticle;
@@ -74,9 +74,9 @@ function scorePreviousToken(tokens: readonly Token[], { start, end }: TokenRange
   if (followsObject && hasAnyTag(findNextCue(tokens, end), ['past', 'future']))
     return SCORES.weakCue;
 
-  // In "iPhone 12 danish ke paas" the number belongs to the thing before it.
-  const isQuantity = isFreeNumber(token) && !hasTag(tokens[end], 'possession');
-  return isQuantity || hasAnyTag(token, ['determiner', 'model']) ? SCORES.thing : 0;
+  // In "iPhone 12 danish ke paas" the number belongs to the noun before it.
+  const isQuantity = isUnconsumedNumber(token) && !hasTag(tokens[end], 'possession');
+  return isQuantity || hasAnyTag(token, ['determiner', 'model']) ? SCORES.commonNoun : 0;
 }
 
 function scoreNextTokens(tokens: readonly Token[], { start, end }: TokenRange): number {
@@ -84,10 +84,10 @@ function scoreNextTokens(tokens: readonly Token[], { start, end }: TokenRange): 
   if (hasTag(cue, 'afterPerson')) return SCORES.cue;
 
   // In "Sam's reply" and "सोफ़े की डिलीवरी", the word after the genitive decides.
-  const ownedToken = hasTag(cue, 'maybeAfterPerson') ? tokens[end + 1] : undefined;
-  const isTopic = hasTag(cue, 'afterTopic') || hasTag(ownedToken, 'afterTopic');
-  if (isTopic && !isListedName(tokens[start])) return SCORES.thing;
-  if (hasAnyTag(ownedToken, AWAITED_THING_TAGS)) return SCORES.ownerOfAwaitedThing;
+  const possessedToken = hasTag(cue, 'maybeAfterPerson') ? tokens[end + 1] : undefined;
+  const isTopic = hasTag(cue, 'afterTopic') || hasTag(possessedToken, 'afterTopic');
+  if (isTopic && !isListedName(tokens[start])) return SCORES.commonNoun;
+  if (hasAnyTag(possessedToken, AWAITED_NOUN_TAGS)) return SCORES.possessorOfAwaitedNoun;
 
   const isLabel = cue?.field === 'amount' || cue?.key === ':' || cue?.key === '-';
   return isLabel || hasTag(cue, 'maybeAfterPerson') ? SCORES.weakCue : 0;

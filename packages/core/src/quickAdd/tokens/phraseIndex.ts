@@ -3,7 +3,7 @@ import type { Token } from './token';
 /** Maps phrases, as space-separated token keys, to entries. */
 export interface PhraseIndex<Entry> {
   entries: Map<string, Entry>;
-  /** Every proper prefix of a phrase, so that a lookup stops at the first dead end. */
+  /** Every proper prefix of a phrase, so that a lookup stops when no phrase can match. */
   prefixes: Set<string>;
 }
 

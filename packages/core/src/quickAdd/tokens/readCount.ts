@@ -35,7 +35,7 @@ function isDivisible(tokens: readonly Token[], index: number): boolean {
   return hasValue(token, 'scale') || hasValue(token, 'unit') || isCurrencyName;
 }
 
-/** Whether the number at `index` counts days or things, and so does not continue an amount. */
+/** Whether the number at `index` counts days or objects, and so does not continue an amount. */
 export function isSeparateNumber(tokens: readonly Token[], index: number): boolean {
   const nextToken = tokens[index + 1];
   const isDayLabel = hasValue(tokens[index + 2], 'weekday');

@@ -74,7 +74,7 @@ export function isPluralWord(token: Token | undefined): boolean {
 }
 
 /** A number that no field has consumed. */
-export function isFreeNumber(token: Token | undefined): boolean {
+export function isUnconsumedNumber(token: Token | undefined): boolean {
   return token?.field === null && (token.type === 'digits' || hasValue(token, 'number'));
 }
 

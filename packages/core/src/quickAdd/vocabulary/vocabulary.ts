@@ -50,7 +50,7 @@ type KindTag =
   | 'loan' // lending, returning: an item unless money is named
   | 'refundable' // a company or a deposit: money that comes back from it is a refund
   | 'possession' // "has": an item unless another kind is named
-  | 'handover' // "will give": an item if the thing has an owner
+  | 'handover' // "will give": an item if the object has a possessor
   | 'transit' // "arrives": a delivery unless another kind is named
   | 'task'; // "will fix": a promise unless another kind is named
 
@@ -74,10 +74,10 @@ type PersonTag =
   | 'maybeBeforePerson'
   | 'maybeAfterPerson'
   | 'beforeRecipient' // lent it "to" Sam
-  | 'determiner' // the next word is a thing
-  | 'afterTopic' // the previous word is a thing: "के लिए"
+  | 'determiner' // the next word is a common noun
+  | 'afterTopic' // the previous word is a common noun: "के लिए"
   | 'article'
-  | 'beforeReason' // "for": the next words are a thing or a beneficiary
+  | 'beforeReason' // "for": the next words are a common noun or a beneficiary
   | 'possessive'
   | 'name'
   | 'alsoName' // a term that can be a name, such as "April"
@@ -87,7 +87,7 @@ type PersonTag =
   | 'nameParticle'; // María "del" Carmen
 
 type WordTag =
-  | 'object' // a thing that can be lent or counted
+  | 'object' // a noun for what can be lent or counted
   | 'noun' // any other content word: kept in the title, never a name
   | 'connector' // kept in the title only between content words
   | 'adverb'; // transparent between a person and a cue

@@ -32,9 +32,9 @@ export function parseQuickAdd(text: string, context: QuickAddContext): ParsedQui
   const { sentence, sender } = readSentence(cleanText, context);
 
   const dates = extractDates(sentence, context);
-  const money = extractAmount(sentence.tokens, context);
+  const { money, hasAnyAmount } = extractAmount(sentence.tokens, context);
   const person = sender === null ? extractPerson(sentence) : null;
-  const kind = classifyKind(sentence.tokens, money !== null);
+  const kind = classifyKind(sentence.tokens, hasAnyAmount);
   const chatDirection = containsTag(sentence.tokens, 'demand') ? 'payable' : 'receivable';
   const personName = sender ?? person?.name ?? null;
 

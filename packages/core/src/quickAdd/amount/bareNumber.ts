@@ -21,7 +21,7 @@ type Topic = 'money' | 'loan' | 'nonMonetary' | 'unknown';
 
 const MONEY_TAGS: Tag[] = ['debt', 'money', 'refund'];
 /** Up to this value, a number before any noun counts that noun: "lent Sam 3 spanners". */
-const MAX_IMPLICIT_QUANTITY = 12;
+export const MAX_IMPLICIT_QUANTITY = 12;
 /** A longer run of digits without grouping is a phone, order or account number. */
 const MAX_UNGROUPED_DIGIT_COUNT = 8;
 const MAX_PRODUCT_NAME_LENGTH = 3;

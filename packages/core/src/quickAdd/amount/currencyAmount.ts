@@ -60,8 +60,10 @@ function readSubunits(
   const nextToken = tokens[index + 1];
   if (hasTag(nextToken, 'subunit')) return { subunitCount, end: index + 2 };
   const hasTwoDigits = subunitCount >= 10 && subunitCount < 100;
-  const hasOtherUnit = isNounLike(nextToken) || isCurrency(nextToken);
-  return isUnitOptional && hasTwoDigits && !hasOtherUnit ? { subunitCount, end: index + 1 } : null;
+  // "15 dollars and 20 for gas" has a second amount.
+  const isOtherNumber =
+    hasTag(tokens[start], 'and') || isNounLike(nextToken) || isCurrency(nextToken);
+  return isUnitOptional && hasTwoDigits && !isOtherNumber ? { subunitCount, end: index + 1 } : null;
 }
 
 /** Of the two in "$20 CAD", the code names fewer currencies. */

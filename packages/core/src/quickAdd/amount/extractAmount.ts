@@ -64,15 +64,21 @@ function toMinorUnits(
   return Math.round(wholeMinorUnits + portion * minorUnitsPerUnit + subunitCount);
 }
 
-/** Consumes the amount owed, or returns `null` if the text states none that is valid. */
-export function extractAmount(tokens: readonly Token[], context: QuickAddContext): Money | null {
-  const match = selectAmount(tokens, findAmountMatches(tokens));
-  if (!match) return null;
-
+function toMoney(match: AmountMatch, context: QuickAddContext): Money | null {
   const currency = resolveCurrency(match.currencyToken, context);
   const amountMinorUnits = toMinorUnits(match, currency, context.locale);
   if (!amountMinorUnits || amountMinorUnits > MAX_AMOUNT_MINOR_UNITS) return null;
-
-  consumeTokens(tokens, match, 'amount');
   return { amountMinorUnits, currency };
+}
+
+/** Consumes the amount owed. `money` is `null` unless one valid amount is the whole debt. */
+export function extractAmount(
+  tokens: readonly Token[],
+  context: QuickAddContext,
+): { money: Money | null; hasAnyAmount: boolean } {
+  const matches = findAmountMatches(tokens);
+  const match = selectAmount(tokens, matches);
+  const money = match && toMoney(match, context);
+  if (match && money) consumeTokens(tokens, match, 'amount');
+  return { money, hasAnyAmount: matches.length > 0 };
 }

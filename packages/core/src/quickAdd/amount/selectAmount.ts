@@ -8,6 +8,7 @@ import {
   type Token,
 } from '../tokens/token';
 import type { AmountMatch } from './currencyAmount';
+import { isCompleteAmount, isRemainder, isStatedDebt } from './isCompleteAmount';
 
 /** Each kind of evidence outranks all the weaker ones together. */
 const SCORES = { remainder: 8, statedDebt: 4, currency: 2, moneyWord: 1 };
@@ -22,8 +23,9 @@ function isLeftOperand(
   return hasTag(tokens[end], 'operator') && nextMatch?.start === operandIndex;
 }
 
-/** The last number of "10% of 500", "half of the 80" and "3 x 15". */
+/** The last number of "10% of 500", "half of the 80", "3 x 15" and "2-3 thousand". */
 function isRightOperand(tokens: readonly Token[], { start }: AmountMatch): boolean {
+  if (tokens[start - 1]?.type === 'digitGroups' && hasValue(tokens[start], 'scale')) return true;
   const operatorIndex = hasTag(tokens[start - 1], 'operator') ? start - 1 : start - 2;
   if (!hasTag(tokens[operatorIndex], 'operator')) return false;
   const operand = tokens[operatorIndex - 1];
@@ -55,28 +57,20 @@ function hasUnlistedCount(tokens: readonly Token[], { start }: AmountMatch): boo
   );
 }
 
-function isRemainder(tokens: readonly Token[], { start, end }: AmountMatch): boolean {
-  return hasTag(tokens[start - 1], 'remainder') || hasTag(tokens[end], 'remainder');
-}
-
-/** The "40" of "Sam owed 100, paid 40", but not of "Sam owes 20, I paid 40". */
-function isRepayment(tokens: readonly Token[], { start }: AmountMatch): boolean {
-  return hasTag(tokens[start - 1], 'repayment') && !hasTag(tokens[start - 2], 'self');
-}
-
-/** "owes me" states the debt, whereas "paid" and "will pay me" can be about another amount. */
-function isDebtStatement(token: Token | undefined): boolean {
-  const isDirected = hasAnyTag(token, ['payable', 'receivable']);
-  return hasTag(token, 'debt') && isDirected && !hasAnyTag(token, ['past', 'future']);
+/** The price of "3 tickets at 25" and "600, paying 100 a month", but not of "they owe 20 each". */
+function isUnitPrice(tokens: readonly Token[], { start, end }: AmountMatch): boolean {
+  const isPerPeriod = hasTag(tokens[end], 'one') && hasValue(tokens[end + 1], 'unit');
+  const isRate =
+    isPerPeriod || hasTag(tokens[start - 1], 'beforeRate') || hasTag(tokens[end], 'afterRate');
+  return isRate && [...tokens.slice(0, start), ...tokens.slice(end)].some(isUnconsumedNumber);
 }
 
 function scoreMatch(tokens: readonly Token[], match: AmountMatch): number {
-  const cue = tokens[match.start - 1];
   let score = 0;
   if (isRemainder(tokens, match)) score += SCORES.remainder;
-  if (isDebtStatement(cue)) score += SCORES.statedDebt;
+  if (isStatedDebt(tokens, match)) score += SCORES.statedDebt;
   if (match.currencyToken) score += SCORES.currency;
-  if (hasAnyTag(cue, ['debt', 'money', 'refund'])) score += SCORES.moneyWord;
+  if (hasAnyTag(tokens[match.start - 1], ['debt', 'money', 'refund'])) score += SCORES.moneyWord;
   return score;
 }
 
@@ -93,15 +87,11 @@ export function selectAmount(
       !isLeftOperand(tokens, match, matches[index + 1]) &&
       !isRightOperand(tokens, match) &&
       !isInNumberWordPair(tokens, match) &&
-      !hasUnlistedCount(tokens, match),
+      !hasUnlistedCount(tokens, match) &&
+      !isUnitPrice(tokens, match),
   );
-  const [bestMatch] = candidates.sort(
+  const [bestMatch, ...otherMatches] = candidates.sort(
     (first, second) => scoreMatch(tokens, second) - scoreMatch(tokens, first),
   );
-  if (!bestMatch) return null;
-
-  const isPartlyRepaid = matches.some(
-    (match) => match.start > bestMatch.start && isRepayment(tokens, match),
-  );
-  return isPartlyRepaid && !isRemainder(tokens, bestMatch) ? null : bestMatch;
+  return bestMatch && isCompleteAmount(tokens, bestMatch, otherMatches) ? bestMatch : null;
 }

@@ -6,6 +6,7 @@ import {
   type DatePattern,
 } from './datePatterns';
 import type { DateSymbol } from './dateSymbol';
+import { isNextToCurrency } from './numberSymbols';
 import { parseNumericDate } from './numericDate';
 import type { DateParts } from './resolveDate';
 
@@ -105,6 +106,10 @@ export function matchDate(
   });
   if (match || token.type !== 'digitGroups') return match;
 
-  const parts = hasTag(tokens[start + 1], 'measure') ? null : parseNumericDate(token.text, region);
+  // "3/4 inch", "2-3 thousand" and "5-10 dollars" are quantities.
+  const nextToken = tokens[start + 1];
+  const isQuantity =
+    hasTag(nextToken, 'measure') || hasValue(nextToken, 'scale') || isNextToCurrency(tokens, start);
+  const parts = isQuantity ? null : parseNumericDate(token.text, region);
   return parts && { parts, start, end: start + 1, isDuration: false };
 }

@@ -17,7 +17,7 @@ export const MAX_OCCURRENCE = 4;
 const COUNT_RANGE_PATTERN = /^\d\d?-(\d\d?)$/;
 
 /** A currency between two numbers belongs to the second in "Jan 5 $20". */
-function isNextToCurrency(tokens: readonly Token[], index: number): boolean {
+export function isNextToCurrency(tokens: readonly Token[], index: number): boolean {
   const isCurrencyOfNextNumber = hasValue(tokens[index + 2], 'number');
   const isCurrencyOfPreviousNumber = hasValue(tokens[index - 2], 'number');
   return (

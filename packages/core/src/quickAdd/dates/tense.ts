@@ -1,11 +1,10 @@
-import { hasTag, type Token, type TokenRange } from '../tokens/token';
+import { hasTag, isClauseBoundary, type Token, type TokenRange } from '../tokens/token';
 import type { Sentence } from '../tokens/tokenize';
 
 type Tense = 'past' | 'future';
 
 /** Bounds the search for a verb, which keeps the cost linear in the number of tokens. */
 const MAX_VERB_DISTANCE = 14;
-const CLAUSE_BOUNDARY = /^[,.;!?()\n।۔؛؟—–-]$/;
 
 function getTokenTense(token: Token): Tense | null {
   if (hasTag(token, 'future')) return 'future';
@@ -15,8 +14,7 @@ function getTokenTense(token: Token): Tense | null {
 function findTenseInClause(tokens: readonly Token[], start: number, step: 1 | -1): Tense | null {
   for (let distance = 0; distance < MAX_VERB_DISTANCE; distance++) {
     const token = tokens[start + step * distance];
-    if (!token || CLAUSE_BOUNDARY.test(token.text) || token.key === ',' || hasTag(token, 'and'))
-      return null;
+    if (!token || isClauseBoundary(token)) return null;
     const tense = token.field === null ? getTokenTense(token) : null;
     if (tense) return tense;
   }

@@ -1,6 +1,8 @@
 import type { CurrencyCode } from '../../money';
 import type { Tag, ValueType } from '../vocabulary';
 
+const CLAUSE_PUNCTUATION = /^[,،.;!?()\n।۔؛؟—–-]$/;
+
 /** What a vocabulary says about a phrase. */
 export interface Term {
   tags: ReadonlySet<Tag>;
@@ -76,6 +78,10 @@ export function isPluralWord(token: Token | undefined): boolean {
 /** A number that no field has consumed. */
 export function isUnconsumedNumber(token: Token | undefined): boolean {
   return token?.field === null && (token.type === 'digits' || hasValue(token, 'number'));
+}
+
+export function isClauseBoundary(token: Token): boolean {
+  return CLAUSE_PUNCTUATION.test(token.text) || hasAnyTag(token, ['and', 'but']);
 }
 
 export function isCapitalized(token: Token | undefined): boolean {

@@ -85,6 +85,10 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
     [['timeOfDay'], 'subah, shaam, sham, raat, dopahar'],
     [['afterTime'], 'baje, bajay'],
     [['and', 'connector'], 'aur, or'],
+    [['but'], 'lekin'],
+    [['operator', 'connector'], 'ya'],
+    [['division'], 'aadha, adha'],
+    [['afterRate', 'connector'], `${OF} {hisab|hisaab} se`],
     [['needsCount'], 'so'],
     [['remainder'], 'baki, baaki, baqi, bache'],
 

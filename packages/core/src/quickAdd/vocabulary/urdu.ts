@@ -95,6 +95,10 @@ export const URDU: Vocabulary = {
     [['timeOfDay'], 'صبح, شام, رات, دوپہر, {کے|والے} {دن|روز}'],
     [['afterTime'], 'بجے'],
     [['and', 'connector'], 'اور'],
+    [['but'], 'لیکن, مگر'],
+    [['operator'], 'یا'],
+    [['division'], 'آدھا, آدھے'],
+    [['afterRate', 'connector'], 'فی, کے حساب سے'],
     [['subunit'], 'پیسے, سینٹ'],
     [['remainder'], 'باقی, بقایا'],
     [

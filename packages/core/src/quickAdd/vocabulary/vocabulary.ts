@@ -32,6 +32,7 @@ type DateTag =
 
 type AmountTag =
   | 'and' // joins number words, and ends a clause
+  | 'but' // ends a clause
   | 'one' // an article that counts as 1 before a unit, scale or currency
   | 'decimalPoint'
   | 'needsCount' // a scale that is not a number by itself: "grand"
@@ -40,7 +41,10 @@ type AmountTag =
   | 'identifier' // the next number is a reference, as in "invoice" 42
   | 'model' // the next number is a model number, as in "iPhone" 13
   | 'measure' // the previous number is a quantity, as in 5 "kg"
-  | 'operator' // makes a calculation of two numbers: 20 "of" the 50, 20 "+" 15
+  | 'operator' // makes a calculation or a range of two numbers: 20 "+" 15, 20 "or" 30
+  | 'division' // "half", "split": only a part of the amount is owed
+  | 'beforeRate' // 3 tickets "at" 25
+  | 'afterRate' // 25 "each"
   | 'repayment' // the next amount has been paid back
   | 'remainder'; // the adjacent amount is what is still owed
 

@@ -70,3 +70,32 @@ test('leaves a date that does not exist empty', () => {
     promisedDate: null,
   });
 });
+
+test.each([
+  'Liam owes me 50, was due Jan 5',
+  'Liam was supposed to pay me 50 by Jan 5',
+  'Iván tenía que pagarme 700 el 5 de enero',
+  'दीपक को 5 जनवरी को 900 देने थे',
+  'كان المفروض حسن يدفع 900 يوم 5 يناير',
+])('reads the past obligation of "%s" as a missed date, not as next year', (text) => {
+  expect(parseNote(text)).toMatchObject({ promisedDate: '2027-01-05', startedAt: null });
+});
+
+test.each([
+  'Sam owes me 30 for dinner on Saturday, he pays Monday',
+  'Sam was supposed to pay 30 on Friday but will pay Monday',
+])('prefers the date with a future verb in "%s"', (text) => {
+  expect(parseNote(text).promisedDate).toBe('2027-01-18');
+});
+
+test('leaves two alternative promised dates empty', () => {
+  expect(parseNote('Greg will pay me 60 Friday or Monday').promisedDate).toBeNull();
+});
+
+test.each([
+  'Sam owes me 45 for dinner from Saturday',
+  'Carlos me debe 450 de la cena del sábado',
+  'राम से कल के खाने के 300 लेने हैं',
+])('does not take the date of the reason in "%s" for a promise', (text) => {
+  expect(parseNote(text).promisedDate).toBeNull();
+});

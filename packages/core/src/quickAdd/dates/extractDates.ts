@@ -1,74 +1,85 @@
 import { isCalendarDate, type CalendarDate } from '../../calendar';
 import type { QuickAddContext } from '../quickAddContext';
-import { consumeTokens, getValue, hasAnyTag, hasTag, type Token } from '../tokens/token';
+import { consumeTokens, hasAnyTag, hasTag, type TokenRange } from '../tokens/token';
 import type { Sentence } from '../tokens/tokenize';
+import { consumeTimes } from './consumeTimes';
 import { findDateExpressions, type DateExpression } from './dateExpressions';
 import { resolveDate } from './resolveDate';
-import { findTense, hasDeadlineMarker } from './tense';
-
-const MAX_HOUR = 24;
+import { findTense, hasDeadlineMarker, type Tense } from './tense';
 
 interface Dates {
   promisedDate: CalendarDate | null;
   startedAt: CalendarDate | null;
 }
 
+interface ResolvedDate {
+  field: keyof Dates;
+  date: CalendarDate;
+  tense: Tense | null;
+}
+
 /** "3 days ago" states its own direction, whereas the verb decides for "Friday" and "कल". */
-function isPastExpression(sentence: Sentence, expression: DateExpression): boolean {
+function isPastExpression(
+  { tokens }: Sentence,
+  expression: DateExpression,
+  tense: Tense | null,
+): boolean {
   const { count = 0 } = expression.parts;
-  if (count !== 0 && !hasTag(sentence.tokens[expression.start], 'tenseDependent')) return count < 0;
-  return !expression.offset && findTense(sentence, expression) === 'past';
+  if (count !== 0 && !hasTag(tokens[expression.start], 'tenseDependent')) return count < 0;
+  return !expression.offset && (tense === 'past' || tense === 'overdue');
+}
+
+/** "la cena del sábado" and "शनिवार के खाने" date the reason, which may be past or to come. */
+function modifiesNoun({ tokens, isVerbFinal }: Sentence, { start, end }: TokenRange): boolean {
+  const [marker, noun] = isVerbFinal
+    ? [tokens[end], tokens[end + 1]]
+    : [tokens[start - 1], tokens[start - 2]];
+  const isAwaited = hasAnyTag(noun, ['delivery', 'approval', 'reply', 'refund', 'promise']);
+  return hasTag(marker, 'genitive') && hasTag(noun, 'noun') && !isAwaited;
 }
 
 function resolveExpression(
   sentence: Sentence,
   expression: DateExpression,
   today: CalendarDate,
-): Partial<Dates> | null {
+): ResolvedDate | null {
   const { parts, offset } = expression;
-  const isPast = isPastExpression(sentence, expression);
+  const tense = findTense(sentence, expression);
+  const isPast = isPastExpression(sentence, expression, tense);
   const signedParts = isPast && parts.count ? { ...parts, count: -Math.abs(parts.count) } : parts;
 
   const anchorDate = resolveDate(signedParts, today, isPast ? -1 : 1);
   const date = anchorDate && offset ? resolveDate(offset, anchorDate, 1) : anchorDate;
   if (date === null || !isCalendarDate(date)) return null;
 
-  const isStart = date === today ? isPast : date < today;
-  return isStart && !hasDeadlineMarker(sentence, expression)
-    ? { startedAt: date }
-    : { promisedDate: date };
-}
-
-/** Consumes "at 5", "5 pm" and "17:30", so that they are neither amounts nor part of the title. */
-function consumeTimes(tokens: readonly Token[]): void {
-  tokens.forEach((token, index) => {
-    const isClockTime = token.type === 'digitGroups' && token.text.includes(':');
-    const isHour = (getValue(token, 'number') ?? Infinity) <= MAX_HOUR && token.field === null;
-    if ((isClockTime || isHour) && hasTag(tokens[index + 1], 'afterTime')) {
-      consumeTokens(tokens, { start: index, end: index + 2 }, 'date');
-    } else if (isClockTime || (isHour && hasTag(tokens[index - 1], 'beforeTime'))) {
-      token.field = 'date';
-    } else if (hasTag(token, 'timeOfDay') && tokens[index - 1]?.field === 'date') {
-      token.field = 'date';
-    }
-  });
-}
-
-/** Consumes every date expression. The first date of each field wins. */
-export function extractDates(sentence: Sentence, context: QuickAddContext): Dates {
-  const dates: Dates = { promisedDate: null, startedAt: null };
-  for (const expression of findDateExpressions(sentence.tokens, context)) {
-    const resolvedDates = resolveExpression(sentence, expression, context.referenceDate);
-    const hasPostposition =
-      sentence.isVerbFinal && hasAnyTag(sentence.tokens[expression.end], ['oblique', 'deadline']);
-    consumeTokens(
-      sentence.tokens,
-      { ...expression, end: expression.end + (hasPostposition ? 1 : 0) },
-      'date',
-    );
-    dates.promisedDate ??= resolvedDates?.promisedDate ?? null;
-    dates.startedAt ??= resolvedDates?.startedAt ?? null;
+  if (tense === 'overdue' || hasDeadlineMarker(sentence, expression)) {
+    return { field: 'promisedDate', date, tense };
   }
-  consumeTimes(sentence.tokens);
-  return dates;
+  if (date === today ? isPast : date < today) return { field: 'startedAt', date, tense };
+  return modifiesNoun(sentence, expression) ? null : { field: 'promisedDate', date, tense };
+}
+
+/** A date with a future verb outranks the others. Returns `null` for "Friday or Monday". */
+function selectPromisedDate(candidates: readonly ResolvedDate[]): CalendarDate | null {
+  const futureCandidates = candidates.filter(({ tense }) => tense === 'future');
+  const [first, ...others] = futureCandidates.length > 0 ? futureCandidates : candidates;
+  return first && others.every(({ date }) => date === first.date) ? first.date : null;
+}
+
+/** Consumes every date expression and time of day. The first start date wins. */
+export function extractDates(sentence: Sentence, context: QuickAddContext): Dates {
+  const { tokens, isVerbFinal } = sentence;
+  const dates: ResolvedDate[] = [];
+  for (const expression of findDateExpressions(tokens, context)) {
+    const resolvedDate = resolveExpression(sentence, expression, context.referenceDate);
+    if (resolvedDate) dates.push(resolvedDate);
+    const { start, end } = expression;
+    const hasPostposition = isVerbFinal && hasAnyTag(tokens[end], ['oblique', 'deadline']);
+    consumeTokens(tokens, { start, end: hasPostposition ? end + 1 : end }, 'date');
+  }
+  consumeTimes(tokens);
+  return {
+    promisedDate: selectPromisedDate(dates.filter(({ field }) => field === 'promisedDate')),
+    startedAt: dates.find(({ field }) => field === 'startedAt')?.date ?? null,
+  };
 }

@@ -1,24 +1,33 @@
-import { hasTag, isClauseBoundary, type Token, type TokenRange } from '../tokens/token';
+import { hasAnyTag, hasTag, isClauseBoundary, type TokenRange } from '../tokens/token';
 import type { Sentence } from '../tokens/tokenize';
 
-type Tense = 'past' | 'future';
+/** `overdue` is an obligation in the past: "was supposed to pay". */
+export type Tense = 'past' | 'future' | 'overdue';
 
 /** Bounds the search for a verb, which keeps the cost linear in the number of tokens. */
 const MAX_VERB_DISTANCE = 14;
 
-function getTokenTense(token: Token): Tense | null {
-  if (hasTag(token, 'future')) return 'future';
-  return hasTag(token, 'past') ? 'past' : null;
+function getTokenTense({ tokens, isVerbFinal }: Sentence, index: number): Tense | null {
+  const token = tokens[index];
+  if (token?.field !== null) return null;
+  if (hasTag(token, 'overdue')) return 'overdue';
+  if (!hasTag(token, 'future')) return hasTag(token, 'past') ? 'past' : null;
+  // The auxiliary of "देने थे" puts the obligation in the past, unlike that of "बोला था".
+  const isObligation = isVerbFinal && !hasAnyTag(token, ['task', 'promise']);
+  return isObligation && hasTag(tokens[index + 1], 'past') ? 'overdue' : 'future';
 }
 
-function findTenseInClause(tokens: readonly Token[], start: number, step: 1 | -1): Tense | null {
+/** The tenses of the verbs from `start` to the end of its clause, the nearest first. */
+function listTenses(sentence: Sentence, start: number, step: 1 | -1): Tense[] {
+  const tenses: Tense[] = [];
   for (let distance = 0; distance < MAX_VERB_DISTANCE; distance++) {
-    const token = tokens[start + step * distance];
-    if (!token || isClauseBoundary(token)) return null;
-    const tense = token.field === null ? getTokenTense(token) : null;
-    if (tense) return tense;
+    const index = start + step * distance;
+    const token = sentence.tokens[index];
+    if (!token || isClauseBoundary(token)) break;
+    const tense = getTokenTense(sentence, index);
+    if (tense) tenses.push(tense);
   }
-  return null;
+  return tenses;
 }
 
 /** Whether a marker such as "by", "due" or "तक" is attached to the date in `range`. */
@@ -32,15 +41,19 @@ export function hasDeadlineMarker({ tokens, isVerbFinal }: Sentence, range: Toke
   return !isAgo && indexes.some((index) => hasTag(tokens[index], 'deadline'));
 }
 
-/** The tense of the verb that governs the date in `range`. Without a verb, a date is in the future. */
-export function findTense(sentence: Sentence, range: TokenRange): Tense {
+/** The tense of the verb or marker that governs the date in `range`, or `null` without one. */
+export function findTense(sentence: Sentence, range: TokenRange): Tense | null {
   const { tokens, isVerbFinal } = sentence;
+  const precedingTenses = listTenses(sentence, range.start - 1, -1);
+  const followingTenses = listTenses(sentence, range.end, 1);
+  // "was supposed to" also governs the verb after it.
+  if ((isVerbFinal ? followingTenses.slice(0, 1) : precedingTenses).includes('overdue')) {
+    return 'overdue';
+  }
   if (hasDeadlineMarker(sentence, range)) return 'future';
   const markerIndexes = isVerbFinal ? [range.end] : [range.start - 1, range.start - 2];
   if (markerIndexes.some((index) => hasTag(tokens[index], 'since'))) return 'past';
 
-  const precedingTense = findTenseInClause(tokens, range.start - 1, -1);
-  const followingTense = findTenseInClause(tokens, range.end, 1);
-  if (isVerbFinal) return followingTense ?? precedingTense ?? 'future';
-  return precedingTense ?? followingTense ?? 'future';
+  if (isVerbFinal) return followingTenses[0] ?? precedingTenses[0] ?? null;
+  return precedingTenses[0] ?? followingTenses[0] ?? null;
 }

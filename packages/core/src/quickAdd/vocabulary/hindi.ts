@@ -108,7 +108,7 @@ export const HINDI: Vocabulary = {
     [['agoAfter'], 'पहले'],
     [['afterDuration', 'connector'], 'में, मे, बाद, {के|} {अंदर|भीतर}, के बाद, भर में'],
     [['afterDay'], 'तारीख, तारिख, वीं, वें, वां, को'],
-    [['dateFiller'], 'का, की, के'],
+    [['dateFiller', 'genitive'], 'का, की, के'],
     [['deadline', 'connector'], 'तक, से पहले'],
     [['since'], 'से'],
     [['tenseDependent'], 'कल, परसों, परसो, तरसों, नरसों'],

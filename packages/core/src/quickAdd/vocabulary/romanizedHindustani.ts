@@ -78,7 +78,7 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
     [['agoAfter'], 'pehle, pahle, pehlay, phle'],
     [['afterDuration', 'connector'], `me, mein, main, mai, mei, {ke|k|} {baad|bad|andar}`],
     [['afterDay'], 'tarikh, tareekh, tarik, taarikh, tareek, ko'],
-    [['dateFiller'], `ka, ki, ${OF}`],
+    [['dateFiller', 'genitive'], `ka, ki, ${OF}`],
     [['deadline', 'connector'], 'tak, tk, se pehle'],
     [['since'], 'se'],
     [['tenseDependent'], 'kal, kl, parso, parson, parsoon, tarso, tarson'],

@@ -88,7 +88,7 @@ export const URDU: Vocabulary = {
     [['agoAfter'], 'پہلے, قبل'],
     [['afterDuration', 'connector'], 'میں, {کے|} {بعد|اندر}'],
     [['afterDay'], 'تاریخ, کو'],
-    [['dateFiller'], 'کا, کی, کے'],
+    [['dateFiller', 'genitive'], 'کا, کی, کے'],
     [['deadline', 'connector'], 'تک, سے پہلے'],
     [['since'], 'سے'],
     [['tenseDependent'], 'کل, پرسوں, ترسوں'],

@@ -23,10 +23,12 @@ type DateTag =
   | 'dateFiller' // may stand between the parts of a date
   | 'deadline' // marks the adjacent date as promised
   | 'since' // marks the adjacent date as the start
+  | 'genitive' // joins a date to the noun that it modifies
   | 'timeOfDay'
   | 'beforeTime' // "at" 5
   | 'afterTime' // 5 "pm"
   | 'tenseDependent' // a day offset that counts backwards in the past tense
+  | 'overdue' // "was due": the promised date has passed
   | 'past'
   | 'future';
 

@@ -43,6 +43,14 @@ function isWriterSubject(sentence: Sentence, person: Person | null, verbIndex: n
   return isOblique(sentence, person) || (!isVerbFinal && !isPersonBeforeVerb);
 }
 
+/** "bought my bike", "bought Sam's couch" and "bought it from Sam", but not "bought Sam lunch". */
+function isSale(tokens: readonly Token[], person: Person | null, verbIndex: number): boolean {
+  if (!person || !hasTag(tokens[verbIndex], 'purchase')) return false;
+  const isSeller = hasAllTags(tokens[person.start - 1], ['oblique', 'beforePerson']);
+  const hasOwner = hasTag(tokens[verbIndex + 1], 'possessive') || tokens[person.end]?.key === "'s";
+  return isSeller || (hasOwner && containsTag(tokens, 'object'));
+}
+
 function isWriterDebtor(sentence: Sentence, person: Person | null, verbIndex: number): boolean {
   const verb = sentence.tokens[verbIndex];
   if (hasTag(verb, 'sourceIsOwed')) {
@@ -52,7 +60,8 @@ function isWriterDebtor(sentence: Sentence, person: Person | null, verbIndex: nu
     return isObject || isOblique(sentence, person);
   }
   const isSubject = isWriterSubject(sentence, person, verbIndex);
-  return hasTag(verb, 'subjectOwes') ? isSubject : !isSubject;
+  const isSubjectDebtor = hasTag(verb, 'subjectOwes') || isSale(sentence.tokens, person, verbIndex);
+  return isSubjectDebtor ? isSubject : !isSubject;
 }
 
 /** In "राम को मुझसे 500 लेने हैं", the other person collects, because the writer is the source. */

@@ -18,9 +18,12 @@ test.each([
   });
 });
 
-test("reads the sender's demand as payable", () => {
-  expect(parseNote('[10:15, 13/01/2027] Jo: you still owe me 15').direction).toBe('payable');
-});
+test.each(['you still owe me 15', 'I lent you 15', 'I paid for your ticket, 15', 'te presté 15'])(
+  'reads the message "%s" as payable',
+  (body) => {
+    expect(parseNote(`[10:15, 13/01/2027] Jo: ${body}`).direction).toBe('payable');
+  },
+);
 
 test("reads only the last sender's messages of a conversation", () => {
   const text = '[9:00, 13/01/2027] Aisha: you owe me 50\n[9:05, 13/01/2027] Jo: I can send 30';

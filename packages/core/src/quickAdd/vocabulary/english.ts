@@ -334,6 +334,7 @@ export const ENGLISH: Vocabulary = {
       ['subjectIsOwed', 'debt', 'past', 'beforePerson'],
       'covered, spotted, fronted, advanced, paid, paid for, sent, transferred, bought, sold',
     ],
+    [['purchase'], 'bought'],
     [['loan'], 'borrow, back, returned, give back'],
     [['beforePerson', 'task'], 'told, tell'],
     [['possession', 'subjectOwes', 'maybeBeforePerson'], 'have'],
@@ -362,11 +363,13 @@ export const ENGLISH: Vocabulary = {
       ['demand', 'debt'],
       `{you|u} {still|} owe {me|us|}, {can|could|will} {you|u} {please|} {pay|send|transfer} {me|},
       {please|pls} {pay|send|transfer} {me|}, {are|r} {you|u} {paying|sending} me,
-      {are|r} {you|u} {going to|gonna} {pay|send} me, where {is|'s} my money`,
+      {are|r} {you|u} {going to|gonna} {pay|send} me, where {is|'s} my money,
+      i {spotted|covered|fronted|paid for} {you|u|your}`,
     ],
     [
       ['demand', 'loan'],
-      '{you|u} {still|} have my, {can|could} {you|u} {return|bring}, {please|pls} return',
+      `{you|u} {still|} have my, {can|could} {you|u} {return|bring}, {please|pls} return,
+      i {lent|loaned} {you|u}`,
     ],
 
     [

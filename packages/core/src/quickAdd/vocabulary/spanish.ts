@@ -297,7 +297,7 @@ export const SPANISH: Vocabulary = {
     ],
     [['debt'], `te ${IT} debo, bizum, transferencia`],
     [['demand', 'debt'], `me ${IT} {debes|debés|pagas}, págame, pásame`],
-    [['demand', 'loan'], `devuélveme, me ${IT} devuelves, tienes mi`],
+    [['demand', 'loan'], `devuélveme, me ${IT} devuelves, tienes mi, te ${IT} presté`],
 
     [
       ['money', 'noun'],

@@ -66,6 +66,7 @@ type DirectionTag =
   | 'subjectOwes' // a verb whose subject is the debtor
   | 'subjectIsOwed'
   | 'sourceIsOwed' // a verb of borrowing whose form does not identify its subject
+  | 'purchase' // "bought": the subject is the debtor when the other party is the seller
   | 'oblique' // the adjacent person is not the subject
   | 'self' // the writer as a subject
   | 'selfObject' // the writer as a recipient or an owner, in a verb-final language

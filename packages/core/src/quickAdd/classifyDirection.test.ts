@@ -8,6 +8,7 @@ test.each([
   ['Zoe bought my bike for 180', 'Zoe bought my lunch, 18'],
   ['Bought Sam a charger, 20', 'Bought a charger from Sam, 20'],
   ["Bought Sam's lunch, 20", "Bought Sam's couch, 20"],
+  ['اشتريت لطلال كتاب بـ 20', 'اشتريت من طلال كتاب بـ 20'],
   ['Ana me debe 20', 'Le debo 20 a Ana'],
   ['पूजा को मेरे 300 देने हैं', 'मुझे पूजा को 300 देने हैं'],
   ['علی نے 300 لیے', 'علی سے 300 لیے'],

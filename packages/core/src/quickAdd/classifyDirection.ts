@@ -46,7 +46,7 @@ function isWriterSubject(sentence: Sentence, person: Person | null, verbIndex: n
 /** "bought my bike", "bought Sam's couch" and "bought it from Sam", but not "bought Sam lunch". */
 function isSale(tokens: readonly Token[], person: Person | null, verbIndex: number): boolean {
   if (!person || !hasTag(tokens[verbIndex], 'purchase')) return false;
-  const isSeller = hasAllTags(tokens[person.start - 1], ['oblique', 'beforePerson']);
+  const isSeller = hasTag(tokens[person.start - 1], 'source');
   const hasOwner = hasTag(tokens[verbIndex + 1], 'possessive') || tokens[person.end]?.key === "'s";
   return isSeller || (hasOwner && containsTag(tokens, 'object'));
 }

@@ -30,6 +30,8 @@ const MODEL_YEAR = /^(?:19[6-9]\d|20(?!00)[0-3]\d)$/;
 const UNROUNDED_YEAR = /^(?:19[0-8]|20\d)[1-46-9]$/;
 /** The "0142" of "555 0142". */
 const PHONE_NUMBER_GROUP = /^0\d{3}$/;
+/** The "3.50" of "3.50 tip". */
+const PRICE = /[.,]\d\d$/;
 const NEAR_YEAR = /^20[2-4]\d$/;
 
 export function findTopic(tokens: readonly Token[]): Topic {
@@ -89,7 +91,7 @@ function isQuantity(tokens: readonly Token[], index: number, topic: Topic): bool
   if (hasTag(nextToken, 'object'))
     return isSmall || !hasTag(tokens[index + 2], 'oblique') || topic === 'loan';
   if (topic === 'loan' && isPluralWord(nextToken)) return true;
-  if (!isSmall) return false;
+  if (!isSmall || PRICE.test(tokens[index]?.text ?? '')) return false;
   // "2 of my cookbooks"
   if (topic !== 'money' && hasTag(tokens[index + 2], 'possessive')) return true;
   // "2 $10 bills"

@@ -42,6 +42,7 @@ test.each([
   'Hannah still owes me 15 for lunch, 25 for dinner',
   'Hannah owes me 15 dollars and 20 for gas',
   'Hannah owes me 50 for dinner plus 10 for gas',
+  'Hannah owes 12.75 for lunch + 3.50 tip',
   'अमित से 200 चाय के और 500 पेट्रोल के लेने हैं',
 ])('leaves the sum in "%s" empty', (text) => {
   expect(parseNote(text).amountMinorUnits).toBeNull();

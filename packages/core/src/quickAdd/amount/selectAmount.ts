@@ -59,9 +59,11 @@ function hasUnlistedCount(tokens: readonly Token[], { start }: AmountMatch): boo
 
 /** The price of "3 tickets at 25" and "600, paying 100 a month", but not of "they owe 20 each". */
 function isUnitPrice(tokens: readonly Token[], { start, end }: AmountMatch): boolean {
-  const isPerPeriod = hasTag(tokens[end], 'one') && hasValue(tokens[end + 1], 'unit');
+  const isUnit = hasValue(tokens[end + 1], 'unit') || hasTag(tokens[end + 1], 'measure');
   const isRate =
-    isPerPeriod || hasTag(tokens[start - 1], 'beforeRate') || hasTag(tokens[end], 'afterRate');
+    (hasTag(tokens[end], 'one') && isUnit) ||
+    hasTag(tokens[start - 1], 'beforeRate') ||
+    hasTag(tokens[end], 'afterRate');
   return isRate && [...tokens.slice(0, start), ...tokens.slice(end)].some(isUnconsumedNumber);
 }
 

@@ -99,3 +99,27 @@ test.each([
 ])('does not take the date of the reason in "%s" for a promise', (text) => {
   expect(parseNote(text).promisedDate).toBeNull();
 });
+
+test.each([
+  'Holly promised 45 by Jan 8',
+  'Beth was going to pay me 90 on Jan 8',
+  'Gaby me iba a pagar 500 el 8 de enero',
+  'جنید نے کہا تھا 8 جنوری کو 2500 دے گا',
+])('reads the recent date of the reported promise "%s" as missed', (text) => {
+  expect(parseNote(text).promisedDate).toBe('2027-01-08');
+});
+
+test('reads a distant date of a reported promise as its next occurrence', () => {
+  expect(parseNote('Holly promised 45 by Sep 1').promisedDate).toBe('2027-09-01');
+});
+
+test('gives a date after a conjunction the tense of the shared verb', () => {
+  expect(parseNote('Lent Sam my drill and ladder on Monday')).toMatchObject({
+    startedAt: '2027-01-11',
+    promisedDate: null,
+  });
+});
+
+test('skips a negated date', () => {
+  expect(parseNote('Greg will pay me 60 not Friday but Monday').promisedDate).toBe('2027-01-18');
+});

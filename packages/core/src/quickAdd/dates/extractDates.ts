@@ -1,11 +1,13 @@
-import { isCalendarDate, type CalendarDate } from '../../calendar';
+import { addDays, isCalendarDate, type CalendarDate } from '../../calendar';
 import type { QuickAddContext } from '../quickAddContext';
-import { consumeTokens, hasAnyTag, hasTag, type TokenRange } from '../tokens/token';
+import { consumeTokens, containsTag, hasAnyTag, hasTag, type TokenRange } from '../tokens/token';
 import type { Sentence } from '../tokens/tokenize';
 import { consumeTimes } from './consumeTimes';
 import { findDateExpressions, type DateExpression } from './dateExpressions';
 import { resolveDate } from './resolveDate';
 import { findTense, hasDeadlineMarker, type Tense } from './tense';
+
+const MAX_MISSED_PROMISE_DAY_COUNT = 60;
 
 interface Dates {
   promisedDate: CalendarDate | null;
@@ -38,13 +40,26 @@ function modifiesNoun({ tokens, isVerbFinal }: Sentence, { start, end }: TokenRa
   return hasTag(marker, 'genitive') && hasTag(noun, 'noun') && !isAwaited;
 }
 
+/** On 13 January, "promised it by Jan 8" means last week rather than next year. */
+function isMissedPromise(
+  { tokens }: Sentence,
+  { parts }: DateExpression,
+  today: CalendarDate,
+): boolean {
+  if (parts.month === undefined || !containsTag(tokens, 'reported')) return false;
+  const date = resolveDate(parts, today, -1);
+  return date !== null && date <= today && date >= addDays(today, -MAX_MISSED_PROMISE_DAY_COUNT);
+}
+
 function resolveExpression(
   sentence: Sentence,
   expression: DateExpression,
   today: CalendarDate,
 ): ResolvedDate | null {
   const { parts, offset } = expression;
-  const tense = findTense(sentence, expression);
+  const verbTense = findTense(sentence, expression);
+  const isMissed = verbTense !== 'past' && isMissedPromise(sentence, expression, today);
+  const tense = isMissed ? 'overdue' : verbTense;
   const isPast = isPastExpression(sentence, expression, tense);
   const signedParts = isPast && parts.count ? { ...parts, count: -Math.abs(parts.count) } : parts;
 
@@ -72,8 +87,8 @@ export function extractDates(sentence: Sentence, context: QuickAddContext): Date
   const dates: ResolvedDate[] = [];
   for (const expression of findDateExpressions(tokens, context)) {
     const resolvedDate = resolveExpression(sentence, expression, context.referenceDate);
-    if (resolvedDate) dates.push(resolvedDate);
     const { start, end } = expression;
+    if (resolvedDate && !hasTag(tokens[start - 1], 'negation')) dates.push(resolvedDate);
     const hasPostposition = isVerbFinal && hasAnyTag(tokens[end], ['oblique', 'deadline']);
     consumeTokens(tokens, { start, end: hasPostposition ? end + 1 : end }, 'date');
   }

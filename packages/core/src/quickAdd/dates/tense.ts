@@ -1,4 +1,11 @@
-import { hasAnyTag, hasTag, isClauseBoundary, type TokenRange } from '../tokens/token';
+import {
+  hasAnyTag,
+  hasTag,
+  hasValue,
+  isClauseBoundary,
+  isCurrency,
+  type TokenRange,
+} from '../tokens/token';
 import type { Sentence } from '../tokens/tokenize';
 
 /** `overdue` is an obligation in the past: "was supposed to pay". */
@@ -30,6 +37,21 @@ function listTenses(sentence: Sentence, start: number, step: 1 | -1): Tense[] {
   return tenses;
 }
 
+/** The date of "lent the drill and ladder on Monday" shares the verb before the conjunction. */
+function sharesPastVerb(sentence: Sentence, start: number): boolean {
+  const { tokens } = sentence;
+  for (let index = start - 1; index > start - MAX_VERB_DISTANCE; index--) {
+    const token = tokens[index];
+    if (hasTag(token, 'and')) return listTenses(sentence, index - 1, -1)[0] === 'past';
+    const isNounPhrasePart =
+      hasAnyTag(token, ['object', 'determiner', 'dateFiller']) ||
+      hasValue(token, 'number') ||
+      isCurrency(token);
+    if (!isNounPhrasePart) break;
+  }
+  return false;
+}
+
 /** Whether a marker such as "by", "due" or "तक" is attached to the date in `range`. */
 export function hasDeadlineMarker({ tokens, isVerbFinal }: Sentence, range: TokenRange): boolean {
   const markerIndex = hasTag(tokens[range.start - 1], 'dateFiller')
@@ -55,5 +77,6 @@ export function findTense(sentence: Sentence, range: TokenRange): Tense | null {
   if (markerIndexes.some((index) => hasTag(tokens[index], 'since'))) return 'past';
 
   if (isVerbFinal) return followingTenses[0] ?? precedingTenses[0] ?? null;
-  return precedingTenses[0] ?? followingTenses[0] ?? null;
+  const tense = precedingTenses[0] ?? followingTenses[0];
+  return tense ?? (sharesPastVerb(sentence, range.start) ? 'past' : null);
 }

@@ -143,7 +143,7 @@ export const ROMANIZED_HINDUSTANI: Vocabulary = {
       phonepe, upi, easypaisa, jazzcash`,
     ],
     [['possession', 'afterPerson'], `${OF} {paas|pas|pass|ghar}`],
-    [['task', 'future'], 'bola, boli, kaha, {bol|keh} {raha|rahi}'],
+    [['task', 'future', 'reported'], 'bola, boli, kaha, {bol|keh} {raha|rahi}'],
     [['past'], 'tha, thi, the, thay, thy'],
     [['future'], 'hoga, hogi, ga, gi, ge, jayega, jayegi'],
     [['self'], 'maine, mene, mainay, meine, {main|mein|mai|me|hum} ne, humne'],

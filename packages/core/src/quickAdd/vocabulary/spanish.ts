@@ -154,6 +154,11 @@ export const SPANISH: Vocabulary = {
     ],
     [['overdue', 'afterPerson'], '{me|} {tenía|tenían} que, debió, debía haber'],
     [['overdue'], 'venció, vencía'],
+    [
+      ['reported'],
+      `{me|} {prometió|quedó en|iba a}, {me|} dijo {que|}, ${ME} ${IT} {iba a|quedó en} {pagar|devolver|dar}`,
+    ],
+    [['negation'], 'no'],
     [['since'], 'desde'],
     [['genitive'], 'de, del'],
     [['timeOfDay'], '{por|en|a|de} la {mañana|tarde|noche}, temprano'],

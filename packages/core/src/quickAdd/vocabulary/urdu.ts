@@ -145,7 +145,7 @@ export const URDU: Vocabulary = {
     [['loan'], 'ادھار, واپس'],
     [['debt'], 'باقی, بقایا, قرض, قرضہ, حساب, ادا, واجب الادا'],
     [['possession', 'afterPerson'], 'کے {پاس|ہاں|گھر}'],
-    [['task', 'future'], 'بولا, کہا'],
+    [['task', 'future', 'reported'], 'بولا, کہا'],
     [
       ['receivable', 'task', 'future'],
       `{دیکھے|لکھے|کروائے|بھجوائے|بنائے|لگائے|پڑھائے|دلوائے} ${WILL}`,

@@ -23,12 +23,14 @@ type DateTag =
   | 'dateFiller' // may stand between the parts of a date
   | 'deadline' // marks the adjacent date as promised
   | 'since' // marks the adjacent date as the start
+  | 'negation' // excludes the next date: "not" Friday
   | 'genitive' // joins a date to the noun that it modifies
   | 'timeOfDay'
   | 'beforeTime' // "at" 5
   | 'afterTime' // 5 "pm"
   | 'tenseDependent' // a day offset that counts backwards in the past tense
   | 'overdue' // "was due": the promised date has passed
+  | 'reported' // "promised", "was going to": the promised date may have passed
   | 'past'
   | 'future';
 
@@ -67,6 +69,7 @@ type DirectionTag =
   | 'subjectIsOwed'
   | 'sourceIsOwed' // a verb of borrowing whose form does not identify its subject
   | 'purchase' // "bought": the subject is the debtor when the other party is the seller
+  | 'source' // "from": the next person is the seller
   | 'oblique' // the adjacent person is not the subject
   | 'self' // the writer as a subject
   | 'selfObject' // the writer as a recipient or an owner, in a verb-final language

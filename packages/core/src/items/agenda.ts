@@ -17,7 +17,7 @@ export interface AgendaEntry {
   section: AgendaSection;
   reminderState: ReminderState;
   remainingMoney: Money | null;
-  /** Orders by section, then by date. A number, because it is compared on every rebuild. */
+  /** Orders by section, then by date. A number, because numbers compare fastest. */
   sortKey: number;
 }
 
@@ -71,6 +71,39 @@ export function buildAgenda(items: Iterable<Item>, context: ReminderContext): Ag
     if (isOpen(item)) entries.push(getAgendaEntry(item, context));
   }
   return entries.sort(compareEntries);
+}
+
+/** Both arrays must be sorted. */
+function mergeEntries(
+  entries: readonly AgendaEntry[],
+  addedEntries: readonly AgendaEntry[],
+): AgendaEntry[] {
+  const mergedEntries: AgendaEntry[] = [];
+  let index = 0;
+  for (const addedEntry of addedEntries) {
+    let entry = entries[index];
+    while (entry && compareEntries(entry, addedEntry) < 0) {
+      mergedEntries.push(entry);
+      index += 1;
+      entry = entries[index];
+    }
+    mergedEntries.push(addedEntry);
+  }
+  return mergedEntries.concat(entries.slice(index));
+}
+
+/** Returns an incremental `buildAgenda`, which sorts only the items that its last call lacked. */
+export function createAgendaBuilder(
+  context: ReminderContext,
+): (items: Iterable<Item>) => AgendaEntry[] {
+  let entries: AgendaEntry[] = [];
+  return (items) => {
+    const unlistedItems = new Set(items);
+    // `delete` returns whether the set held the item.
+    const unchangedEntries = entries.filter(({ item }) => unlistedItems.delete(item));
+    entries = mergeEntries(unchangedEntries, buildAgenda(unlistedItems, context));
+    return entries;
+  };
 }
 
 export function matchesAgendaFilter(entry: AgendaEntry, filter: AgendaFilter): boolean {

@@ -1,6 +1,6 @@
 import {
   AGENDA_FILTERS,
-  buildAgenda,
+  createAgendaBuilder,
   getAgendaTotals,
   matchesAgendaFilter,
   type AgendaEntry,
@@ -107,7 +107,8 @@ export function HomeScreen(): ReactNode {
   const items = useSelectedWorkspaceItems();
   const reminderContext = useReminderContext();
   const refreshControl = useSyncRefreshControl();
-  const entries = useMemo(() => buildAgenda(items, reminderContext), [items, reminderContext]);
+  const buildAgenda = useMemo(() => createAgendaBuilder(reminderContext), [reminderContext]);
+  const entries = useMemo(() => buildAgenda(items), [buildAgenda, items]);
   const resolvedRow = <ResolvedRow itemCount={items.length - entries.length} />;
   const notices = (
     <>

@@ -1,8 +1,7 @@
 import Papa from 'papaparse';
 import type { CalendarDate } from '../calendar';
-import { getBalance, getEffectiveStatus, type Item } from '../items';
+import { compareItemsByStart, getBalance, getEffectiveStatus, type Item } from '../items';
 import { toDecimalString } from '../money';
-import { compareItemsByStart } from '../people';
 import { escapeFormulas } from './formulaEscaping';
 
 export const EXPORT_COLUMNS = [

@@ -4,6 +4,7 @@ import { sumByCurrency, type CurrencyCode, type Money } from '../money';
 import { getReminderState, type ReminderContext, type ReminderState } from '../reminders';
 import { getRemainingMoney } from './balance';
 import { getUnhandledLinkResponses, isOpen, type Item } from './item';
+import { compareItemsByStart } from './itemOrder';
 
 export const AGENDA_SECTIONS = ['unhandledLinkResponses', 'due', 'upcoming', 'noReminder'] as const;
 export type AgendaSection = (typeof AGENDA_SECTIONS)[number];
@@ -44,11 +45,7 @@ function getSortKey(
 }
 
 function compareEntries(first: AgendaEntry, second: AgendaEntry): number {
-  return (
-    first.sortKey - second.sortKey ||
-    first.item.createdAt - second.item.createdAt ||
-    (first.item.id < second.item.id ? -1 : 1)
-  );
+  return first.sortKey - second.sortKey || compareItemsByStart(first.item, second.item);
 }
 
 /** Returns the same entry for the same `item` and `context` objects. */

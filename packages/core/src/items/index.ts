@@ -2,6 +2,7 @@ export * from './agenda';
 export * from './balance';
 export * from './editActions';
 export * from './item';
+export * from './itemOrder';
 export * from './ledgerActions';
 export * from './mutationBuilders';
 export * from './resolveItem';

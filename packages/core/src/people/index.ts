@@ -1,4 +1,3 @@
-export { compareItemsByStart } from './itemOrder';
 export * from './person';
 export * from './personActions';
 export { getKnownPersonNames, getPersonKey } from './personNames';

@@ -1,8 +1,13 @@
 import { countDaysBetween, getLocalDate } from '../calendar';
 import type { Direction } from '../contracts';
-import { getRemainingMoney, isOpen, type Item } from '../items';
+import {
+  compareItemsByStart,
+  getRemainingMoney,
+  isOpen,
+  listResolvedItems,
+  type Item,
+} from '../items';
 import { sumByCurrency, type CurrencyCode, type Money } from '../money';
-import { compareItemsByStart } from './itemOrder';
 import { getPersonKey, isCreatedLater } from './personNames';
 
 /** The items that share a normalised name. Derived, never stored. */
@@ -32,9 +37,7 @@ function buildPerson(key: string, items: NonEmptyItems): Person {
     key,
     name: latestItem.personName,
     openItems: items.filter(isOpen).sort(compareItemsByStart),
-    resolvedItems: items
-      .filter((item) => !isOpen(item))
-      .sort((first, second) => (second.resolvedAt ?? 0) - (first.resolvedAt ?? 0)),
+    resolvedItems: listResolvedItems(items),
   };
 }
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { buildItem, buildNudgeEvent, TODAY } from '../../test';
 import { addDays } from '../calendar';
 import { DIRECTIONS, ITEM_STATUSES } from '../contracts';
@@ -7,8 +7,10 @@ import { buildAgenda, type Item } from '../items';
 import type { Tier } from '../tiers';
 import { buildDigests, MAX_DIGEST_COUNT } from './digests';
 
+afterEach(() => void vi.unstubAllEnvs());
+
 const buildContext = (tier: Tier, today = TODAY) => ({ today, hasDigestTimePassed: false, tier });
-const buildItemAged = (dayCount: number, fields: Partial<Item> = {}) =>
+const buildAgedItem = (dayCount: number, fields: Partial<Item> = {}) =>
   buildItem({ startedAt: addDays(TODAY, -dayCount), ...fields });
 const listDates = (items: Item[], tier: Tier) =>
   buildDigests(items, buildContext(tier)).map(({ date }) => date);
@@ -18,23 +20,23 @@ test('has no digest without items', () => {
 });
 
 test('has no digest on a date without a reminder, although an item is still due', () => {
-  expect(listDates([buildItemAged(4)], 'pro')[0]).toBe(addDays(TODAY, 1));
+  expect(listDates([buildAgedItem(4)], 'pro')[0]).toBe(addDays(TODAY, 1));
 });
 
 test('has no digest for a reminder that the owner answered earlier on that day', () => {
-  expect(listDates([buildItemAged(3, { events: [buildNudgeEvent(TODAY)] })], 'free')).toEqual([]);
+  expect(listDates([buildAgedItem(3, { events: [buildNudgeEvent(TODAY)] })], 'free')).toEqual([]);
 });
 
 test('has one digest for a date with several reminders', () => {
-  expect(listDates([buildItemAged(3), buildItemAged(3)], 'free')).toEqual([TODAY]);
+  expect(listDates([buildAgedItem(3), buildAgedItem(3)], 'free')).toEqual([TODAY]);
 });
 
 test('stops at 60 digests', () => {
-  expect(listDates([buildItemAged(0)], 'pro')).toHaveLength(60);
+  expect(listDates([buildAgedItem(0)], 'pro')).toHaveLength(60);
 });
 
 test('counts all due items and lists the three oldest', () => {
-  const items = [3, 40, 10, 20].map((dayCount) => buildItemAged(dayCount));
+  const items = [3, 40, 10, 20].map((dayCount) => buildAgedItem(dayCount));
 
   expect(buildDigests(items, buildContext('free'))).toEqual([
     { date: TODAY, dueItemCount: 4, topItems: [items[1], items[3], items[2]] },
@@ -42,10 +44,21 @@ test('counts all due items and lists the three oldest', () => {
 });
 
 test('follows a change of tier for the same item', () => {
-  const items = [buildItemAged(5)];
+  const items = [buildAgedItem(5)];
   listDates(items, 'pro');
 
   expect(listDates(items, 'free')).toEqual([]);
+});
+
+test('follows a change of time zone for the same item', () => {
+  const nudge = { ...buildNudgeEvent(TODAY), at: Date.parse(`${TODAY}T02:00Z`) };
+  const items = [buildAgedItem(3, { events: [nudge] })];
+  vi.stubEnv('TZ', 'UTC');
+  listDates(items, 'free');
+
+  vi.stubEnv('TZ', 'America/Los_Angeles');
+
+  expect(listDates(items, 'free')).toEqual([TODAY]);
 });
 
 const dateArbitrary = fc.integer({ min: -40, max: 40 }).map((offset) => addDays(TODAY, offset));

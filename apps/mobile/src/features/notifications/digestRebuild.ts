@@ -1,11 +1,4 @@
-import {
-  buildDigests,
-  buildReminderContext,
-  getTier,
-  planDigests,
-  type PlannedDigest,
-  type ReminderContext,
-} from '@iou/core';
+import { buildDigests, getLocalDate, getTier, planDigests, type PlannedDigest } from '@iou/core';
 import { msg } from '@lingui/core/macro';
 import { shallow } from 'zustand/shallow';
 import { createLanguage, type Language } from '../../i18n/language';
@@ -26,7 +19,6 @@ export function createDigestRebuild(
 ): () => Promise<void> {
   const { clock, localization, notifications, storage } = services;
   let language: Language | undefined;
-  let context: (ReminderContext & { timeZone: string }) | undefined;
   // Empty at launch, so that the first rebuild restores the alarms that an Android force stop drops.
   let signaturesById = new Map<string, string>();
 
@@ -42,13 +34,6 @@ export function createDigestRebuild(
     return language;
   }
 
-  /** Returns the same object while its values are equal, because `buildDigests` caches by it. */
-  function updateContext(values: ReminderContext): ReminderContext {
-    const newContext = { ...values, timeZone: localization.getDeviceSettings().timeZone };
-    if (!context || !shallow(context, newContext)) context = newContext;
-    return context;
-  }
-
   async function applyPlan(
     plannedDigests: readonly PlannedDigest[],
     pendingIds: readonly string[],
@@ -57,8 +42,8 @@ export function createDigestRebuild(
     const previousSignaturesById = signaturesById;
     signaturesById = new Map();
     for (const id of pendingIds) {
-      if (!plannedDigests.some((planned) => planned.id === id))
-        await notifications.cancelDigest(id);
+      const isPlanned = plannedDigests.some((planned) => planned.id === id);
+      if (!isPlanned) await notifications.cancelDigest(id);
     }
     for (const { id, digest, trigger, firesAt } of plannedDigests) {
       const notification = { id, trigger, ...buildDigestContent(digest, currentLanguage) };
@@ -80,7 +65,7 @@ export function createDigestRebuild(
     const { digestTime } = getProfile(dataset, localization);
     const tier = getTier(dataset.entitlement, now);
     const items = notifications.permission.getState() === 'granted' ? dataset.items.values() : [];
-    const digests = buildDigests(items, updateContext(buildReminderContext(now, digestTime, tier)));
+    const digests = buildDigests(items, { today: getLocalDate(now), tier });
     const plan = planDigests(digests, { now, digestTime, pendingIds, history });
 
     await applyPlan(plan.plannedDigests, pendingIds, currentLanguage);

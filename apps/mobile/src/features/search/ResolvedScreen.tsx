@@ -1,4 +1,4 @@
-import { isOpen } from '@iou/core';
+import { listResolvedItems } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, type ReactNode } from 'react';
@@ -11,13 +11,7 @@ import { ItemList } from './ItemList';
 export function ResolvedScreen(): ReactNode {
   const { t } = useLingui();
   const items = useSelectedWorkspaceItems();
-  const resolvedItems = useMemo(
-    () =>
-      items
-        .filter((item) => !isOpen(item))
-        .sort((first, second) => (second.resolvedAt ?? 0) - (first.resolvedAt ?? 0)),
-    [items],
-  );
+  const resolvedItems = useMemo(() => listResolvedItems(items), [items]);
   return (
     <Screen>
       <BackHeader

@@ -6,7 +6,7 @@ import { useAccount } from '../../state/contexts';
 export function useKnownPersonNames(): readonly string[] {
   const { store } = useAccount();
   const [names] = useState(() =>
-    getKnownPersonNames([...store.state.getState().dataset.items.values()]),
+    getKnownPersonNames(store.state.getState().dataset.items.values()),
   );
   return names;
 }

@@ -26,12 +26,22 @@ function getAverageResolutionDayCount(statistics: readonly ItemStatistics[]): nu
   return Math.round(totalDayCount / resolved.length);
 }
 
-export function buildInsights(items: Iterable<Item>, today: CalendarDate): Insights {
-  const statistics: ItemStatistics[] = [];
-  for (const item of items) {
-    if (item.direction === 'receivable') statistics.push(getItemStatistics(item, today));
-  }
+function listStatistics(items: readonly Item[], today: CalendarDate): ItemStatistics[] {
+  return items
+    .filter((item) => item.direction === 'receivable')
+    .map((item) => getItemStatistics(item, today));
+}
 
+/** The number of items that `cacheItemStatistics` processes within one frame. */
+export const STATISTICS_SLICE_SIZE = 1000;
+
+/** Does most of the work of `buildInsights` for `items` in advance. */
+export function cacheItemStatistics(items: readonly Item[], today: CalendarDate): void {
+  listStatistics(items, today);
+}
+
+export function buildInsights(items: readonly Item[], today: CalendarDate): Insights {
+  const statistics = listStatistics(items, today);
   const recapsByMonth = buildMonthlyRecaps(statistics);
   const outstandingByCurrency = sumOutstandingByAge(statistics);
   const recoveredCurrencies = [...recapsByMonth.values()].flatMap((recap) => [

@@ -1,5 +1,5 @@
 import { getLocalDate, type CalendarDate } from '../calendar';
-import { getRemainingMoney, type Item } from '../items';
+import { isPaidInFull, type Item } from '../items';
 
 export interface PromiseOutcomes {
   keptCount: number;
@@ -11,7 +11,7 @@ export interface PromiseOutcomes {
  * counts before the resolution's, because the owner may log a payment days after receiving it.
  */
 function getFulfillmentDate(item: Item): CalendarDate | null {
-  if (getRemainingMoney(item)?.amountMinorUnits === 0) {
+  if (isPaidInFull(item)) {
     return item.payments.reduce(
       (latestDate, { paidAt, voidedAt }) =>
         voidedAt === null && paidAt > latestDate ? paidAt : latestDate,

@@ -1,8 +1,8 @@
-import { buildInsights, type CurrencyCode } from '@iou/core';
+import { type CurrencyCode } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
@@ -11,10 +11,11 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SelectChip } from '../../components/Select';
 import { getCurrencyName } from '../../i18n/currencyNames';
 import { useLanguage } from '../../i18n/language';
-import { useHasPaidFeature, useItems, useProfile, useToday } from '../../state/useLocalState';
+import { useHasPaidFeature, useProfile } from '../../state/useLocalState';
 import { useSyncRefreshControl } from '../../state/useSyncRefreshControl';
 import { InsightCards } from './InsightCards';
 import { LockedInsights } from './LockedInsights';
+import { useInsights } from './useInsights';
 
 function EmptyInsights(): ReactNode {
   const { t } = useLingui();
@@ -34,12 +35,10 @@ function UnlockedInsights(): ReactNode {
   const { languageTag } = useLanguage();
   const { defaultCurrency } = useProfile();
   const refreshControl = useSyncRefreshControl();
-  const items = useItems();
-  const today = useToday();
-  const insights = useMemo(() => buildInsights(items, today), [items, today]);
+  const insights = useInsights();
 
   const [preferredCurrency, setPreferredCurrency] = useState<CurrencyCode>(defaultCurrency);
-  const { currencies } = insights;
+  const currencies = insights?.currencies ?? [];
   const currency = currencies.includes(preferredCurrency)
     ? preferredCurrency
     : (currencies[0] ?? defaultCurrency);
@@ -60,9 +59,8 @@ function UnlockedInsights(): ReactNode {
     <Screen>
       <TabHeader title={t`Insights`} actions={currencyPicker} />
       <ScrollBody refreshControl={refreshControl}>
-        {insights.itemCount === 0 ? (
-          <EmptyInsights />
-        ) : (
+        {insights?.itemCount === 0 && <EmptyInsights />}
+        {insights && insights.itemCount > 0 && (
           <InsightCards insights={insights} currency={currency} />
         )}
       </ScrollBody>

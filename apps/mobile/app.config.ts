@@ -49,7 +49,9 @@ const androidWidget = {
   updatePeriodMillis: ANDROID_WIDGET_UPDATE_PERIOD_MS,
 };
 
+/** Each iOS `description` is a key in `native/ios-widgets`. */
 const widgetPlugins: Plugins = [
+  ['./plugins/withWidgetStrings.ts', { locales: LOCALES }],
   [
     'expo-widgets',
     {
@@ -212,7 +214,7 @@ const config: ExpoConfig = {
     ['./plugins/withAsyncStorageSize.ts', { megabytes: 200 }],
     './plugins/withExtensionDisplayNames.ts',
   ],
-  // Compiles the App Intent and its phrases into the iOS app target.
+  // Compiles `native/ios` into the iOS app target.
   experiments: { inlineModules: { watchedDirectories: ['native/ios'] } },
   extra: { eas: { projectId: readVariable('EAS_PROJECT_ID') } },
 };

@@ -1,12 +1,17 @@
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { createNativeImagePicker } from './nativeImagePicker';
 
+const mockRequestAccess = jest.fn();
+jest.mock('expo', () => ({ requireNativeModule: () => ({ requestAccess: mockRequestAccess }) }));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
 
 const imagePicker = createNativeImagePicker();
+
+beforeEach(() => mockRequestAccess.mockResolvedValue(true));
 
 test.each([
   ['camera', launchCamera],
@@ -28,4 +33,15 @@ test.each([
   jest.mocked(launchCamera).mockResolvedValue(response);
 
   expect(await imagePicker.pickImage('camera')).toEqual({ status });
+});
+
+test.each([
+  ['camera', Platform.select({ ios: 'permission_denied', android: 'cancelled' })],
+  ['library', 'cancelled'],
+])('without the iOS camera permission, the %s reports %s', async (source, status) => {
+  mockRequestAccess.mockResolvedValue(false);
+  jest.mocked(launchCamera).mockResolvedValue({ didCancel: true });
+  jest.mocked(launchImageLibrary).mockResolvedValue({ didCancel: true });
+
+  expect(await imagePicker.pickImage(source)).toEqual({ status });
 });

@@ -1,3 +1,5 @@
+import { requireNativeModule } from 'expo';
+import { Platform } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -24,9 +26,22 @@ const ERROR_STATUSES = {
   others: 'failed',
 } as const satisfies Record<ErrorCode, string>;
 
+/** `native/ios/CameraPermission.swift` */
+interface CameraPermissionModule {
+  requestAccess: () => Promise<boolean>;
+}
+
+/** Android needs no permission, because the system's camera app takes the photo. */
+async function requestCameraAccess(): Promise<boolean> {
+  if (Platform.OS === 'android') return true;
+  return requireNativeModule<CameraPermissionModule>('CameraPermission').requestAccess();
+}
+
 export function createNativeImagePicker(): ImagePicker {
   return {
     async pickImage(source) {
+      if (source === 'camera' && !(await requestCameraAccess()))
+        return { status: 'permission_denied' };
       const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
       const { didCancel, errorCode = 'others', assets } = await launchPicker(OPTIONS);
       if (didCancel) return { status: 'cancelled' };

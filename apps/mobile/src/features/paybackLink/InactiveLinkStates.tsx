@@ -39,20 +39,35 @@ function useIsRevocationDelayed(itemId: string): boolean {
   return hasSyncFailed && isQueued;
 }
 
-export function RevokedState({ item, onCreate }: { item: Item; onCreate: () => void }): ReactNode {
+interface ClosedStateProps {
+  item: Item;
+  status: 'revoked' | 'closed';
+  onCreate: () => void;
+}
+
+export function ClosedState({ item, status, onCreate }: ClosedStateProps): ReactNode {
   const { t } = useLingui();
   const isDelayed = useIsRevocationDelayed(item.id);
+  const notices = {
+    revoked: {
+      title: t`Link turned off`,
+      message: t`Anyone who opens it will see that the request is closed.`,
+    },
+    closed: {
+      title: t`Your earlier link is closed`,
+      message: t`A link closes for good when you resolve the item, turn it off or let it expire. Send a new one to get an answer.`,
+    },
+    delayed: {
+      title: t`Waiting for a connection`,
+      message: t`The link turns off as soon as this phone syncs.`,
+    },
+  };
   return (
     <ScrollBody footer={<Button label={t`Create a new link`} onPress={onCreate} />}>
       <EmptyState
         icon={Link2Off}
         tint={isDelayed ? 'warning' : 'neutral'}
-        title={isDelayed ? t`Waiting for a connection` : t`Link turned off`}
-        message={
-          isDelayed
-            ? t`The link turns off as soon as this phone syncs.`
-            : t`Anyone who opens it will see that the request is closed.`
-        }
+        {...notices[isDelayed ? 'delayed' : status]}
       />
     </ScrollBody>
   );

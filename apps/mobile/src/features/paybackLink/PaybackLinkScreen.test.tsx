@@ -10,11 +10,11 @@ const url = `https://iou.example/p/${link.token}`;
 const PATH = `/items/${item.id}/payback-link`;
 const PAYPAL_PROFILE = { paymentMethods: { ...NO_PAYMENT_METHODS, paypal: 'aisha' } };
 
-const respondWithLink = () => ({ body: { link, url } });
+const buildLinkResponse = () => ({ body: { link, url } });
 const disconnectDevice = (app) => app.device.connectivity.setValue(false);
 
 function renderSheet(options = {}) {
-  const handlers = { [`POST ${PATH}`]: respondWithLink, ...options.handlers };
+  const handlers = { [`POST ${PATH}`]: buildLinkResponse, ...options.handlers };
   return renderApp(PATH, { items: [item], ...options, handlers });
 }
 
@@ -94,6 +94,36 @@ test('does not offer the old link again while its revocation is unsynced', async
   expect(screen.getByText('Couldn’t get the link')).toBeVisible();
 });
 
+test.each([
+  ['was turned off', { isActive: false }],
+  ['has expired', { expiresAt: 1 }],
+])('says that the earlier link is closed when it %s', async (_description, fields) => {
+  await renderSheet({ items: [{ ...item, paybackLinks: [{ ...link, ...fields }] }] });
+
+  expect(screen.getByText('Your earlier link is closed')).toBeVisible();
+});
+
+test('says that the link stays closed after Resolve is undone', async () => {
+  await renderApp(`/items/${item.id}`, { items: [item] });
+  await pressControl('Resolve');
+  await pressControl(/Cancelled/);
+  await pressControl('Undo');
+
+  await pressControl('Payback link');
+
+  expect(screen.getByText('Your earlier link is closed')).toBeVisible();
+});
+
+test('replaces a closed link on request', async () => {
+  await renderSheet({
+    items: [{ ...item, paybackLinks: [{ ...link, id: 'closed', isActive: false }] }],
+  });
+
+  await pressControl('Create a new link');
+
+  expect(screen.getByText(url)).toBeVisible();
+});
+
 test('notices a revocation from another device', async () => {
   const app = await renderSheet();
   app.server.writeChanges([{ type: 'paybackLink', record: { ...link, isActive: false } }]);
@@ -103,13 +133,14 @@ test('notices a revocation from another device', async () => {
   expect(screen.getByText('Link turned off')).toBeVisible();
 });
 
-test('says that the device is offline, and gets the link on reconnection', async () => {
-  const prepare = async (app) => {
-    await app.getAccount().sync.syncNow();
-    disconnectDevice(app);
-  };
-  const app = await renderSheet({ prepare });
+test('says that the device is offline', async () => {
+  await renderSheet({ prepare: disconnectDevice });
+
   expect(screen.getByText('You’re offline')).toBeVisible();
+});
+
+test('gets the link on reconnection', async () => {
+  const app = await renderSheet({ prepare: disconnectDevice });
 
   act(() => app.device.connectivity.setValue(true));
   await advanceTime();
@@ -120,7 +151,7 @@ test('says that the device is offline, and gets the link on reconnection', async
 test('retries after a server error', async () => {
   const handlers = { [`POST ${PATH}`]: () => buildErrorResponse(500, 'internal_error') };
   const app = await renderSheet({ handlers });
-  app.network.handlers[`POST ${PATH}`] = respondWithLink;
+  app.network.handlers[`POST ${PATH}`] = buildLinkResponse;
 
   await pressControl('Try again');
 

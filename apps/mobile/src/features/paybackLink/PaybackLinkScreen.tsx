@@ -6,7 +6,7 @@ import { Sheet } from '../../components/Sheet';
 import { ItemNotFound } from '../../items/ItemNotFound';
 import { useRouteItem } from '../../items/useRouteItem';
 import { ActiveLink } from './ActiveLink';
-import { FailedState, NotLinkableState, RevokedState } from './InactiveLinkStates';
+import { ClosedState, FailedState, NotLinkableState } from './InactiveLinkStates';
 import { usePaybackLink } from './usePaybackLink';
 
 function PaybackLinkContent({ item }: { item: Item }): ReactNode {
@@ -18,7 +18,8 @@ function PaybackLinkContent({ item }: { item: Item }): ReactNode {
     case 'active':
       return <ActiveLink item={item} link={state.link} url={state.url} onRevoke={revokeLink} />;
     case 'revoked':
-      return <RevokedState item={item} onCreate={loadLink} />;
+    case 'closed':
+      return <ClosedState item={item} status={state.status} onCreate={loadLink} />;
     case 'failed':
       return (
         <FailedState item={item} reason={state.reason} onRetry={loadLink} onRevoke={revokeLink} />

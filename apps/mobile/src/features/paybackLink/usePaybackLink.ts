@@ -1,4 +1,10 @@
-import type { Item, PaybackLink, PaybackLinkResponse } from '@iou/core';
+import {
+  findActivePaybackLink,
+  type Item,
+  type PaybackLink,
+  type PaybackLinkResponse,
+  type Timestamp,
+} from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import { useCallback, useEffect, useState } from 'react';
 import { getPaybackUrl, type PaybackUrlFailureReason } from '../../paybackLinks/getPaybackUrl';
@@ -9,7 +15,8 @@ import { useIsOnline } from '../../state/useIsOnline';
 
 type PaybackLinkState =
   | { status: 'loading' }
-  | { status: 'revoked' }
+  /** `revoked` was active while the sheet was open, and `closed` was not. */
+  | { status: 'revoked' | 'closed' }
   | { status: 'failed'; reason: PaybackUrlFailureReason }
   | ({ status: 'active' } & PaybackLinkResponse);
 
@@ -28,13 +35,19 @@ function applySyncedLink(state: PaybackLinkState, item: Item): PaybackLinkState 
   return link.isActive ? { ...state, link } : { status: 'revoked' };
 }
 
+/** A closed link is not replaced silently, because the other person still has its URL. */
+function getInitialState(item: Item, now: Timestamp): PaybackLinkState {
+  const isClosed = item.paybackLinks.length > 0 && !findActivePaybackLink(item, now);
+  return { status: isClosed ? 'closed' : 'loading' };
+}
+
 export function usePaybackLink(item: Item): PaybackLinkController {
   const { t } = useLingui();
   const services = useServices();
   const account = useAccount();
   const commit = useCommit();
   const isOnline = useIsOnline();
-  const [state, setState] = useState<PaybackLinkState>({ status: 'loading' });
+  const [state, setState] = useState(() => getInitialState(item, services.clock.getTime()));
   const loadLink = useCallback(() => setState({ status: 'loading' }), []);
   const itemId = item.id;
 

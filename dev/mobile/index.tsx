@@ -6,6 +6,7 @@ import { AppRoot } from '../../apps/mobile/src/AppRoot';
 import { startNotifications } from '../../apps/mobile/src/features/notifications/startNotifications';
 import { startWidgets } from '../../apps/mobile/src/features/widgets/startWidgets';
 import { createSession } from '../../apps/mobile/src/session/session';
+import { startFontScaling } from './browser/browserFontScale';
 import { browserLayoutDirection } from './browser/browserLayoutDirection';
 import { browserLocalization } from './browser/browserLocalization';
 import { browserSheetPresenter } from './browser/browserSheetPresenter';
@@ -31,6 +32,7 @@ const services = createFakeServices(createFakeEnvironment(device.services), {
 const session = createSession(services);
 startNotifications(services, session);
 startWidgets(services, session);
+startFontScaling(device.controls);
 globalThis.preview = { services, session, controls: device.controls, router };
 
 const overlay = <FakeOverlayHost overlays={services.overlays} />;

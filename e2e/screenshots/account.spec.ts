@@ -10,7 +10,7 @@ import {
   setOffline,
   signIn,
 } from '../support/previewApp';
-import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
+import { captureScreen, captureState, expectAccessible, VARIANTS } from '../support/screenshots';
 
 async function captureRoute(page: Page, path: string, name: string) {
   await openRoute(page, path);
@@ -38,8 +38,10 @@ test('settings of a free account', async ({ page }) => {
   await captureScreen(page, 'settings-language');
   await pressControl(page, 'Close');
   await page.getByText('Delete account').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-end');
-  await captureRoute(page, '/workspaces', 'workspaces-locked');
+  await captureState(page, 'settings-end');
+  await openRoute(page, '/workspaces');
+  await captureState(page, 'workspaces-locked');
+  await expectAccessible(page);
   await captureRoute(page, '/settings/name', 'settings-name');
 });
 
@@ -49,7 +51,7 @@ test('invalid payment methods', async ({ page }) => {
   await page.getByLabel('PayPal.Me').fill('aisha@example.com');
   await page.getByLabel('Venmo').fill('https://venmo.com/u/Aisha-Khan');
   await pressControl(page, 'Save');
-  await captureScreen(page, 'payment-methods-invalid');
+  await captureState(page, 'payment-methods-invalid');
 });
 
 test('workspace actions with a long name', async ({ page }) => {
@@ -57,11 +59,11 @@ test('workspace actions with a long name', async ({ page }) => {
   await openRoute(page, '/workspaces');
   await pressControl(page, 'New workspace');
   await pressControl(page, 'Save');
-  await captureScreen(page, 'workspaces-new-invalid');
+  await captureState(page, 'workspaces-new-invalid');
   await page.getByLabel('Name').fill('Wolfeschlegelsteinhausen Bergerdorff & Co');
   await pressControl(page, 'Save');
   await pressControl(page, /^Wolfe/);
-  await captureScreen(page, 'workspaces-actions');
+  await captureState(page, 'workspaces-actions');
   await expectAccessible(page);
 });
 
@@ -83,7 +85,7 @@ test('sync states and account deletion', async ({ page, secondPage }) => {
     source: 'owner',
   };
   await commitMutations(page, [{ type: 'putPayment', payment }]);
-  await captureScreen(page, 'settings-sync-offline');
+  await captureState(page, 'settings-sync-offline');
 
   const fields = { amountMinorUnits: 100_00, currency: 'EUR' };
   await commitMutations(secondPage, [
@@ -92,9 +94,11 @@ test('sync states and account deletion', async ({ page, secondPage }) => {
   await secondPage.evaluate(() => preview.session.state.getState().account!.sync.syncNow());
   await setOffline(page, false);
   await page.getByText('Changes that weren’t saved').waitFor();
-  await captureScreen(page, 'settings-sync-rejected');
+  await captureState(page, 'settings-sync-rejected');
 
-  await captureRoute(page, '/settings/delete-account', 'settings-delete-account');
+  await openRoute(page, '/settings/delete-account');
+  await captureState(page, 'settings-delete-account');
+  await expectAccessible(page);
 });
 
 test('email sign-in', async ({ page }) => {

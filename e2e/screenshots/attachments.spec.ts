@@ -1,7 +1,7 @@
 import { test } from '../support/fixtures';
 import { addPhoto, openNewItem } from '../support/photos';
-import { commitMutations, pressControl, setOffline, signIn } from '../support/previewApp';
-import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
+import { pressControl, setLocale, setOffline, signIn } from '../support/previewApp';
+import { captureScreen, captureState, expectAccessible, VARIANTS } from '../support/screenshots';
 
 for (const { name, locale, use } of VARIANTS) {
   test.describe(name, () => {
@@ -13,9 +13,7 @@ for (const { name, locale, use } of VARIANTS) {
       await addPhoto(page);
       await addPhoto(page);
       await pressControl(page, 'Photo 2');
-      await commitMutations(page, [
-        { type: 'updateProfile', fields: { locale }, updatedAt: Date.now() },
-      ]);
+      await setLocale(page, locale);
       await captureScreen(page, `photo-viewer-${name}`);
       await expectAccessible(page);
     });
@@ -30,7 +28,7 @@ test('attachment states', async ({ page }) => {
 
   await setOffline(page, true);
   await addPhoto(page);
-  await captureScreen(page, 'attachments-offline');
+  await captureState(page, 'attachments-offline');
 
   const error = { code: 'storage_full', message: '' };
   const headers = { 'Access-Control-Allow-Origin': '*' };
@@ -39,7 +37,7 @@ test('attachment states', async ({ page }) => {
   );
   await setOffline(page, false);
   await page.getByText('out of space').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'attachments-failed');
+  await captureState(page, 'attachments-failed');
   await expectAccessible(page);
 
   await page.evaluate(() =>
@@ -47,12 +45,12 @@ test('attachment states', async ({ page }) => {
   );
   await pressControl(page, 'Add photo');
   await pressControl(page, 'Take a photo');
-  await captureScreen(page, 'attachments-permission');
+  await captureState(page, 'attachments-permission');
 });
 
 test('attachments of a free user', async ({ page }) => {
   await signIn(page);
   await openNewItem(page);
   await page.getByText('Add photo').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'attachments-locked');
+  await captureState(page, 'attachments-locked');
 });

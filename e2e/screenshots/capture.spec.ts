@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
 import { openRoute, pressControl, signIn } from '../support/previewApp';
-import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
+import { captureScreen, captureState, expectAccessible, VARIANTS } from '../support/screenshots';
 
 const shareContent = (page, content) =>
   page.evaluate((content) => preview.services.shareInbox.receiveContent(content), content);
@@ -29,16 +29,16 @@ test('share import states', async ({ page }) => {
   await shareImage(page, 'landscape');
   await captureScreen(page, 'share-import-reading');
   await page.getByText('No message found').waitFor();
-  await captureScreen(page, 'share-import-nothing-found');
+  await captureState(page, 'share-import-nothing-found');
   await shareImage(page, 'arabicChat');
   await page.getByText('Couldn’t read these messages').waitFor();
-  await captureScreen(page, 'share-import-unsupported-script');
+  await captureState(page, 'share-import-unsupported-script');
 });
 
 test('share import, locked', async ({ page }) => {
   await signIn(page, { account: 'free' });
   await shareImage(page, 'chat');
-  await captureScreen(page, 'share-import-locked');
+  await captureState(page, 'share-import-locked');
   await expectAccessible(page);
 });
 
@@ -62,7 +62,7 @@ for (const failure of [null, 'no_speech', 'permission_denied', 'unavailable']) {
     );
     await openRoute(page, '/quick-add');
     await pressControl(page, 'Dictate');
-    await captureScreen(page, `dictation-${failure ?? 'listening'}`);
+    await captureState(page, `dictation-${failure ?? 'listening'}`);
     await expectAccessible(page);
   });
 }

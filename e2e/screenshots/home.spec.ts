@@ -8,7 +8,7 @@ import {
   setOffline,
   signIn,
 } from '../support/previewApp';
-import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
+import { captureScreen, captureState, expectAccessible, VARIANTS } from '../support/screenshots';
 
 for (const { name, locale, use } of VARIANTS) {
   test.describe(name, () => {
@@ -19,6 +19,9 @@ for (const { name, locale, use } of VARIANTS) {
       await page.getByRole('button').first().waitFor();
       await captureScreen(page, `sign-in-${name}`);
       await expectAccessible(page);
+      await setOffline(page, true);
+      await captureScreen(page, `sign-in-offline-${name}`);
+      await setOffline(page, false);
       await signIn(page, { account: 'demo', locale });
       await allowNotifications(page);
       await captureScreen(page, `home-${name}`);
@@ -27,22 +30,15 @@ for (const { name, locale, use } of VARIANTS) {
   });
 }
 
-test('Sign-in, offline', async ({ page }) => {
-  await openPreview(page);
-  await page.getByRole('button').first().waitFor();
-  await setOffline(page, true);
-  await captureScreen(page, 'sign-in-offline');
-});
-
 test('Home without items, then offline', async ({ page }) => {
   await signIn(page);
-  await captureScreen(page, 'home-empty');
+  await captureState(page, 'home-empty');
   await expectAccessible(page);
   await allowNotifications(page);
   await setOffline(page, true);
   await addItem(page);
   await pressControl(page, 'Due today', 'radio');
-  await captureScreen(page, 'home-offline-empty-filter');
+  await captureState(page, 'home-offline-empty-filter');
 });
 
 test('Home with a swiped card, and the workspace switcher', async ({ page }) => {
@@ -60,18 +56,18 @@ test('Search and Resolved', async ({ page }) => {
   await openRoute(page, '/resolved');
   await captureScreen(page, 'resolved');
   await openRoute(page, '/search');
-  await captureScreen(page, 'search-empty');
+  await captureState(page, 'search-empty');
   await page.getByRole('textbox').fill('sam');
   await captureScreen(page, 'search-results');
   await expectAccessible(page);
   await page.getByRole('textbox').fill('xyz');
-  await captureScreen(page, 'search-no-matches');
+  await captureState(page, 'search-no-matches');
 });
 
 test('Unknown link', async ({ page }) => {
   await signIn(page);
   await openRoute(page, '/unknown');
-  await captureScreen(page, 'not-found');
+  await captureState(page, 'not-found');
 });
 
 test('Home with extreme content', async ({ page }) => {

@@ -4,7 +4,7 @@ import { buildActionContext, buildItem, buildItemDraft } from '@iou/core/test';
 import type { Page } from '@playwright/test';
 import { test } from '../support/fixtures';
 import { commitMutations, openRoute, signIn, type AccountOptions } from '../support/previewApp';
-import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
+import { captureScreen, captureState, expectAccessible, VARIANTS } from '../support/screenshots';
 
 async function openInsights(page: Page, options: AccountOptions) {
   await signIn(page, options);
@@ -37,7 +37,7 @@ for (const { name, locale, use } of VARIANTS) {
 
 test('empty insights', async ({ page }) => {
   await openInsights(page, { account: 'pro' });
-  await captureScreen(page, 'insights-empty');
+  await captureState(page, 'insights-empty');
 });
 
 test('insights with extreme content', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { test } from '../support/fixtures';
 import { addItem, EXTREME_DRAFT } from '../support/items';
 import { findItemId, openRoute, pressControl, signIn } from '../support/previewApp';
-import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
+import { captureScreen, captureState, expectAccessible, VARIANTS } from '../support/screenshots';
 
 const SENTENCES = {
   en: 'Sam owes me 50 for concert tickets Friday',
@@ -42,14 +42,14 @@ test('Quick Add states', async ({ page }) => {
   await signIn(page, { account: 'demo' });
   await pressControl(page, 'Add item');
   await pressControl(page, 'Save');
-  await captureScreen(page, 'quick-add-empty-error');
+  await captureState(page, 'quick-add-empty-error');
   await page.getByLabel('What are you waiting on?').fill('Sam Rivera owes me 100');
-  await captureScreen(page, 'quick-add-duplicate');
+  await captureState(page, 'quick-add-duplicate');
   await page.getByLabel('Person', { exact: true }).fill('Pr');
   await page.getByLabel('Amount', { exact: true }).fill('1.2345');
   await captureScreen(page, 'quick-add-suggestion-invalid-amount');
   await pressControl(page, 'Currency: USD');
-  await captureScreen(page, 'currency-picker');
+  await captureState(page, 'currency-picker');
   await expectAccessible(page);
   await pressControl(page, 'Close');
   await pressControl(page, 'Kind: Money');
@@ -64,19 +64,19 @@ test('Payment, snooze and promise states', async ({ page }) => {
   await openRoute(page, `/items/${await findItemId(page, 'Concert tickets')}`);
   await pressControl(page, 'More actions');
   await pressControl(page, 'New promise');
-  await captureScreen(page, 'item-promise');
+  await captureState(page, 'item-promise');
   await pressControl(page, 'Close');
   await pressControl(page, 'Snooze');
-  await captureScreen(page, 'item-snooze');
+  await captureState(page, 'item-snooze');
   await pressControl(page, 'Close');
   await pressControl(page, 'Add payment');
   await page.getByLabel('Amount', { exact: true }).fill('70');
-  await captureScreen(page, 'item-payment-invalid');
+  await captureState(page, 'item-payment-invalid');
   await pressControl(page, 'All · $60.00');
   await pressControl(page, 'Add payment');
-  await captureScreen(page, 'item-paid-prompt');
+  await captureState(page, 'item-paid-prompt');
   await pressControl(page, 'Resolve');
-  await captureScreen(page, 'item-resolved-undo');
+  await captureState(page, 'item-resolved-undo');
 });
 
 test('Other kinds of item', async ({ page }) => {
@@ -86,7 +86,7 @@ test('Other kinds of item', async ({ page }) => {
   await openRoute(page, `/items/${await findItemId(page, 'Birthday dinner')}`);
   await captureScreen(page, 'item-detail-payable');
   await openRoute(page, '/items/unknown');
-  await captureScreen(page, 'item-not-found');
+  await captureState(page, 'item-not-found');
 });
 
 test('Item screens with extreme content', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
 import { signIn } from '../support/previewApp';
-import { captureScreen, expectAccessible } from '../support/screenshots';
+import { captureState, expectAccessible } from '../support/screenshots';
 
 for (const permission of ['undetermined', 'denied'] as const) {
   test(`home with the notification permission ${permission}`, async ({ page }) => {
@@ -9,7 +9,7 @@ for (const permission of ['undetermined', 'denied'] as const) {
       (value) => preview.services.notifications.permission.setState(value),
       permission,
     );
-    await captureScreen(page, `notifications-${permission}`);
+    await captureState(page, `notifications-${permission}`);
     await expectAccessible(page);
   });
 }

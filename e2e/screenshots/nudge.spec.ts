@@ -1,17 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { createItem, type ItemDraft } from '@iou/core';
-import { buildActionContext, buildItemDraft } from '@iou/core/test';
+import { type ItemDraft } from '@iou/core';
 import type { Page } from '@playwright/test';
 import { test } from '../support/fixtures';
-import {
-  commitMutations,
-  findItemId,
-  openRoute,
-  pressControl,
-  setOffline,
-  signIn,
-} from '../support/previewApp';
-import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
+import { addItem } from '../support/items';
+import { findItemId, openRoute, pressControl, setOffline, signIn } from '../support/previewApp';
+import { captureScreen, captureState, expectAccessible, VARIANTS } from '../support/screenshots';
 
 async function openDemoItems(page: Page, titles: string[]) {
   const itemIds = await Promise.all(titles.map((title) => findItemId(page, title)));
@@ -19,9 +11,7 @@ async function openDemoItems(page: Page, titles: string[]) {
 }
 
 async function openNewItem(page: Page, draft: Partial<ItemDraft>) {
-  const itemId = randomUUID();
-  const context = buildActionContext({ now: Date.now() });
-  await commitMutations(page, createItem(itemId, buildItemDraft(draft), context));
+  const itemId = await addItem(page, draft);
   await openRoute(page, `/nudge?itemIds=${itemId}`);
 }
 
@@ -52,7 +42,7 @@ test('nudge in another language than the app', async ({ page }) => {
   await pressControl(page, 'اردو', 'radio');
   await pressControl(page, 'Copy');
   await page.getByText('Mark as sent').waitFor();
-  await captureScreen(page, 'nudge-copied');
+  await captureState(page, 'nudge-copied');
 });
 
 test('nudge after a failed Write while offline', async ({ page }) => {
@@ -61,7 +51,7 @@ test('nudge after a failed Write while offline', async ({ page }) => {
   await setOffline(page, true);
   await pressControl(page, 'Write');
   await page.getByText('template used').waitFor();
-  await captureScreen(page, 'nudge-offline');
+  await captureState(page, 'nudge-offline');
 });
 
 test('nudge on the free tier with extreme content', async ({ page }) => {
@@ -78,5 +68,5 @@ test('nudge on the free tier with extreme content', async ({ page }) => {
 test('nudge for a resolved item', async ({ page }) => {
   await signIn(page, { account: 'demo' });
   await openDemoItems(page, ['Ladder']);
-  await captureScreen(page, 'nudge-resolved');
+  await captureState(page, 'nudge-resolved');
 });

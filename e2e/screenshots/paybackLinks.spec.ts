@@ -5,7 +5,7 @@ import { test } from '../support/fixtures';
 import { addItem } from '../support/items';
 import { createLinkUrl, NEXT_WEEK, savePaymentMethods, sendReply } from '../support/paybackLinks';
 import { openRoute, pressControl, setOffline, signIn } from '../support/previewApp';
-import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
+import { captureScreen, captureState, expectAccessible, VARIANTS } from '../support/screenshots';
 
 async function captureAccessibleScreen(page: Page, name: string) {
   await captureScreen(page, name);
@@ -54,7 +54,8 @@ test('payback link states', async ({ page }) => {
   await createLinkUrl(page, itemId);
   await setOffline(page, true);
   await openRoute(page, `/items/${itemId}/payback-link`);
-  await captureAccessibleScreen(page, 'payback-link-offline');
+  await captureState(page, 'payback-link-offline');
+  await expectAccessible(page);
 
   await setOffline(page, false);
   await page.getByText('Share link').waitFor();
@@ -62,7 +63,12 @@ test('payback link states', async ({ page }) => {
 
   await pressControl(page, 'Turn off link');
   await pressControl(page, 'Turn off');
-  await captureAccessibleScreen(page, 'payback-link-revoked');
+  await captureState(page, 'payback-link-revoked');
+  await expectAccessible(page);
+
+  await pressControl(page, 'Close');
+  await openRoute(page, `/items/${itemId}/payback-link`);
+  await captureState(page, 'payback-link-closed');
 });
 
 test('payback page states', async ({ page }) => {

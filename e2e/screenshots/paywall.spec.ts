@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { test } from '../support/fixtures';
 import { openRoute, pressControl, setOffline, signIn } from '../support/previewApp';
-import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
+import { captureScreen, captureState, expectAccessible, VARIANTS } from '../support/screenshots';
 
 function setStoreBehavior(page: Page, behavior: string) {
   return page.evaluate(
@@ -29,7 +29,7 @@ test('paywall outcomes', async ({ page }) => {
   for (const behavior of ['refuse', 'cancel', 'defer']) {
     await setStoreBehavior(page, behavior);
     await pressControl(page, 'Continue');
-    await captureScreen(page, `paywall-outcome-${behavior}`);
+    await captureState(page, `paywall-outcome-${behavior}`);
   }
 });
 
@@ -37,9 +37,9 @@ test('paywall without prices', async ({ page }) => {
   await signIn(page);
   await setStoreBehavior(page, 'unavailable');
   await openRoute(page, '/paywall?feature=insights');
-  await captureScreen(page, 'paywall-unavailable');
+  await captureState(page, 'paywall-unavailable');
   await setOffline(page, true);
-  await captureScreen(page, 'paywall-offline');
+  await captureState(page, 'paywall-offline');
 });
 
 test('paywall of a subscriber', async ({ page }) => {
@@ -48,6 +48,6 @@ test('paywall of a subscriber', async ({ page }) => {
   await pressControl(page, 'Continue');
   await page.waitForURL((url) => url.pathname === '/');
   await openRoute(page, '/paywall');
-  await captureScreen(page, 'paywall-subscribed');
+  await captureState(page, 'paywall-subscribed');
   await expectAccessible(page);
 });

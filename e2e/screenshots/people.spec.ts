@@ -1,7 +1,7 @@
 import { test } from '../support/fixtures';
 import { chooseImportFile } from '../support/importFile';
 import { openRoute, pressControl, signIn } from '../support/previewApp';
-import { captureScreen, expectAccessible, VARIANTS } from '../support/screenshots';
+import { captureScreen, captureState, expectAccessible, VARIANTS } from '../support/screenshots';
 
 const INVOICE_LINES = [
   'Client,Project,Amount,Date,Status',
@@ -43,7 +43,7 @@ for (const { name, locale, use } of VARIANTS) {
 test('people states', async ({ page }) => {
   await signIn(page, { account: 'pro' });
   await openRoute(page, '/people');
-  await captureScreen(page, 'people-empty');
+  await captureState(page, 'people-empty');
 
   await pressControl(page, 'Import a spreadsheet');
   await chooseImportFile(page, 'extreme.csv', [
@@ -54,13 +54,13 @@ test('people states', async ({ page }) => {
     'Priya Nair;Camera;',
   ]);
   await pressControl(page, 'Import 4 items');
-  await captureScreen(page, 'import-done');
+  await captureState(page, 'import-done');
   await pressControl(page, 'See totals per person');
   await captureScreen(page, 'people-extreme');
 
   await pressControl(page, 'Search people');
   await page.keyboard.type('Zoe');
-  await captureScreen(page, 'people-no-match');
+  await captureState(page, 'people-no-match');
   await pressControl(page, 'Close search');
 
   await pressControl(page, /Internationale/);
@@ -88,7 +88,7 @@ for (const [state, lines] of Object.entries(IMPORT_STATES)) {
     await signIn(page, { account: 'pro' });
     await openRoute(page, '/import');
     await chooseImportFile(page, 'export.csv', lines);
-    await captureScreen(page, `import-${state}`);
+    await captureState(page, `import-${state}`);
     await expectAccessible(page);
   });
 }

@@ -1,16 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { createItem } from '@iou/core';
-import { buildActionContext, buildItemDraft } from '@iou/core/test';
 import { expect, type Page } from '@playwright/test';
-import { commitMutations, openRoute, pressControl } from './previewApp';
+import { addItem } from './items';
+import { openRoute, pressControl } from './previewApp';
 
 /** Saves an item, opens its detail screen, and returns its id. */
 export async function openNewItem(page: Page) {
-  const itemId = randomUUID();
-  await commitMutations(
-    page,
-    createItem(itemId, buildItemDraft(), buildActionContext({ now: Date.now() })),
-  );
+  const itemId = await addItem(page);
   await openRoute(page, `/items/${itemId}`);
   return itemId;
 }

@@ -76,6 +76,16 @@ export async function commitMutations(page: Page, mutations: object[]) {
   expect(result.isSaved).toBe(true);
 }
 
+export function setLocale(page: Page, locale: string) {
+  return commitMutations(page, [
+    { type: 'updateProfile', fields: { locale }, updatedAt: Date.now() },
+  ]);
+}
+
+export async function setFontScale(page: Page, fontScale: number) {
+  await page.evaluate((fontScale) => preview.controls.setState({ fontScale }), fontScale);
+}
+
 export async function setOffline(page: Page, isOffline: boolean) {
   await page.evaluate((isOffline) => preview.controls.setState({ isOffline }), isOffline);
 }

@@ -8,7 +8,7 @@ import type { SecureStorage } from '../../../apps/mobile/src/services/storage';
 import type { SyncServices } from '../../../apps/mobile/src/services/syncServices';
 
 /** Survives a reload, which stands for a restart of the app. */
-export type DeviceControls = StoreApi<{ isOffline: boolean; dayOffset: number }>;
+export type DeviceControls = StoreApi<{ isOffline: boolean; dayOffset: number; fontScale: number }>;
 
 const browserSecureStorage: SecureStorage = {
   readValue: (key) => Promise.resolve(localStorage.getItem(key)),
@@ -21,7 +21,9 @@ export function createSimulatedDevice(apiUrl: string): {
   services: SyncServices;
 } {
   const controls: DeviceControls = createStore(
-    persist(() => ({ isOffline: false, dayOffset: 0 }), { name: 'development/device' }),
+    persist(() => ({ isOffline: false, dayOffset: 0, fontScale: 1 }), {
+      name: 'development/device',
+    }),
   );
   const connectivity = createDeviceSignal(true);
   const foreground = createDeviceSignal(true);

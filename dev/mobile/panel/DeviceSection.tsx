@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { PanelProps } from './panelProps';
 
 export function DeviceSection({ services, session, controls }: PanelProps): ReactNode {
-  const { isOffline, dayOffset } = useStore(controls);
+  const { isOffline, dayOffset, fontScale } = useStore(controls);
   const { account } = useStore(session.state);
   const { outcome } = useStore(services.shareSheet.state);
 
@@ -21,7 +21,15 @@ export function DeviceSection({ services, session, controls }: PanelProps): Reac
           checked={isOffline}
           onChange={() => controls.setState({ isOffline: !isOffline })}
         />
-        Offline
+        Offline{' '}
+      </label>
+      <label>
+        <input
+          type="checkbox"
+          checked={fontScale > 1}
+          onChange={({ target }) => controls.setState({ fontScale: target.checked ? 2 : 1 })}
+        />
+        Text at 200%
       </label>
       <label>
         <input

@@ -23,19 +23,38 @@
       textarea {
         field-sizing: content;
       }
-      /* react-native-web misplaces a switch's thumb in a right-to-left layout. */
-      [dir='rtl'] div:has(> input[role='switch']:checked) > div:nth-child(2) {
-        inset: auto auto auto 0 !important;
-        margin: 0 !important;
-      }
-      /* react-native-web ignores `thumbColor` while a switch is on. */
-      div:has(> input[role='switch']) > div:nth-child(2) {
-        background: #fff !important;
+      /* A switch at its iOS size. react-native-web misplaces the thumb in a right-to-left layout. */
+      div:has(> input[role='switch']) {
+        width: 51px !important;
+        height: 31px !important;
+        > div:nth-child(1) {
+          height: 100%;
+          border-radius: 16px !important;
+        }
+        > div:nth-child(2) {
+          position: absolute;
+          width: 27px !important;
+          height: 27px !important;
+          margin: 2px !important;
+          inset-inline: 0 auto !important;
+          transform: none !important;
+          background: #fff !important;
+        }
+        &:has(> input:checked) > div:nth-child(2) {
+          inset-inline: auto 0 !important;
+        }
       }
       /* A covered screen keeps its layout, as on a phone. Without one, FlashList renders every row. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
         visibility: hidden;
+      }
+      /* `browser/browserFontScale.ts` sets these properties. */
+      [style*='--scaled-font-size'] {
+        font-size: var(--scaled-font-size) !important;
+      }
+      [style*='--scaled-line-height'] {
+        line-height: var(--scaled-line-height) !important;
       }
       #panel {
         display: none;

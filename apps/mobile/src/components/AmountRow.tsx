@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
+import { useHasLargeText } from '../theme/useHasLargeText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,11 +30,13 @@ export function AmountRow({
   amount,
   onPress,
 }: AmountRowProps): ReactNode {
+  const isStacked = useHasLargeText();
+  const align = isStacked ? 'start' : 'end';
   const content = (
     <>
       {leading}
-      <View style={styles.columns}>
-        <View style={styles.text}>
+      <View style={isStacked ? styles.stack : styles.columns}>
+        <View style={!isStacked && styles.text}>
           <Text variant="strong" numberOfLines={2}>
             {label}
           </Text>
@@ -43,11 +46,11 @@ export function AmountRow({
         </View>
         {amount && (
           <View style={styles.amount}>
-            <Text variant="strong" color={amount.color} align="end" isAmount>
+            <Text variant="strong" color={amount.color} align={align} isAmount>
               {amount.text}
             </Text>
             {amount.captions?.map((caption) => (
-              <Text key={caption} variant="caption" color="textSecondary" align="end" isAmount>
+              <Text key={caption} variant="caption" color="textSecondary" align={align} isAmount>
                 {caption}
               </Text>
             ))}
@@ -73,6 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.sm,
   },
+  stack: { flex: 1 },
   text: { flexGrow: 1, flexBasis: 96 },
   amount: { maxWidth: '100%' },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TINTS, type Tint } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
+import { useHasLargeText } from '../theme/useHasLargeText';
 import { useColors } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -18,21 +19,29 @@ interface BannerProps {
 
 export function Banner({ icon, message, tint = 'warning', action }: BannerProps): ReactNode {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { handlePress } = usePendingPress(action?.onPress);
   const { foreground, background } = TINTS[tint];
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={foreground} />
-      <Text variant="secondary" weight={500} color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable onPress={handlePress} style={styles.action}>
-          <Text variant="label" weight={700} color={foreground} align="end">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <Text
+          variant="secondary"
+          weight={500}
+          color={foreground}
+          style={[styles.message, hasLargeText && styles.fullWidth]}
+        >
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={handlePress} style={styles.action}>
+            <Text variant="label" weight={700} color={foreground} align="end">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -46,11 +55,22 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  // The action moves under the message when less than `flexBasis` is left beside it.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+  message: { flexGrow: 1, flexBasis: 130, paddingVertical: SPACING.sm },
+  fullWidth: { flexBasis: '100%' },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '40%',
+    maxWidth: '100%',
     justifyContent: 'center',
   },
 });

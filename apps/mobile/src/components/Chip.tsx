@@ -52,7 +52,7 @@ export function Chip({
       <View style={[styles.pill, { backgroundColor: colors[background] }]}>
         {isPending && <ActivityIndicator aria-hidden size={16} color={colors[foreground]} />}
         {!isPending && icon && <Icon icon={icon} color={foreground} size={16} />}
-        <Text variant="label" color={foreground} numberOfLines={1} style={styles.label}>
+        <Text variant="label" color={foreground} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
         {opensPicker && <Icon icon={ChevronDown} color={foreground} size={14} />}
@@ -62,7 +62,12 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   pill: {
     minHeight: 36,
     minWidth: MIN_TOUCH_SIZE,
@@ -71,7 +76,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACING.md,
-    borderRadius: RADII.pill,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.sheet,
   },
   label: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tint } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
+import { CenteredContent } from './CenteredContent';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 
@@ -24,7 +25,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   return (
-    <View style={styles.container}>
+    <CenteredContent>
       <IconBadge icon={icon} tint={tint} size={104} />
       <View style={styles.text}>
         <Text role="heading" variant="heading" align="center">
@@ -36,19 +37,12 @@ export function EmptyState({
           </Text>
         )}
       </View>
-      {children}
-    </View>
+      {Boolean(children) && <View style={styles.actions}>{children}</View>}
+    </CenteredContent>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xl,
-  },
   text: { gap: SPACING.sm, marginTop: SPACING.sm, maxWidth: '100%' },
+  actions: { gap: SPACING.sm, minWidth: 160, maxWidth: '100%' },
 });

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
+import { useHasLargeText } from '../theme/useHasLargeText';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { InlineInput, type InlineInputProps } from './InlineInput';
@@ -18,7 +19,7 @@ export interface FieldRowProps extends Omit<InlineInputProps, 'aria-label'> {
   trailing?: ReactNode;
 }
 
-/** A labelled text input in a `RowGroup`: beside its label, or under it when multiline. */
+/** A labelled text input in a `RowGroup`: beside its label, or under it when multiline or large. */
 export function FieldRow({
   label,
   icon,
@@ -28,22 +29,27 @@ export function FieldRow({
   ...inputProps
 }: FieldRowProps): ReactNode {
   const { multiline } = inputProps;
-  const align = multiline ? 'start' : 'end';
+  const hasLargeText = useHasLargeText();
+  const isStacked = hasLargeText || multiline;
+  const align = isStacked ? 'start' : 'end';
   return (
     <View>
-      <View style={styles.row}>
-        {icon && <Icon icon={icon} color="textSecondary" size={18} />}
-        <Text
-          aria-hidden
-          color={error ? 'danger' : 'textSecondary'}
-          style={!multiline && styles.label}
-        >
-          {label}
-        </Text>
-        {!multiline && <InlineInput aria-label={label} {...inputProps} />}
-        {trailing}
+      <View style={!isStacked && styles.row}>
+        <View style={[styles.row, styles.label, !isStacked && styles.labelBesideInput]}>
+          {icon && !hasLargeText && <Icon icon={icon} color="textSecondary" size={18} />}
+          <Text aria-hidden color={error ? 'danger' : 'textSecondary'} style={styles.labelText}>
+            {label}
+          </Text>
+        </View>
+        <View style={[styles.row, isStacked ? styles.stackedInput : styles.fill]}>
+          {multiline ? (
+            <TextInput aria-label={label} style={styles.multilineInput} {...inputProps} />
+          ) : (
+            <InlineInput aria-label={label} align={align} {...inputProps} />
+          )}
+          {trailing}
+        </View>
       </View>
-      {multiline && <TextInput aria-label={label} style={styles.multilineInput} {...inputProps} />}
       <FieldError message={error} align={align} style={styles.message} />
       {!error && hint !== undefined && (
         <Text variant="caption" color="textSecondary" align={align} style={styles.message}>
@@ -55,8 +61,12 @@ export function FieldRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: ROW_MIN_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  label: { maxWidth: '45%' },
-  multilineInput: { minHeight: ROW_MIN_HEIGHT, marginTop: -SPACING.sm, marginBottom: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  fill: { flex: 1 },
+  label: { minHeight: ROW_MIN_HEIGHT },
+  labelBesideInput: { maxWidth: '55%' },
+  labelText: { flexShrink: 1 },
+  stackedInput: { marginTop: -SPACING.sm },
+  multilineInput: { flex: 1, minHeight: ROW_MIN_HEIGHT, marginBottom: SPACING.md },
   message: { marginTop: -SPACING.sm, marginBottom: SPACING.md },
 });

@@ -5,14 +5,17 @@ import { ROW_MIN_HEIGHT } from './Row';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
+/** Android treats a colour value of 0, which is `transparent`, as unset. */
+const INVISIBLE_COLOR = '#FFFFFF00';
+
 export interface InlineInputProps extends TextInputProps {
   /** Shown instead of `value` while the input is not focused. */
   formattedValue?: string;
 }
 
 /**
- * A single-line input at the end of a row. While it is not focused, a text that can wrap shows its
- * value, because the input itself would clip a long one.
+ * A single-line input in a row. While it is not focused, a text that can wrap shows its value or
+ * placeholder, because the input itself would clip a long one.
  */
 export function InlineInput({
   formattedValue,
@@ -21,20 +24,25 @@ export function InlineInput({
   ...props
 }: InlineInputProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
-  const visibleText = isFocused ? undefined : (formattedValue ?? props.value);
+  const valueText = formattedValue ?? props.value;
   return (
     <View style={styles.container}>
-      {Boolean(visibleText) && (
-        <Text aria-hidden weight={700} align="end">
-          {visibleText}
+      {!isFocused && (
+        <Text
+          aria-hidden
+          weight={valueText ? 700 : 400}
+          color={valueText ? 'text' : 'textSecondary'}
+          align={props.align}
+        >
+          {valueText || props.placeholder}
         </Text>
       )}
       <TextInput
         {...props}
         variant={props.value ? 'strong' : 'body'}
         fontSize={16}
-        align="end"
-        style={[StyleSheet.absoluteFill, Boolean(visibleText) && styles.hiddenText]}
+        {...(!isFocused && { placeholderTextColor: INVISIBLE_COLOR })}
+        style={[StyleSheet.absoluteFill, !isFocused && styles.hiddenText]}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -55,6 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: SPACING.sm,
   },
-  // Android treats a colour value of 0, which is `transparent`, as unset.
-  hiddenText: { color: '#FFFFFF00' },
+  hiddenText: { color: INVISIBLE_COLOR },
 });

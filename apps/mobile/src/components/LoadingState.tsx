@@ -1,26 +1,16 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { SPACING } from '../theme/metrics';
+import { ActivityIndicator } from 'react-native';
 import { useColors } from '../theme/useTheme';
+import { CenteredContent } from './CenteredContent';
 import { Text } from './Text';
 
 export function LoadingState({ message }: { message: string }): ReactNode {
   return (
-    <View aria-live="polite" style={styles.container}>
+    <CenteredContent aria-live="polite">
       <ActivityIndicator aria-hidden size="large" color={useColors().primary} />
       <Text color="textSecondary" align="center">
         {message}
       </Text>
-    </View>
+    </CenteredContent>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.lg,
-    padding: SPACING.xl,
-  },
-});

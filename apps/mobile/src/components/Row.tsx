@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
+import { useHasLargeText } from '../theme/useHasLargeText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,7 +13,7 @@ import { usePendingPress } from './usePendingPress';
 export interface RowProps {
   label: string;
   description?: string;
-  /** Shown at the end. With a value, the label is secondary. */
+  /** Shown at the end, or under a large label. With a value, the label is secondary. */
   value?: string;
   icon?: LucideIcon;
   /** Replaces `icon`, for an avatar or a badge. */
@@ -40,21 +41,25 @@ export function Row({
   onPress,
 }: RowProps): ReactNode {
   const { handlePress } = usePendingPress(onPress);
+  const hasLargeText = useHasLargeText();
   const hasValue = value !== undefined;
+  const isValueBesideLabel = hasValue && !hasLargeText;
   const content = (
     <>
-      {leading ?? (icon && <Icon icon={icon} color={color ?? 'textSecondary'} size={18} />)}
-      <View style={hasValue ? styles.labelBesideValue : styles.fill}>
+      {leading ??
+        (icon && !hasLargeText && <Icon icon={icon} color={color ?? 'textSecondary'} size={18} />)}
+      <View style={isValueBesideLabel ? styles.labelBesideValue : styles.fill}>
         <Text weight={hasValue ? 400 : 600} color={color ?? (hasValue ? 'textSecondary' : 'text')}>
           {label}
         </Text>
+        {hasLargeText && Boolean(value) && <Text weight={700}>{value}</Text>}
         {description !== undefined && (
           <Text variant="caption" color="textSecondary">
             {description}
           </Text>
         )}
       </View>
-      {hasValue && (
+      {isValueBesideLabel && (
         <Text weight={700} align="end" style={styles.fill}>
           {value}
         </Text>

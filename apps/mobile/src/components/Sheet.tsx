@@ -7,8 +7,8 @@ import { SCREEN_MARGIN, SPACING } from '../theme/metrics';
 import { goBack } from './goBack';
 import { CloseHeader, type HeaderProps } from './Header';
 
-/** The header, and the strip of the previous screen that stays visible. */
-const MENU_CHROME_HEIGHT = 130;
+/** The sheet's own padding, and the strip of the previous screen that stays visible. */
+const MENU_TOP_MARGIN = 62;
 
 interface SheetProps extends HeaderProps {
   children: ReactNode;
@@ -35,13 +35,13 @@ export function MenuSheet({ children, ...headerProps }: SheetProps): ReactNode {
   return (
     <sheetPresenter.SheetFrame size="fitted">
       <layoutDirection.DirectionView direction={useLanguage().direction}>
-        <CloseHeader {...headerProps} onClose={goBack} />
         {/* Kept as a native view, because a form sheet stretches a scroll view that is its direct child. */}
-        <View collapsable={false}>
+        <View collapsable={false} style={{ maxHeight: height - top - MENU_TOP_MARGIN }}>
+          <CloseHeader {...headerProps} onClose={goBack} />
           <ScrollView
             nestedScrollEnabled
             alwaysBounceVertical={false}
-            style={{ maxHeight: height - top - MENU_CHROME_HEIGHT }}
+            style={styles.menu}
             contentContainerStyle={[styles.menuContent, { paddingBottom: bottom + SPACING.lg }]}
           >
             {children}
@@ -53,5 +53,6 @@ export function MenuSheet({ children, ...headerProps }: SheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  menu: { flexGrow: 0 },
   menuContent: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
 });

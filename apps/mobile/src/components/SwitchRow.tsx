@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
 import { COLORS } from '../theme/colors';
+import { useHasLargeText } from '../theme/useHasLargeText';
 import { useColors } from '../theme/useTheme';
 import { Row, type RowProps } from './Row';
 
@@ -9,11 +10,13 @@ interface SwitchRowProps extends Pick<RowProps, 'label' | 'description' | 'icon'
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+export function SwitchRow({ isOn, onChange, leading, ...rowProps }: SwitchRowProps): ReactNode {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   return (
     <Row
       {...rowProps}
+      leading={hasLargeText ? undefined : leading}
       trailing={
         <Switch
           // Unlike `View`, the native `Switch` ignores `aria-label`.

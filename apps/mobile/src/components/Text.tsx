@@ -4,16 +4,8 @@ import { useLanguage } from '../i18n/language';
 import { useServices } from '../services/useServices';
 import type { ColorName } from '../theme/colors';
 import type { FontWeight } from '../theme/fonts';
-import { getTextStyle, type TextVariant } from '../theme/typography';
+import { getMaxFontScale, getTextStyle, type TextVariant } from '../theme/typography';
 import { useColors } from '../theme/useTheme';
-
-/** Large text is legible already, and doubling it would push out the content. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  display: 1.2,
-  title: 1.4,
-  heading: 1.6,
-  tab: 1.3,
-};
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -41,7 +33,7 @@ export function Text({
   const textAlign = align === 'center' ? align : layoutDirection.getTextAlign(align, direction);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         getTextStyle(locale, variant, { weight, fontSize }),
         { color: colors[color], textAlign },

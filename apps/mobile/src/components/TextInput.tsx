@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { useLanguage } from '../i18n/language';
 import type { ColorName } from '../theme/colors';
-import { getTextStyle, type TextVariant } from '../theme/typography';
+import { getMaxFontScale, getTextStyle, type TextVariant } from '../theme/typography';
 import { useAppColorScheme, useColors } from '../theme/useTheme';
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -48,7 +48,7 @@ export function TextInput({
       selectionHandleColor={colors.primary}
       cursorColor={colors.primary}
       keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         styles.input,
         textStyle,

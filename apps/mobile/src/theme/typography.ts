@@ -23,6 +23,15 @@ const VARIANTS = {
 } satisfies Record<string, VariantMetrics>;
 export type TextVariant = keyof typeof VARIANTS;
 
+/** Large text is legible already, and doubling it would push out the content. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.4,
+  heading: 1.6,
+  prompt: 1.4,
+  tab: 1.3,
+};
+
 const SCRIPTS: Record<Locale, Script> = {
   en: 'latin',
   es: 'latin',
@@ -59,4 +68,8 @@ export function getTextStyle(
 
 export function getFontSize(variant: TextVariant): number {
   return VARIANTS[variant].fontSize;
+}
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_FONT_SCALES[variant] ?? 2;
 }

@@ -11,29 +11,37 @@ import { useFormatter } from '../../i18n/language';
 import { OpenRouteItem } from '../../items/OpenRouteItem';
 import { useItemActions } from '../../items/useItemActions';
 import { useToday } from '../../state/useLocalState';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { closeIfSaved } from './closeIfSaved';
 
 function SnoozeMenu({ item }: { item: Item }): ReactNode {
   const { t } = useLingui();
   const { formatRelativeDate } = useFormatter();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const { snooze } = useItemActions(item);
   return (
     <MenuSheet title={t`Snooze`}>
       <RowGroup>
-        {SNOOZE_DAY_COUNTS.map((dayCount) => (
-          <Row
-            key={dayCount}
-            icon={AlarmClock}
-            label={t({ message: plural(dayCount, { one: '# day', other: '# days' }) })}
-            trailing={
-              <Text variant="secondary" color="textSecondary">
-                {formatRelativeDate(addDays(today, dayCount), today)}
-              </Text>
-            }
-            onPress={() => closeIfSaved(snooze(dayCount))}
-          />
-        ))}
+        {SNOOZE_DAY_COUNTS.map((dayCount) => {
+          const endDate = formatRelativeDate(addDays(today, dayCount), today);
+          return (
+            <Row
+              key={dayCount}
+              icon={AlarmClock}
+              label={t({ message: plural(dayCount, { one: '# day', other: '# days' }) })}
+              description={hasLargeText ? endDate : undefined}
+              trailing={
+                hasLargeText ? null : (
+                  <Text variant="secondary" color="textSecondary">
+                    {endDate}
+                  </Text>
+                )
+              }
+              onPress={() => closeIfSaved(snooze(dayCount))}
+            />
+          );
+        })}
       </RowGroup>
     </MenuSheet>
   );

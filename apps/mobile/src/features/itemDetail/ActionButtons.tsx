@@ -13,7 +13,8 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { hasRemainingBalance } from '../../items/useItemActions';
-import { RADII } from '../../theme/metrics';
+import { RADII, SPACING } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { useColors } from '../../theme/useTheme';
 
 function ActionButton({
@@ -25,12 +26,16 @@ function ActionButton({
   label: string;
   path: string;
 }): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <Touchable onPress={() => router.navigate(path)} style={styles.button}>
+    <Touchable
+      onPress={() => router.navigate(path)}
+      style={[styles.button, hasLargeText && styles.halfWidth]}
+    >
       <View style={[styles.circle, { backgroundColor: useColors().surface }]}>
         <Icon icon={icon} />
       </View>
-      <Text variant="caption" weight={600} align="center" maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" weight={600} align="center">
         {label}
       </Text>
     </Touchable>
@@ -60,8 +65,15 @@ export function ActionButtons({ item }: { item: Item }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingVertical: 2 },
-  button: { flex: 1, alignItems: 'center', gap: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+    rowGap: SPACING.md,
+    paddingVertical: 2,
+  },
+  button: { flexGrow: 1, flexBasis: '20%', alignItems: 'center', gap: 6 },
+  halfWidth: { flexBasis: '40%' },
   circle: {
     width: 52,
     height: 52,

@@ -62,7 +62,9 @@ function MissingItem(): ReactNode {
   return (
     <>
       <BackHeader />
-      {isFirstSyncActive ? <LoadingState message={t`Getting your items…`} /> : <ItemNotFound />}
+      <ScrollBody>
+        {isFirstSyncActive ? <LoadingState message={t`Getting your items…`} /> : <ItemNotFound />}
+      </ScrollBody>
     </>
   );
 }

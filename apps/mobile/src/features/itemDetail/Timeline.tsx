@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { useLanguage } from '../../i18n/language';
 import { useToday } from '../../state/useLocalState';
 import { SPACING } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { describeTimelineEntry, formatEntryCaption } from './describeTimelineEntry';
 import { useRemoveLedgerEntry } from './useRemoveLedgerEntry';
 
@@ -19,14 +20,27 @@ function TimelineRow({ item, entry }: { item: Item; entry: TimelineEntry }): Rea
   const { t } = useLingui();
   const language = useLanguage();
   const today = useToday();
+  const isStacked = useHasLargeText();
   const removeEntry = useRemoveLedgerEntry(item, entry);
   const description = describeTimelineEntry(entry, item, today, language);
   const { icon, tint, title, quotation, money } = description;
+  const amount = money && (
+    <Text
+      variant="strong"
+      color={entry.type === 'payment' ? 'primary' : 'textSecondary'}
+      align={isStacked ? 'start' : 'end'}
+      isAmount
+      style={[!isStacked && styles.amount, entry.type === 'payment_voided' && styles.voided]}
+    >
+      {language.formatter.formatMoney(money)}
+    </Text>
+  );
   const content = (
     <>
       <IconBadge icon={icon} tint={tint} />
       <View style={styles.text}>
         <Text weight={600}>{title}</Text>
+        {isStacked && amount}
         {quotation !== undefined && (
           <Text variant="secondary" selectable>
             {quotation}
@@ -36,17 +50,7 @@ function TimelineRow({ item, entry }: { item: Item; entry: TimelineEntry }): Rea
           {formatEntryCaption(entry, description, today, language)}
         </Text>
       </View>
-      {money && (
-        <Text
-          variant="strong"
-          color={entry.type === 'payment' ? 'primary' : 'textSecondary'}
-          align="end"
-          isAmount
-          style={[styles.amount, entry.type === 'payment_voided' && styles.voided]}
-        >
-          {language.formatter.formatMoney(money)}
-        </Text>
-      )}
+      {!isStacked && amount}
     </>
   );
   if (!removeEntry) return <View style={styles.row}>{content}</View>;

@@ -8,6 +8,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Package from 'lucide-react-native/icons/package';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FieldRow } from '../../components/FieldRow';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -17,6 +18,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import type { ItemForm } from '../../items/form/useItemForm';
 import { useContactPicker } from '../../items/useContactPicker';
 import { useHasPaidFeature } from '../../state/useLocalState';
+import { SPACING } from '../../theme/metrics';
 
 function ContactField({ form: { values, errors, setValues } }: { form: ItemForm }): ReactNode {
   const { t } = useLingui();
@@ -44,13 +46,15 @@ function ContactField({ form: { values, errors, setValues } }: { form: ItemForm 
       returnKeyType="done"
       onChangeText={(contact) => setValues({ contact })}
       trailing={
-        <IconButton
-          icon={BookUser}
-          label={t`Choose from contacts`}
-          background="surfaceMuted"
-          size={36}
-          onPress={pickContact}
-        />
+        <View style={styles.contactButton}>
+          <IconButton
+            icon={BookUser}
+            label={t`Choose from contacts`}
+            background="surfaceMuted"
+            size={36}
+            onPress={pickContact}
+          />
+        </View>
       }
     />
   );
@@ -117,3 +121,7 @@ export function DetailFields({ form }: { form: ItemForm }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  contactButton: { marginStart: -SPACING.sm, marginEnd: -SPACING.xs },
+});

@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../i18n/language';
 import type { StoreOffer } from '../../services/billing';
 import { RADII, SPACING } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { useColors } from '../../theme/useTheme';
 import { PRODUCT_LABELS } from './productLabels';
 
@@ -29,6 +30,8 @@ export function OfferOption({
 }: OfferOptionProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
+  const isStacked = useHasLargeText();
+  const priceAlign = isStacked ? 'start' : 'end';
   const { isolateText, formatNumber } = useFormatter();
   const savingPercent = saving === null ? null : formatNumber(saving);
   const labels = PRODUCT_LABELS[offer.product];
@@ -46,7 +49,7 @@ export function OfferOption({
         color={isSelected ? 'primary' : 'textSecondary'}
         size={22}
       />
-      <View style={styles.details}>
+      <View style={[styles.details, !isStacked && styles.columns]}>
         <View style={styles.name}>
           <Text variant="strong">{t(labels.name)}</Text>
           <Text variant="caption" color="textSecondary">
@@ -54,11 +57,11 @@ export function OfferOption({
           </Text>
         </View>
         <View>
-          <Text variant="strong" align="end" isAmount>
+          <Text variant="strong" align={priceAlign} isAmount>
             {isolateText(offer.displayPrice)}
           </Text>
           {savingPercent !== null && (
-            <Text variant="caption" weight={700} color="primary" align="end">
+            <Text variant="caption" weight={700} color="primary" align={priceAlign}>
               {t`Save ${savingPercent}%`}
             </Text>
           )}
@@ -79,8 +82,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.card,
   },
-  details: {
-    flex: 1,
+  details: { flex: 1 },
+  columns: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { useServices } from '../../services/useServices';
 import { useIsOnline } from '../../state/useIsOnline';
 import { SPACING } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { BenefitList } from './BenefitList';
 import { OfferOption } from './OfferOption';
 import { OutcomeBanner } from './OutcomeBanner';
@@ -24,6 +25,7 @@ export function PlanChooser(): ReactNode {
   const { t } = useLingui();
   const { haptics } = useServices();
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const { offers, reload } = useOffers();
   const { isBusy, outcome, buy, restore } = useCheckout();
   const [chosenProduct, setChosenProduct] = useState<Product | null>(null);
@@ -81,10 +83,12 @@ export function PlanChooser(): ReactNode {
       <PaywallLinks isRestoreDisabled={isBusy} onRestore={restore} />
     </>
   );
+  // Large benefits would fill the sheet, and leave Continue without a visible price.
   return (
     <ScrollBody footer={footer}>
-      <BenefitList />
+      {!hasLargeText && <BenefitList />}
       {renderOffers()}
+      {hasLargeText && <BenefitList />}
     </ScrollBody>
   );
 }

@@ -115,6 +115,6 @@ export function QuickAddScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   sentence: { minHeight: 60, maxHeight: 150, paddingHorizontal: SPACING.xs },
-  buttons: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  saveButton: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  saveButton: { flexGrow: 1 },
 });

@@ -14,6 +14,6 @@ export function isFailure(result: unknown): result is RowFailure {
   return typeof result === 'object' && result !== null && 'cause' in result;
 }
 
-export function refuseFile(cause: FileErrorCause): ImportResult {
+export function rejectFile(cause: FileErrorCause): ImportResult {
   return { items: [], errors: [{ rowNumber: null, cause }], source: null };
 }

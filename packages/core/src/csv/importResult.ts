@@ -127,6 +127,6 @@ export interface SplitwiseSource {
 export interface ImportResult {
   items: ImportedItem[];
   errors: ImportError[];
-  /** `null` when the whole file is refused. */
+  /** `null` when the whole file is rejected. */
   source: SpreadsheetSource | SplitwiseSource | null;
 }

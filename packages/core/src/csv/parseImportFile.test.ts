@@ -47,7 +47,7 @@ describe('limits', () => {
     ['not_utf8_text', [HEADER, 'Jos\ufffd,Lunch,5']],
     ['no_rows', ['']],
     ['no_rows', [HEADER]],
-  ])('refuses a file with the cause %s', (cause, lines) => {
+  ])('rejects a file with the cause %s', (cause, lines) => {
     expect(parseImportLines(lines)).toMatchObject({ items: [], errors: [{ cause }] });
   });
 });

@@ -1,5 +1,5 @@
 import { createCellReaders } from './cells/cellReaders';
-import { refuseFile } from './importErrors';
+import { rejectFile } from './importErrors';
 import type { ImportChoices, ImportContext, ImportResult } from './importResult';
 import { readTable } from './readTable';
 import { parseSplitwise } from './splitwise/parseSplitwise';
@@ -13,7 +13,7 @@ export function parseImportFile(
   choices: ImportChoices = {},
 ): ImportResult {
   const rows = readTable(text);
-  if (typeof rows === 'string') return refuseFile(rows);
+  if (typeof rows === 'string') return rejectFile(rows);
 
   const readers = createCellReaders(context);
   const splitwiseTable = detectSplitwiseTable(rows, readers);

@@ -53,7 +53,7 @@ function trimCells(rawCells: readonly string[]): string[] {
   return cells;
 }
 
-/** Returns the non-blank rows of a CSV file, or the reason for refusing it. */
+/** Returns the non-blank rows of a CSV file, or the reason for rejecting it. */
 export function readTable(fileText: string): TableRow[] | FileErrorCause {
   if (fileText.length > MAX_IMPORT_BYTE_COUNT) return 'file_too_large';
   if (UNDECODED_CHARACTER.test(fileText)) return 'not_utf8_text';

@@ -17,21 +17,21 @@ import { useLanguage } from '../../i18n/language';
 import { describeFileError } from './importMessages';
 
 interface FileChooserProps {
-  /** Why the previous file was refused. */
-  refusalCause: FileErrorCause | null;
+  /** Why the previous file was rejected. */
+  rejectionCause: FileErrorCause | null;
   onChooseFile: () => Promise<void>;
 }
 
-export function FileChooser({ refusalCause, onChooseFile }: FileChooserProps): ReactNode {
+export function FileChooser({ rejectionCause, onChooseFile }: FileChooserProps): ReactNode {
   const { t } = useLingui();
   const language = useLanguage();
   return (
     <ScrollBody footer={<Button label={t`Choose a CSV file`} onPress={onChooseFile} />}>
-      {refusalCause && (
+      {rejectionCause && (
         <Banner
           icon={TriangleAlert}
           tint="danger"
-          message={describeFileError(refusalCause, language)}
+          message={describeFileError(rejectionCause, language)}
         />
       )}
       <EmptyState

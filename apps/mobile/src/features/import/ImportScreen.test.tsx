@@ -121,7 +121,7 @@ describe('questions', () => {
   });
 });
 
-describe('refused files', () => {
+describe('rejected files', () => {
   test('a file over the size limit is not read', async () => {
     const readText = jest.fn();
 

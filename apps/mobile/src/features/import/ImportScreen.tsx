@@ -12,7 +12,7 @@ import { useImportRun } from './useImportRun';
 
 export function ImportScreen(): ReactNode {
   const { t } = useLingui();
-  const { file, refusalCause, chooseFile, updateChoices } = useImportFile();
+  const { file, rejectionCause, chooseFile, updateChoices } = useImportFile();
   const { run, importItems, undoImport } = useImportRun();
   const { userId } = useAccount();
   const [workspaceId, setWorkspaceId] = useState(useSelectedWorkspaceId() ?? userId);
@@ -20,7 +20,7 @@ export function ImportScreen(): ReactNode {
 
   function renderStep(): ReactNode {
     if (run) return <ImportOutcome run={run} onUndo={undoImport} />;
-    if (!file) return <FileChooser refusalCause={refusalCause} onChooseFile={chooseFile} />;
+    if (!file) return <FileChooser rejectionCause={rejectionCause} onChooseFile={chooseFile} />;
     return (
       <ImportPreview
         key={file.name}

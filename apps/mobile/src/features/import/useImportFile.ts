@@ -21,8 +21,8 @@ export interface ImportFile {
 
 interface ImportFileState {
   file: ImportFile | null;
-  /** Why the latest file was refused. */
-  refusalCause: FileErrorCause | null;
+  /** Why the latest file was rejected. */
+  rejectionCause: FileErrorCause | null;
   chooseFile: () => Promise<void>;
   updateChoices: (changes: ImportChoices) => void;
 }
@@ -33,7 +33,7 @@ export function useImportFile(): ImportFileState {
   const { defaultCurrency, displayName: ownerName } = useProfile();
   const referenceDate = useToday();
   const [file, setFile] = useState<ImportFile | null>(null);
-  const [refusalCause, setRefusalCause] = useState<FileErrorCause | null>(null);
+  const [rejectionCause, setRejectionCause] = useState<FileErrorCause | null>(null);
 
   function parseFile(name: string, text: string, choices: ImportChoices): ImportFile {
     const region = getDeviceRegion(localization);
@@ -62,12 +62,12 @@ export function useImportFile(): ImportFileState {
     if (!pickedDocument) return;
     const outcome = await readFile(pickedDocument);
     setFile(typeof outcome === 'string' ? null : outcome);
-    setRefusalCause(typeof outcome === 'string' ? outcome : null);
+    setRejectionCause(typeof outcome === 'string' ? outcome : null);
   }
 
   function updateChoices(changes: ImportChoices): void {
     if (file) setFile(parseFile(file.name, file.text, { ...file.choices, ...changes }));
   }
 
-  return { file, refusalCause, chooseFile, updateChoices };
+  return { file, rejectionCause, chooseFile, updateChoices };
 }

@@ -20,11 +20,13 @@ export interface NumberFormat {
 const MAX_CELL_LENGTH = 64;
 const ARABIC_DECIMAL_SEPARATOR = '٫';
 const NUMBER_PATTERN = /(?:(?<![\p{L}.])[.,])?\d(?:[\d.,٫٬'’\s]*\d)?/u;
-const NEGATIVE_SIGN = /[-−–(]/;
+
+/** A minus sign, or a parenthesis that encloses the number, unlike that of "50 (EUR)". */
+const NEGATIVE_SIGN = /[-−–]|\([^)]*\d/;
 const SIGN_CHARACTERS = /[-−–+()]/g;
 
-/** Whole rupees are written as "500/-", and whole euros as "500,-". */
-const WHOLE_AMOUNT_SUFFIX = /[/.,][-=]$/;
+/** Whole rupees are written as "500/-", and whole euros as "500,- €". */
+const WHOLE_AMOUNT_SUFFIX = /[/.,][-–=](?=\D*$)/;
 
 /** An amount that ends in a separator and any number of digits but three shows its decimals. */
 const UNAMBIGUOUS_DECIMALS = /([.,])(?:\d{1,2}|\d{4,})$/;
@@ -54,7 +56,7 @@ export function splitAmountCell(cell: string): AmountCell | null {
   return {
     numberText: numberText.replaceAll('’', "'"),
     currencyText: otherText.replace(SIGN_CHARACTERS, '').trim(),
-    isNegative: NEGATIVE_SIGN.test(otherText),
+    isNegative: NEGATIVE_SIGN.test(text),
   };
 }
 

@@ -14,6 +14,17 @@ export interface CellReaders {
   readWordKey: (cell: string) => string;
 }
 
+export function isNumberCell(cell: string, readers: CellReaders): boolean {
+  const currencyText = readers.readAmount(cell)?.currencyText;
+  if (currencyText === undefined) return false;
+  return currencyText === '' || readers.readCurrencies(currencyText).length > 0;
+}
+
+export function isDateCell(cell: string, readers: CellReaders): boolean {
+  const { dayFirst, monthFirst } = readers.readDate(cell);
+  return dayFirst !== null || monthFirst !== null;
+}
+
 export function createCellReaders(context: ImportContext): CellReaders {
   const getMonth = memoizeByText(findMonth);
   return {

@@ -20,7 +20,7 @@ export interface DateReading {
 export type DateCell = Record<DateOrder, DateReading | null>;
 
 const MAX_CELL_LENGTH = 64;
-const TIME_SUFFIX = /(?:T|[\s,]+(?:at )?)\d{1,2}:\d\d.*$/;
+const TIME_SUFFIX = /(?:T|[\s,]+(?:at )?)\d{1,2}(?::\d\d| ?[ap]\.?m\b).*$/i;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 const ORDINAL_SUFFIX = /(?<=\d)(?:st|nd|rd|th|º|°)/gi;
 

@@ -5,7 +5,7 @@ import { getPersonKey } from '../../people';
 import { getFirstName, truncateText } from '../../text';
 import type { CellReaders } from '../cells/cellReaders';
 import { detectDateOrder, getRegionDateOrder, resolveDateCell } from '../cells/dateCell';
-import { refuseFile } from '../importErrors';
+import { rejectFile } from '../importErrors';
 import {
   MAX_IMPORT_ROW_COUNT,
   type ImportChoices,
@@ -65,14 +65,14 @@ export function parseSplitwise(
   choices: ImportChoices,
   readers: CellReaders,
 ): ImportResult {
-  if (table.dataRows.length > MAX_IMPORT_ROW_COUNT) return refuseFile('too_many_rows');
+  if (table.dataRows.length > MAX_IMPORT_ROW_COUNT) return rejectFile('too_many_rows');
   const memberNames = table.memberIndexes.map((index) =>
     cleanMemberName(table.header.cells[index] ?? ''),
   );
   const ownerMemberIndex =
     choices.ownerMemberIndex ?? findOwnerMemberIndex(memberNames, context.ownerName);
   const source = { type: 'splitwise', memberNames, ownerMemberIndex } as const;
-  if (ownerMemberIndex === null) return { ...refuseFile('unknown_owner'), source };
+  if (ownerMemberIndex === null) return { ...rejectFile('unknown_owner'), source };
 
   const { balances, errors } = readBalances(table, ownerMemberIndex, readers);
   const findLatestDate = createLatestDateFinder(table, context, readers);

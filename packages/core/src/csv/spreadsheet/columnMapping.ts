@@ -1,4 +1,4 @@
-import type { CellReaders } from '../cells/cellReaders';
+import { isNumberCell, type CellReaders } from '../cells/cellReaders';
 import { toWordKey } from '../cells/wordLists';
 import type { ColumnMapping, ImportField } from '../importResult';
 import { LEADING_ROW_COUNT, type TableRow } from '../readTable';
@@ -12,7 +12,7 @@ export interface Layout {
   dataRows: TableRow[];
 }
 
-const AMOUNT_FIELDS: readonly ImportField[] = ['amount', 'remaining', 'payableAmount'];
+const DEBT_AMOUNT_FIELDS: readonly ImportField[] = ['amount', 'remaining', 'payableAmount'];
 
 /** Ranks a header that only contains a known phrase below every header that equals one. */
 const PARTIAL_MATCH_RANK = 1000;
@@ -31,12 +31,6 @@ export function mapHeaders(headers: readonly string[]): (ImportField | null)[] {
   const mapping = headers.map((): ImportField | null => null);
   for (const [field, { index }] of bestColumns) mapping[index] = field;
   return mapping;
-}
-
-export function isNumberCell(cell: string, readers: CellReaders): boolean {
-  const currencyText = readers.readAmount(cell)?.currencyText;
-  if (currencyText === undefined) return false;
-  return currencyText === '' || readers.readCurrencies(currencyText).length > 0;
 }
 
 /** The first filled cells of a column. */
@@ -75,7 +69,7 @@ export function isMappingComplete(
   readers: CellReaders,
 ): boolean {
   if (!mapping.includes('personName') && !mapping.includes('creditorName')) return false;
-  if (AMOUNT_FIELDS.some((field) => mapping.includes(field))) return true;
+  if (DEBT_AMOUNT_FIELDS.some((field) => mapping.includes(field))) return true;
   const numberIndex = findUnmappedColumn(layout, mapping, (cell) => isNumberCell(cell, readers));
   return mapping.includes('title') && numberIndex === -1;
 }

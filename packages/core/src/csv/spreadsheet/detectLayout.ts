@@ -1,12 +1,9 @@
-import type { CellReaders } from '../cells/cellReaders';
+import { isDateCell, isNumberCell, type CellReaders } from '../cells/cellReaders';
 import { LEADING_ROW_COUNT, type TableRow } from '../readTable';
-import { isNumberCell, mapHeaders, type Layout } from './columnMapping';
+import { mapHeaders, type Layout } from './columnMapping';
 
 function hasValueCell({ cells }: TableRow, readers: CellReaders): boolean {
-  return cells.some((cell) => {
-    const { dayFirst, monthFirst } = readers.readDate(cell);
-    return (dayFirst ?? monthFirst) !== null || isNumberCell(cell, readers);
-  });
+  return cells.some((cell) => isDateCell(cell, readers) || isNumberCell(cell, readers));
 }
 
 function countFilledCells({ cells }: TableRow): number {

@@ -56,13 +56,24 @@ describe('amounts', () => {
     ['12.5000', 12_50, 'USD'],
     ['.5', 50, 'USD'],
     ['7.525E+01', 75_25, 'USD'],
+    ['500,- €', 500_00, 'EUR'],
   ])('reads %s', (cell, amountMinorUnits, currency) => {
     expect(readItem('Name;Amount', `Sam;${cell}`)).toMatchObject({ amountMinorUnits, currency });
   });
 
-  test('takes the currency from the header', () => {
-    expect(readItem('Name,Amount (€)', 'Sam,5')?.currency).toBe('EUR');
-  });
+  test.each(['Amount (€)', 'Amount€', 'Amount/EUR', 'Amount-EUR', 'EUR amount', '€ amount'])(
+    'takes the currency from the header %s',
+    (header) => {
+      expect(readItem(`Name,${header}`, 'Sam,5')?.currency).toBe('EUR');
+    },
+  );
+
+  test.each(['Total for all', 'Top amount', 'sum'])(
+    'finds no currency in the header %s',
+    (header) => {
+      expect(readItem(`Name,${header}`, 'Sam,5')?.currency).toBe('USD');
+    },
+  );
 
   test('reads a shared sign as the currency of its row', () => {
     expect(readItem('Name,Amount,Currency', 'Sam,$5,cad')?.currency).toBe('CAD');
@@ -88,6 +99,26 @@ describe('direction', () => {
       amountMinorUnits: 5_00,
     });
   });
+
+  test.each(['50 (EUR)', '(EUR) 50'])('does not read %s as a negative amount', (cell) => {
+    expect(readItem('Name,Amount', `Sam,${cell}`)?.direction).toBe('receivable');
+  });
+});
+
+describe('summary rows', () => {
+  const countItems = (row: string) =>
+    parseImportLines(['Name,What,Amount', 'Sam,Lunch,5', row]).items.length;
+
+  test.each(['Total USD,,5', 'Total (€),,5', 'Sam Total,,5', 'Sam,Subtotal,5'])(
+    'skips %s',
+    (row) => {
+      expect(countItems(row)).toBe(1);
+    },
+  );
+
+  test.each(['Total Wine,,5', 'Total,Fuel,5', 'Bob,Total,5'])('reads %s as a debt', (row) => {
+    expect(countItems(row)).toBe(2);
+  });
 });
 
 describe('status and balance', () => {
@@ -98,6 +129,7 @@ describe('status and balance', () => {
     ['Status', 'Written off', 'resolved', 100_00],
     ['Paid?', 'yes', 'resolved', 0],
     ['Paid', '2026-12-20', 'resolved', 0],
+    ['Paid', '20 Dec', 'resolved', 0],
     ['Paid', '40', 'waiting', 60_00],
     ['Balance', '0', 'resolved', 0],
     ['Amount due', '25', 'waiting', 25_00],
@@ -106,6 +138,28 @@ describe('status and balance', () => {
 
     expect(item).toMatchObject({ status, remainingMinorUnits });
   });
+
+  test.each([
+    "Hasn't paid",
+    'Never paid',
+    'Un-paid',
+    'Deposit paid',
+    'Paid some',
+    'Paid $40',
+    '50% paid',
+    'Nunca pagado',
+    'भुगतान लंबित',
+    'تم الإرسال',
+  ])('leaves a debt with the status %s open', (status) => {
+    expect(readItem('Name,Amount,Status', `Sam,45,${status}`)?.status).toBe('waiting');
+  });
+
+  test.each(['Paid cash', 'Paid $45', '100% paid', 'Paid 3 Dec', 'Paid by check 1042', 'تم الدفع'])(
+    'resolves a debt with the status %s',
+    (status) => {
+      expect(readItem('Name,Amount,Status', `Sam,45,${status}`)?.status).toBe('resolved');
+    },
+  );
 
   test('reads a row without an amount as a lent object', () => {
     expect(readItem('Name,What,Amount', 'Priya,Camera,-')).toMatchObject({ kind: 'item' });
@@ -121,6 +175,7 @@ describe('dates', () => {
     '2026-11-25T18:30:00Z',
     '11/25/2026 6:30 PM',
     '25-Nov-26',
+    '25 Nov 26 10am',
     'Wednesday, November 25th, 2026',
     '25 de noviembre de 2026',
     '२५ नवंबर २०२६',

@@ -9,7 +9,7 @@ import {
   type RowError,
 } from '../importResult';
 import type { TableRow } from '../readTable';
-import { buildFailure, isFailure, refuseFile, type RowFailure } from '../importErrors';
+import { buildFailure, isFailure, rejectFile, type RowFailure } from '../importErrors';
 import {
   detectColumnMapping,
   getSampleCells,
@@ -17,6 +17,7 @@ import {
   type Layout,
 } from './columnMapping';
 import { detectLayout } from './detectLayout';
+import { isRepeatedHeader, isSummaryRow, isUnusedRow } from './nonDebtRows';
 import { readRowItem } from './readRowItem';
 import type { RowContext } from './readRowMoney';
 import {
@@ -24,30 +25,12 @@ import {
   detectSheetDateOrder,
   detectSheetFormat,
   findAmbiguousDate,
-  type SheetRow,
 } from './sheetFormat';
-import { matchNameWord } from './valueWords';
-
-/** A row of sums, such as "Total,,1550", which must not become a debt of "Total". */
-function isSummaryRow({ cells }: TableRow, row: SheetRow, context: RowContext): boolean {
-  if (context.format.isOwnExport || (row.personName !== '' && row.title !== '')) return false;
-  const label = row.personName || (cells.find((cell) => cell !== '') ?? '');
-  return matchNameWord(context.readers.readWordKey(label))?.value === 'total';
-}
-
-/** A template's unused row, whose formulas show zeros or a default status. */
-function isUnusedRow(row: SheetRow): boolean {
-  const hasAmount = /[^\P{Nd}0]/u.test(row.amount + row.payableAmount + row.remaining);
-  return row.personName === '' && row.creditorName === '' && row.title === '' && !hasAmount;
-}
-
-function isRepeatedHeader({ cells }: TableRow, { headers }: Layout): boolean {
-  return cells.length > 1 && cells.every((cell, index) => cell === headers[index]);
-}
 
 /** Returns `null` for a row that holds no debt. */
 function readRow(
   tableRow: TableRow,
+  previousName: string | null,
   layout: Layout,
   context: RowContext,
 ): ImportedItem | RowFailure | null {
@@ -55,7 +38,7 @@ function readRow(
   if (tableRow.cells.length > layout.width) return buildFailure('too_many_cells');
   const row = buildSheetRow(tableRow, context.format.mapping);
   if (isUnusedRow(row) || isRepeatedHeader(tableRow, layout)) return null;
-  if (isSummaryRow(tableRow, row, context)) return null;
+  if (isSummaryRow(tableRow, row, previousName, context)) return null;
   return readRowItem(row, context);
 }
 
@@ -63,7 +46,7 @@ function readRows(layout: Layout, context: RowContext): Omit<ImportResult, 'sour
   const items: ImportedItem[] = [];
   const errors: RowError[] = [];
   for (const row of layout.dataRows) {
-    const result = readRow(row, layout, context);
+    const result = readRow(row, items.at(-1)?.personName ?? null, layout, context);
     if (isFailure(result)) errors.push({ rowNumber: row.rowNumber, ...result });
     else if (result) items.push(result);
   }
@@ -78,8 +61,8 @@ export function parseSpreadsheet(
   readers: CellReaders,
 ): ImportResult {
   const layout = detectLayout(rows, readers);
-  if (layout.dataRows.length === 0) return refuseFile('no_rows');
-  if (layout.dataRows.length > MAX_IMPORT_ROW_COUNT) return refuseFile('too_many_rows');
+  if (layout.dataRows.length === 0) return rejectFile('no_rows');
+  if (layout.dataRows.length > MAX_IMPORT_ROW_COUNT) return rejectFile('too_many_rows');
 
   const mapping = choices.columnMapping ?? detectColumnMapping(layout, readers);
   const columns = layout.headers.map((header, index) => ({
@@ -94,7 +77,7 @@ export function parseSpreadsheet(
     : isMappingComplete(layout, mapping, readers);
   if (!isReadable) {
     const source = { type: 'spreadsheet', columns, ambiguousDate: null } as const;
-    return { ...refuseFile('unrecognized_columns'), source };
+    return { ...rejectFile('unrecognized_columns'), source };
   }
 
   const detectedDateOrder = detectSheetDateOrder(layout, mapping, readers);

@@ -50,9 +50,9 @@ function readTitleCell(row: SheetRow, { format }: RowContext): string {
 
 /** Keeps the whole text of a title that is too long, and does not repeat notes used as the title. */
 function readNotesCell(row: SheetRow, titleCell: string): string {
-  const isTitleCut = unescapeFormulas(titleCell).length > MAX_LENGTHS.title;
+  const isTitleTruncated = unescapeFormulas(titleCell).length > MAX_LENGTHS.title;
   const otherNotes = row.title === '' ? '' : row.notes;
-  return isTitleCut ? `${titleCell}\n${otherNotes}` : otherNotes;
+  return isTitleTruncated ? `${titleCell}\n${otherNotes}` : otherNotes;
 }
 
 export function readRowItem(sheetRow: SheetRow, context: RowContext): ImportedItem | RowFailure {

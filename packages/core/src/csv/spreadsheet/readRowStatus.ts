@@ -1,3 +1,5 @@
+import { getCellMinorUnits } from '../cells/amountCell';
+import { isDateCell, isNumberCell } from '../cells/cellReaders';
 import type { ImportedItem } from '../importResult';
 import type { RowContext, RowMoney } from './readRowMoney';
 import type { SheetRow } from './sheetFormat';
@@ -9,15 +11,25 @@ type RowStatus = Pick<ImportedItem, 'status' | 'resolution' | 'remainingMinorUni
 export function classifyPaidCell(row: SheetRow, { readers }: RowContext): SheetRow {
   if (row.paid === '') return row;
   if (!/\p{Nd}/u.test(row.paid)) return { ...row, paid: '', status: row.status || row.paid };
-  if (readers.readAmount(row.paid) !== null) return row;
-  const { dayFirst, monthFirst } = readers.readDate(row.paid);
-  return (dayFirst ?? monthFirst) ? { ...row, paid: '', paidAt: row.paidAt || row.paid } : row;
+  const isDate = !isNumberCell(row.paid, readers) && isDateCell(row.paid, readers);
+  return isDate ? { ...row, paid: '', paidAt: row.paidAt || row.paid } : row;
+}
+
+/** Whether a status such as "Paid 40" or "50% paid" names less than the whole debt. */
+function isPartialAmount(cell: string, money: RowMoney, { readers, format }: RowContext): boolean {
+  const amount = readers.readAmount(cell);
+  if (!amount || isDateCell(cell, readers)) return false;
+  if (cell.includes('%')) return amount.numberText !== '100';
+  const minorUnits = getCellMinorUnits(amount, money.currency, format);
+  return minorUnits !== null && Math.abs(minorUnits) < money.totalMinorUnits;
 }
 
 /** An unknown word, such as "Chasing", leaves the item open. */
 function readStatusWord(row: SheetRow, money: RowMoney | null, context: RowContext): StatusWord {
   if (row.status !== '') {
-    return matchStatus(context.readers.readWordKey(row.status))?.value ?? 'waiting';
+    const word = matchStatus(context.readers.readWordKey(row.status))?.value ?? 'waiting';
+    const isPartlyPaid = word === 'settled' && money && isPartialAmount(row.status, money, context);
+    return isPartlyPaid ? 'waiting' : word;
   }
   const remainingMinorUnits = money?.remainingMinorUnits ?? null;
   const isPaid = remainingMinorUnits === null ? row.paidAt !== '' : remainingMinorUnits === 0;

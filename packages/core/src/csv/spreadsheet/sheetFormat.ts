@@ -37,6 +37,12 @@ const PLACEHOLDER = /^(?:\p{Sc}?\s*[-–—]+|\?+|n\/?a|none|null|nil|tbd|tbc)$/
 const DAY_FIRST_HEADER = /[\s(]dd?[/.-]mm?\b/i;
 const MONTH_FIRST_HEADER = /[\s(]mm?[/.-]dd?\b/i;
 
+/** Also splits "Amount/EUR" and "Amount€", but not the signs "S/" and "US$". */
+const HEADER_WORD_SEPARATOR = /[\s()[\]_:-]+|\/(?=\p{L})|(?<=\p{Ll})(?=\p{Sc})/u;
+
+/** "Top" and "all" are words, although TOP and ALL are currency codes. */
+const NON_CURRENCY_WORD = /^(?:[A-Z][a-z]{2}|all)$/;
+
 const EMPTY_ROW = Object.fromEntries(IMPORT_FIELDS.map((field) => [field, ''])) as SheetRow;
 
 function isOwnExport({ headers }: Layout): boolean {
@@ -54,11 +60,14 @@ export function buildSheetRow({ cells }: TableRow, mapping: ColumnMapping): Shee
   return row;
 }
 
-function getColumnIndexes(mapping: ColumnMapping, fields: readonly ImportField[]): number[] {
-  return fields.map((field) => mapping.indexOf(field)).filter((index) => index !== -1);
-}
-
-function getDistinctCells({ dataRows }: Layout, columnIndexes: readonly number[]): string[] {
+function getDistinctCells(
+  { dataRows }: Layout,
+  mapping: ColumnMapping,
+  fields: readonly ImportField[],
+): string[] {
+  const columnIndexes = fields
+    .map((field) => mapping.indexOf(field))
+    .filter((index) => index !== -1);
   const cells = columnIndexes.flatMap((index) => dataRows.map((row) => row.cells[index] ?? ''));
   return [...new Set(cells)];
 }
@@ -69,7 +78,7 @@ export function findAmbiguousDate(
   readers: CellReaders,
   { referenceDate }: ImportContext,
 ): AmbiguousDate | null {
-  const cells = getDistinctCells(layout, getColumnIndexes(mapping, DATE_FIELDS));
+  const cells = getDistinctCells(layout, mapping, DATE_FIELDS);
   const value = cells.find((cell) => isAmbiguousDate(readers.readDate(cell)));
   if (value === undefined) return null;
   const date = readers.readDate(value);
@@ -84,7 +93,7 @@ export function detectSheetDateOrder(
   mapping: ColumnMapping,
   readers: CellReaders,
 ): DateOrder | null {
-  const cells = getDistinctCells(layout, getColumnIndexes(mapping, DATE_FIELDS));
+  const cells = getDistinctCells(layout, mapping, DATE_FIELDS);
   const order = detectDateOrder(cells.map(readers.readDate));
   if (order) return order;
   if (layout.headers.some((header) => DAY_FIRST_HEADER.test(header))) return 'dayFirst';
@@ -92,11 +101,8 @@ export function detectSheetDateOrder(
 }
 
 function findHeaderCurrencies(header: string, readers: CellReaders): CurrencyCode[] {
-  const words = header.match(/[^\s()[\]_:]+/g) ?? [];
-  // The first word names the column, and "All" or "Top" in ordinary case is no currency code.
-  const isCandidate = (word: string): boolean => !/^[A-Z][a-z]{2}$/.test(word);
-  const currencies = words.slice(1).filter(isCandidate).map(readers.readCurrencies);
-  return currencies.findLast((codes) => codes.length > 0) ?? [];
+  const words = header.split(HEADER_WORD_SEPARATOR).filter((word) => !NON_CURRENCY_WORD.test(word));
+  return words.map(readers.readCurrencies).findLast((codes) => codes.length > 0) ?? [];
 }
 
 export function detectSheetFormat(
@@ -105,9 +111,7 @@ export function detectSheetFormat(
   readers: CellReaders,
 ): Omit<SheetFormat, 'dateOrder' | 'locale'> {
   const getHeader = (field: ImportField): string => layout.headers[mapping.indexOf(field)] ?? '';
-  const amounts = getDistinctCells(layout, getColumnIndexes(mapping, AMOUNT_FIELDS)).map(
-    readers.readAmount,
-  );
+  const amounts = getDistinctCells(layout, mapping, AMOUNT_FIELDS).map(readers.readAmount);
   const ownSeparator = isOwnExport(layout) ? '.' : null;
   return {
     decimalSeparator: detectDecimalSeparator(amounts) ?? ownSeparator,

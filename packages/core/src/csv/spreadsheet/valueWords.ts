@@ -10,9 +10,11 @@ type ClosingWord = 'settled' | 'forgiven' | 'cancelled';
 export const matchStatus = createWordMatcher<StatusWord>([
   [
     'waiting',
-    `waiting, open, not, no, =n, false, unpaid, partial, partially, partly, part, half, pending,
-    awaiting, overdue, due, to be, will, pendiente, parcial, parcialmente, sin, falso, नहीं, आंशिक,
-    बाकी, बकाया, نہیں, غیر, جزوی, باقی, لا, لم, جزئي, جزئيا`,
+    `waiting, open, not, no, =n, false, never, un paid, non, hasn't, haven't, isn't, wasn't, didn't,
+    nothing, unpaid, partial, partially, partly, part, half, some, so far, deposit, installment,
+    instalment, pending, awaiting, overdue, due, to be, will, pendiente, parcial, parcialmente,
+    parte, mitad, anticipo, sin, nunca, falso, नहीं, आंशिक, आधा, बाकी, बकाया, लंबित, देय, نہیں, غیر,
+    جزوی, آدھا, باقی, لا, لم, جزئي, جزئيا, نصف`,
   ],
   ['snoozed', 'snoozed'],
   ['responded', 'responded, replied'],
@@ -30,7 +32,8 @@ export const matchStatus = createWordMatcher<StatusWord>([
     `paid, repaid, settled, returned, received, cleared, closed, done, complete, completed, =yes,
     =y, =x, =true, ✓, ✔, ✅, pagado, pagada, cobrado, cobrada, saldado, saldada, liquidado,
     devuelto, cancelado, cancelada, =si, =verdadero, =हाँ, =हां, चुकाया, चुकता, भुगतान, मिल गया,
-    =ہاں, ادا, وصول, =نعم, مدفوع, مدفوعة, مسدد, مسددة, تم`,
+    =ہاں, ادا, وصول, =نعم, مدفوع, مدفوعة, مسدد, مسددة, =تم, تم الدفع, تم السداد, تم التسديد,
+    تم الاستلام, تم التحصيل, تم الإرجاع`,
   ],
 ]);
 
@@ -63,7 +66,7 @@ export const matchNameWord = createWordMatcher<'owner' | 'total'>([
   [
     'total',
     `=total, =totals, =subtotal, =sub total, =grand total, =sum, =total owed, =total due,
-    =total outstanding, =total general, =totales, =suma, =कुल, =योग, =कुल योग, =کل, =میزان, =ٹوٹل,
-    =المجموع, =الإجمالي`,
+    =total owed to me, =total outstanding, =total general, =totales, =suma, =कुल, =योग, =कुल योग,
+    =کل, =میزان, =ٹوٹل, =المجموع, =الإجمالي`,
   ],
 ]);

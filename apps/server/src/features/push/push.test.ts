@@ -6,6 +6,7 @@ import { expect, test, vi } from 'vitest';
 import { startExpoPushServer } from '../../../test/fakes/expoPushServer';
 import { startTestServer } from '../../../test/testServer';
 import { createTestUser, type TestUser } from '../../../test/testUser';
+import { SESSION_LIFETIME_MS } from '../../accounts/sessions';
 import { writeUserRecords } from '../../database/writeUserRecords';
 import { addJob } from '../../jobs/addJob';
 import { checkPushReceipts } from './pushReceipts';
@@ -77,7 +78,7 @@ test('takes a token from the account that used the device before', async () => {
 
   await createDevice(randomUUID(), previousOwner.pushToken);
 
-  expect(await listPushTokens(kysely, previousOwner.userId)).toEqual([]);
+  expect(await listPushTokens(server.services, previousOwner.userId)).toEqual([]);
 });
 
 test('the job sends an alert that opens the item, and a silent message', async () => {
@@ -128,6 +129,17 @@ test('sends nothing to a device that signed out', async () => {
   expect(listMessages(tablet.pushToken)).toEqual([]);
 });
 
+test('sends nothing to a device whose session has expired', async () => {
+  const device = await createDevice();
+  const payload = await addLinkResponse(device);
+
+  await server.runWithClockOffset(SESSION_LIFETIME_MS, () =>
+    sendLinkResponsePush(server.services, payload),
+  );
+
+  expect(listMessages(device.pushToken)).toEqual([]);
+});
+
 test('sends nothing for a deleted item', async () => {
   const device = await createDevice();
   const payload = await addLinkResponse(device);
@@ -145,7 +157,7 @@ test('removes only the token that a ticket reports as invalid', async () => {
 
   await pushLinkResponse(phone);
 
-  expect(await listPushTokens(kysely, phone.userId)).toEqual([phone.pushToken]);
+  expect(await listPushTokens(server.services, phone.userId)).toEqual([phone.pushToken]);
 });
 
 test('keeps the token after an error that is not about the token', async () => {
@@ -154,7 +166,7 @@ test('keeps the token after an error that is not about the token', async () => {
 
   await pushLinkResponse(device);
 
-  expect(await listPushTokens(kysely, device.userId)).toEqual([device.pushToken]);
+  expect(await listPushTokens(server.services, device.userId)).toEqual([device.pushToken]);
 });
 
 test('schedules the receipt check 15 minutes after the push', async () => {
@@ -173,7 +185,7 @@ test('removes only the token that a receipt reports as invalid', async () => {
 
   await checkPushReceipts(server.services, (await findReceiptJob(phone.userId))!.payload);
 
-  expect(await listPushTokens(kysely, phone.userId)).toEqual([phone.pushToken]);
+  expect(await listPushTokens(server.services, phone.userId)).toEqual([phone.pushToken]);
 });
 
 test('splits more than 100 messages over several requests', async () => {

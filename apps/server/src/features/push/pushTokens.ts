@@ -1,5 +1,6 @@
-import type { Session } from '../../accounts/sessions';
+import { SESSION_LIFETIME_MS, type Session } from '../../accounts/sessions';
 import type { Database, QueryExecutor } from '../../database/connect';
+import type { Services } from '../../services/services';
 
 /** Not scoped by user: a token identifies a device, which may have changed accounts. */
 export async function removePushToken(executor: QueryExecutor, pushToken: string): Promise<void> {
@@ -27,11 +28,16 @@ export async function savePushToken(
   });
 }
 
-export async function listPushTokens(executor: QueryExecutor, userId: string): Promise<string[]> {
-  const sessions = await executor
+/** Omits expired sessions, because a push holds the item's title and the reply. */
+export async function listPushTokens(
+  { database, clock }: Services,
+  userId: string,
+): Promise<string[]> {
+  const sessions = await database.kysely
     .selectFrom('sessions')
     .select('pushToken')
     .where('userId', '=', userId)
+    .where('createdAt', '>', clock.getTime() - SESSION_LIFETIME_MS)
     .execute();
   return sessions.flatMap(({ pushToken }) => pushToken ?? []);
 }

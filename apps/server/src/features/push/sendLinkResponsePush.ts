@@ -11,7 +11,7 @@ const payloadSchema = v.object({ userId: idSchema, itemId: idSchema, eventId: id
 /** Sends nothing when the item or the account was deleted after the job was added. */
 export async function sendLinkResponsePush(services: Services, payload: unknown): Promise<void> {
   const { userId, itemId, eventId } = v.parse(payloadSchema, payload);
-  const pushTokens = await listPushTokens(services.database.kysely, userId);
+  const pushTokens = await listPushTokens(services, userId);
   if (pushTokens.length === 0) return;
 
   const { profile, items } = await loadDataset(services.database.kysely, userId, [userId, itemId]);

@@ -13,15 +13,23 @@ const TOKEN_PATTERN = /\[\[(\d+)\]\]/g;
 const SEGMENT_PATTERN =
   /(\[\[\d+\]\]|\S+@\S+|\+?\p{Nd}[\p{Nd} ().-]{5,}\p{Nd})|[\p{L}\p{M}\p{N}]+/gu;
 
+/** Arabic writes "and", "for" and "with" attached to a name. Also matches the empty string. */
+const ATTACHED_PARTICLES = /^[وف]?[بل]?$/;
+
+function isFormOfWord(segment: string, word: string): boolean {
+  const key = normalizeText(segment);
+  return key.endsWith(word) && ATTACHED_PARTICLES.test(key.slice(0, -word.length));
+}
+
 /** A title such as "Sam's rent" would otherwise pass the person's name or contact to the writer. */
 export function redactTitle({ title, personName, contact }: ItemRecord): TitleRedaction {
-  const personalWords = new Set(
-    normalizeText(`${personName} ${contact ?? ''}`).match(SEGMENT_PATTERN),
-  );
+  const personalWords =
+    normalizeText(`${personName} ${contact ?? ''}`).match(SEGMENT_PATTERN) ?? [];
   const values: string[] = [];
   return {
     title: title.replace(SEGMENT_PATTERN, (segment, identifier: string | undefined) => {
-      if (identifier === undefined && !personalWords.has(normalizeText(segment))) return segment;
+      const isPersonal = personalWords.some((word) => isFormOfWord(segment, word));
+      if (identifier === undefined && !isPersonal) return segment;
       values.push(segment);
       return `[[${values.length}]]`;
     }),

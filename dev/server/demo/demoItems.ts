@@ -100,8 +100,10 @@ export const OPEN_DEMO_ITEMS: DemoItem[] = [
 /** `promisedAfterDays` and `resolvedAfterDays` count from the item's start. */
 function buildResolvedItem(
   item: DemoItem,
-  resolvedAfterDays: number,
-  promisedAfterDays?: number,
+  {
+    resolvedAfterDays,
+    promisedAfterDays,
+  }: { resolvedAfterDays: number; promisedAfterDays?: number },
 ): DemoItem {
   const steps: DemoStep[] = [];
   if (promisedAfterDays !== undefined) {
@@ -117,51 +119,43 @@ const HARBOR_INVOICE = { personName: 'Harbor Studio', isClientWork: true };
 export const RESOLVED_DEMO_ITEMS: DemoItem[] = [
   buildResolvedItem(
     { ...HARBOR_INVOICE, title: 'Invoice 108', amountMinorUnits: 750_00, daysAgo: 160 },
-    14,
-    15,
+    { resolvedAfterDays: 14, promisedAfterDays: 15 },
   ),
   buildResolvedItem(
     { ...HARBOR_INVOICE, title: 'Invoice 109', amountMinorUnits: 1240_00, daysAgo: 131 },
-    16,
-    14,
+    { resolvedAfterDays: 16, promisedAfterDays: 14 },
   ),
   buildResolvedItem(
     { ...HARBOR_INVOICE, title: 'Invoice 110', amountMinorUnits: 900_00, daysAgo: 98 },
-    12,
-    14,
+    { resolvedAfterDays: 12, promisedAfterDays: 14 },
   ),
   buildResolvedItem(
     { ...HARBOR_INVOICE, title: 'Invoice 111', amountMinorUnits: 1520_00, daysAgo: 68 },
-    13,
-    14,
+    { resolvedAfterDays: 13, promisedAfterDays: 14 },
   ),
   buildResolvedItem(
     { ...HARBOR_INVOICE, title: 'Invoice 112', amountMinorUnits: 1980_00, daysAgo: 40 },
-    14,
-    14,
+    { resolvedAfterDays: 14, promisedAfterDays: 14 },
   ),
   buildResolvedItem(
     { personName: 'Diego Mora', title: 'Groceries', amountMinorUnits: 62_40, daysAgo: 90 },
-    3,
+    { resolvedAfterDays: 3 },
   ),
   buildResolvedItem(
     { personName: 'Diego Mora', title: 'Ski pass', amountMinorUnits: 120_00, daysAgo: 27 },
-    5,
-    7,
+    { resolvedAfterDays: 5, promisedAfterDays: 7 },
   ),
   buildResolvedItem(
     { personName: 'Priya Nair', title: 'Ladder', kind: 'item', daysAgo: 82 },
-    61,
-    30,
+    { resolvedAfterDays: 61, promisedAfterDays: 30 },
   ),
   buildResolvedItem(
     { personName: 'Sam Rivera', title: 'Camping stove', kind: 'item', daysAgo: 35 },
-    11,
+    { resolvedAfterDays: 11 },
   ),
   buildResolvedItem(
     { personName: 'Oak & Pine', title: 'Desk lamp', kind: 'delivery', daysAgo: 16 },
-    8,
-    9,
+    { resolvedAfterDays: 8, promisedAfterDays: 9 },
   ),
   {
     personName: 'Leo Martin',

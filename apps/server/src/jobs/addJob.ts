@@ -5,6 +5,8 @@ export interface Job {
   taskName: string;
   /** Holds the `userId` whenever the job belongs to a user, so that account deletion finds it. */
   payload: object;
+  /** Replaces a pending job with the same key, and identifies the job to `remove_job`. */
+  jobKey?: string;
   delaySeconds?: number;
   maxAttemptCount?: number;
 }
@@ -18,7 +20,8 @@ export async function addJob(executor: QueryExecutor, job: Job): Promise<void> {
       ${job.taskName},
       ${JSON.stringify(job.payload)}::json,
       run_at => now() + make_interval(secs => ${job.delaySeconds ?? 0}),
-      max_attempts => ${job.maxAttemptCount ?? DEFAULT_MAX_ATTEMPT_COUNT}
+      max_attempts => ${job.maxAttemptCount ?? DEFAULT_MAX_ATTEMPT_COUNT},
+      job_key => ${job.jobKey ?? null}
     )
   `.execute(executor);
 }

@@ -2,9 +2,12 @@ import { idSchema } from '@iou/core';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 import type { QueryExecutor } from '../../database/connect';
+import { addJob } from '../../jobs/addJob';
 import type { AttachmentKey } from '../../services/attachmentStorage';
 import type { Services } from '../../services/services';
 import { findAttachment } from './readAttachment';
+
+const ORPHAN_CLEANUP_DELAY_SECONDS = 10 * 60;
 
 const payloadSchema = v.object({ key: v.object({ userId: idSchema, attachmentId: idSchema }) });
 
@@ -17,14 +20,12 @@ export async function scheduleOrphanCleanup(
   executor: QueryExecutor,
   key: AttachmentKey,
 ): Promise<void> {
-  await sql`
-    select graphile_worker.add_job(
-      'deleteAttachmentFile',
-      ${JSON.stringify({ key })}::json,
-      run_at => now() + interval '10 minutes',
-      job_key => ${getJobKey(key)}
-    )
-  `.execute(executor);
+  await addJob(executor, {
+    taskName: 'deleteAttachmentFile',
+    payload: { key },
+    jobKey: getJobKey(key),
+    delaySeconds: ORPHAN_CLEANUP_DELAY_SECONDS,
+  });
 }
 
 export async function cancelOrphanCleanup(

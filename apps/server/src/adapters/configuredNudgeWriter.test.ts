@@ -16,11 +16,13 @@ function sendCompletion(content: string | null, finishReason = 'stop') {
 }
 
 /** Starts a mock of the Chat Completions endpoint, and returns a writer that is configured for it. */
-async function startMockApi(respond: (response: Response) => void = sendCompletion('Please pay.')) {
+async function startMockApi(
+  sendResponse: (response: Response) => void = sendCompletion('Please pay.'),
+) {
   const requests: Request[] = [];
   const app = express().post('/v1/chat/completions', express.json(), (request, response) => {
     requests.push(request);
-    respond(response);
+    sendResponse(response);
   });
   const listener = await startHttpListener(app, { host: '127.0.0.1', port: 0 });
   onTestFinished(listener.close);
@@ -89,8 +91,8 @@ test('sends the title only as a JSON value of the user message', async () => {
 test.each([
   ['a truncated text', sendCompletion('Please', 'length')],
   ['a refusal', sendCompletion(null)],
-])('rejects %s', async (_description, respond) => {
-  const api = await startMockApi(respond);
+])('rejects %s', async (_description, sendResponse) => {
+  const api = await startMockApi(sendResponse);
 
   await expect(api.writeNudge()).rejects.toThrow('no complete text');
 });

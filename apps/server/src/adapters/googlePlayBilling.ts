@@ -42,7 +42,7 @@ async function fetchLifetimePurchase(
   const productId = STORE_PRODUCT_IDS.lifetime;
   if (!data.productLineItem?.some((lineItem) => lineItem.productId === productId)) return null;
 
-  async function acknowledge(): Promise<void> {
+  async function acknowledgePurchase(): Promise<void> {
     await purchases.products.acknowledge({ ...key, productId });
   }
   return {
@@ -52,7 +52,7 @@ async function fetchLifetimePurchase(
     expiresAt: null,
     isAutoRenewing: false,
     buyerId: data.obfuscatedExternalAccountId ?? null,
-    acknowledge: data.acknowledgementState === UNACKNOWLEDGED ? acknowledge : undefined,
+    acknowledge: data.acknowledgementState === UNACKNOWLEDGED ? acknowledgePurchase : undefined,
   };
 }
 
@@ -66,7 +66,7 @@ async function fetchSubscription(
   if (!lineItem || !product) return null;
 
   const subscriptionId = STORE_PRODUCT_IDS[product];
-  async function acknowledge(): Promise<void> {
+  async function acknowledgePurchase(): Promise<void> {
     await purchases.subscriptions.acknowledge({ ...key, subscriptionId });
   }
   return {
@@ -77,7 +77,7 @@ async function fetchSubscription(
     expiresAt: lineItem.expiryTime ? Date.parse(lineItem.expiryTime) : 0,
     isAutoRenewing: lineItem.autoRenewingPlan?.autoRenewEnabled ?? false,
     buyerId: data.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
-    acknowledge: data.acknowledgementState === UNACKNOWLEDGED ? acknowledge : undefined,
+    acknowledge: data.acknowledgementState === UNACKNOWLEDGED ? acknowledgePurchase : undefined,
   };
 }
 

@@ -25,12 +25,19 @@ function signInWithApple(rawNonce: string) {
   });
 }
 
-test('creates the profile and the Personal workspace with the account', async () => {
+test('creates the profile with the account', async () => {
   const user = await createTestUser(server);
 
   const dataset = await user.getDataset();
 
   expect(dataset.profile).toMatchObject({ displayName: 'Aisha Khan', digestTime: '08:00' });
+});
+
+test('creates the Personal workspace with the account', async () => {
+  const user = await createTestUser(server);
+
+  const dataset = await user.getDataset();
+
   expect(dataset.workspaces.get(user.userId)?.isPersonal).toBe(true);
 });
 

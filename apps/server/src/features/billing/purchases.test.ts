@@ -25,7 +25,7 @@ async function getUserTier(user: TestUser, offsetMs = 0) {
   return getTier((await user.getDataset()).entitlement, Date.now() + offsetMs);
 }
 
-function verifyAfter(offsetMs: number) {
+function verifyPurchasesAfter(offsetMs: number) {
   return server.runWithClockOffset(offsetMs, () => verifyDuePurchases(server.services));
 }
 
@@ -170,7 +170,7 @@ describe('the recurring verification', () => {
     const user = await createBuyer(receipt);
     record.lineItems = buildLineItems(Date.now() + 60 * DAY_MS);
 
-    await verifyAfter(30 * DAY_MS);
+    await verifyPurchasesAfter(30 * DAY_MS);
 
     expect(await getUserTier(user, 45 * DAY_MS)).toBe('pro');
   });
@@ -180,7 +180,7 @@ describe('the recurring verification', () => {
     const user = await createBuyer(receipt);
     record.subscriptionState = 'SUBSCRIPTION_STATE_ON_HOLD';
 
-    await verifyAfter(DAY_MS);
+    await verifyPurchasesAfter(DAY_MS);
 
     expect(await getUserTier(user)).toBe('free');
   });
@@ -190,7 +190,7 @@ describe('the recurring verification', () => {
     const user = await createBuyer(receipt);
     record.purchaseStateContext = { purchaseState: 'CANCELLED' };
 
-    await verifyAfter(DAY_MS);
+    await verifyPurchasesAfter(DAY_MS);
 
     expect(await getUserTier(user)).toBe('free');
   });
@@ -202,7 +202,7 @@ describe('the recurring verification', () => {
     const user = await createBuyer(receipt);
     record.subscriptionState = 'SUBSCRIPTION_STATE_ACTIVE';
 
-    await verifyAfter(DAY_MS);
+    await verifyPurchasesAfter(DAY_MS);
 
     expect(await getUserTier(user)).toBe('pro');
   });
@@ -215,7 +215,7 @@ describe('the recurring verification', () => {
     const user = await createBuyer(receipt);
     store.errorStatuses.set(receipt.token, status);
 
-    await verifyAfter(DAY_MS);
+    await verifyPurchasesAfter(DAY_MS);
 
     expect(await getUserTier(user)).toBe(tier);
   });

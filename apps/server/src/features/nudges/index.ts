@@ -12,13 +12,13 @@ const NUDGE_RATE_LIMIT = { name: 'nudge', maxRequestCount: 60, windowSeconds: 36
 
 export function createNudgesFeature(services: Services): Feature {
   const router = Router();
-  const countRequest = createRateLimit(services.database, NUDGE_RATE_LIMIT);
+  const limitNudges = createRateLimit(services.database, NUDGE_RATE_LIMIT);
 
   router.post('/ai/nudge', requireSession(services), readJsonBody, async (request, response) => {
     const { userId } = getSession(response);
     const input = parseInput(nudgeRequestSchema, request.body);
     await requirePaidFeature(services, userId, 'aiNudges');
-    await countRequest(userId);
+    await limitNudges(userId);
     const body: NudgeResponse = { text: await writeNudge(services, userId, input) };
     response.json(body);
   });

@@ -12,12 +12,22 @@ test('the URL is a 22-character token under the public base URL', async () => {
   expect(url).toMatch(/^https:\/\/iou\.example\/p\/[A-Za-z\d]{22}$/);
 });
 
-test('a new link syncs to the owner, lasts 60 days and hides the payment methods', async () => {
+test('a new link syncs to the owner', async () => {
   const { user, item, link } = await createTestLink(server);
 
-  expect((await user.getItem(item.id)).paybackLinks).toEqual([
-    { ...link, expiresAt: link.createdAt + 60 * DAY_MS, includesPaymentMethods: false },
-  ]);
+  expect((await user.getItem(item.id)).paybackLinks).toEqual([link]);
+});
+
+test('a new link lasts 60 days', async () => {
+  const { link } = await createTestLink(server);
+
+  expect(link.expiresAt - link.createdAt).toBe(60 * DAY_MS);
+});
+
+test('a new link hides the payment methods', async () => {
+  const { link } = await createTestLink(server);
+
+  expect(link.includesPaymentMethods).toBe(false);
 });
 
 test('concurrent requests return one link', async () => {

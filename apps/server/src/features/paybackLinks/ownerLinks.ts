@@ -53,9 +53,12 @@ export function getOrCreateLink(
   userId: string,
   itemId: string,
 ): Promise<PaybackLinkResponse> {
-  return writeLink(services, userId, itemId, (activeLink) => {
-    return activeLink ?? createLink(itemId, services.clock.getTime());
-  });
+  return writeLink(
+    services,
+    userId,
+    itemId,
+    (activeLink) => activeLink ?? createLink(itemId, services.clock.getTime()),
+  );
 }
 
 export function updateActiveLink(

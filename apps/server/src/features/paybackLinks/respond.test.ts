@@ -42,20 +42,20 @@ test('a form submission redirects to a thank-you page in the same language', asy
 test("a response sends a push to the owner's device", async () => {
   const { user, item, respondPath } = await createTestLink(server);
   await user.request.put('/push-token').send({ pushToken: 'ExponentPushToken[owner]' }).expect(204);
-  const send = vi.spyOn(server.services.pushSender, 'sendMessages');
+  const sendMessages = vi.spyOn(server.services.pushSender, 'sendMessages');
 
   await server.request.post(respondPath).send({ action: 'done' });
 
   await expect
-    .poll(() => send.mock.lastCall?.[0][0], { timeout: 20_000 })
+    .poll(() => sendMessages.mock.lastCall?.[0][0], { timeout: 20_000 })
     .toMatchObject({ data: { itemId: item.id } });
 });
 
 test('a double submit makes one event and thanks the visitor twice', async () => {
   const { respondPath, getResponses } = await createTestLink(server);
-  const submit = () => postForm(respondPath, { action: 'more_time', date: NEXT_WEEK });
+  const submitResponse = () => postForm(respondPath, { action: 'more_time', date: NEXT_WEEK });
 
-  const responses = await Promise.all([submit(), submit()]);
+  const responses = await Promise.all([submitResponse(), submitResponse()]);
 
   expect(responses.map(({ status }) => status)).toEqual([303, 303]);
   expect(await getResponses()).toHaveLength(1);
@@ -73,10 +73,10 @@ test('accepts exactly 20 of 50 concurrent responses', async () => {
 test('accepts responses again after the Retry-After interval', async () => {
   const { respondPath } = await createTestLink(server);
   await postReplies(respondPath, 20);
-  const submit = () => server.request.post(respondPath).send({ action: 'done' });
-  const retryAfterMs = Number((await submit()).headers['retry-after']) * 1000;
+  const submitResponse = () => server.request.post(respondPath).send({ action: 'done' });
+  const retryAfterMs = Number((await submitResponse()).headers['retry-after']) * 1000;
 
-  expect((await server.runWithClockOffset(retryAfterMs, submit)).status).toBe(200);
+  expect((await server.runWithClockOffset(retryAfterMs, submitResponse)).status).toBe(200);
 });
 
 test('the daily limit page keeps the message', async () => {

@@ -4,7 +4,7 @@ import { getSession, requireSession } from '../../accounts/sessions';
 import type { Feature } from '../../http/feature';
 import { parseInput, readJsonBody } from '../../http/parseInput';
 import type { Services } from '../../services/services';
-import { checkPushReceipts } from './pushReceipts';
+import { checkPushReceipts } from './pushDelivery';
 import { savePushToken } from './pushTokens';
 import { sendLinkResponsePush } from './sendLinkResponsePush';
 

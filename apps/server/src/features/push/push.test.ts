@@ -3,17 +3,17 @@ import { deleteItem, removeBidiControls, type EventContent } from '@iou/core';
 import { buildEvent } from '@iou/core/test';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
-import { startExpoPushServer } from '../../../test/fakes/expoPushServer';
+import { startMockExpoPush } from '../../../test/mocks/mockExpoPush';
 import { startTestServer } from '../../../test/testServer';
 import { createTestUser, type TestUser } from '../../../test/testUser';
 import { SESSION_LIFETIME_MS } from '../../accounts/sessions';
 import { writeUserRecords } from '../../database/writeUserRecords';
 import { addJob } from '../../jobs/addJob';
-import { checkPushReceipts } from './pushReceipts';
+import { checkPushReceipts } from './pushDelivery';
 import { listPushTokens } from './pushTokens';
 import { sendLinkResponsePush } from './sendLinkResponsePush';
 
-const expo = await startExpoPushServer();
+const expo = await startMockExpoPush();
 // expo-server-sdk reads this variable when it is imported.
 vi.stubEnv('EXPO_BASE_URL', expo.url);
 const { createExpoPushSender } = await import('../../adapters/expoPushSender');
@@ -81,20 +81,27 @@ test('takes a token from the account that used the device before', async () => {
   expect(await listPushTokens(server.services, previousOwner.userId)).toEqual([]);
 });
 
-test('the job sends an alert that opens the item, and a silent message', async () => {
+test('sends an alert that opens the item', async () => {
   const device = await createDevice();
   const payload = await addLinkResponse(device);
 
-  await addJob(kysely, { taskName: 'sendLinkResponsePush', payload });
+  await sendLinkResponsePush(server.services, payload);
 
-  await expect.poll(() => listMessages(device.pushToken), { timeout: 20_000 }).toHaveLength(2);
-  const [alert, silentMessage] = listMessages(device.pushToken);
+  const [alert] = listMessages(device.pushToken);
   const data = { itemId: payload.itemId };
   expect(alert).toMatchObject({ title: 'Reply received', data, channelId: 'linkResponses' });
   expect(removeBidiControls(alert!.body!)).toBe('Camera loan: needs more time');
-  expect(silentMessage).toEqual({
+});
+
+test('sends a silent message after the alert', async () => {
+  const device = await createDevice();
+  const payload = await addLinkResponse(device);
+
+  await sendLinkResponsePush(server.services, payload);
+
+  expect(listMessages(device.pushToken)[1]).toEqual({
     to: device.pushToken,
-    data,
+    data: { itemId: payload.itemId },
     priority: 'normal',
     _contentAvailable: true,
   });

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { loadDataset } from '../../database/readRecords';
 import type { Services } from '../../services/services';
 import { buildLinkResponseAlert } from './linkResponseAlert';
-import { sendPushMessages } from './pushReceipts';
+import { sendPushMessages } from './pushDelivery';
 import { listPushTokens } from './pushTokens';
 
 const payloadSchema = v.object({ userId: idSchema, itemId: idSchema, eventId: idSchema });

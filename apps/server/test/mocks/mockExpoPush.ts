@@ -1,16 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import type { ExpoPushErrorReceipt, ExpoPushMessage } from 'expo-server-sdk';
 import express from 'express';
 import { afterAll } from 'vitest';
+import { startHttpListener } from '../../src/http/httpListener';
 
 type ErrorCode = NonNullable<ExpoPushErrorReceipt['details']>['error'];
 
 const MAX_MESSAGE_COUNT = 100;
 
 /** A local mock of Expo's push API, built from the types of expo-server-sdk. */
-export async function startExpoPushServer() {
+export async function startMockExpoPush() {
   const state = {
     messages: [] as ExpoPushMessage[],
     authorization: undefined as string | undefined,
@@ -56,8 +55,7 @@ export async function startExpoPushServer() {
     response.json({ data: Object.fromEntries(receiptIds.map((id) => [id, getReceipt(id)])) });
   });
 
-  const server = app.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  afterAll(() => void server.close());
-  return { state, url: `http://127.0.0.1:${(server.address() as AddressInfo).port}` };
+  const listener = await startHttpListener(app, { host: '127.0.0.1', port: 0 });
+  afterAll(listener.close);
+  return { state, url: `http://127.0.0.1:${listener.port}` };
 }

@@ -83,5 +83,12 @@ test.each(['2027-01-15', null])('restores the promised date %j', (previousDate) 
   const restoredItem = applyToItem(item, restorePromisedDate(item, previousDate, context));
 
   expect(restoredItem.promisedDate).toBe(previousDate);
+});
+
+test.each(['2027-01-15', null])('restoring the date %j ends the decision', (previousDate) => {
+  const item = buildRespondedItem([MORE_TIME], { promisedDate: previousDate });
+
+  const restoredItem = applyToItem(item, restorePromisedDate(item, previousDate, context));
+
   expect(getPendingDecision(restoredItem)).toBeNull();
 });

@@ -1,4 +1,4 @@
 export * from './bidi';
 export * from './names';
 export * from './normalize';
-export * from './truncate';
+export * from './storableText';

@@ -4,6 +4,7 @@ import {
   findLatestEvent,
   getEffectiveStatus,
   getLocalDate,
+  getRemainingMoney,
   getUrgency,
   isOpen,
   isPaidInFull,
@@ -20,6 +21,15 @@ export function describeResolution(item: Item, { i18n }: Language): string {
   if (item.resolution === 'cancelled') return i18n._(msg`Cancelled`);
   if (item.amountMinorUnits !== null) return i18n._(msg`Paid in full`);
   return i18n._(item.kind === 'item' ? msg`Returned` : msg`Resolved`);
+}
+
+/** "$60.00", "You owe $60.00" or "Paid in full". `null` for an item without an amount. */
+export function describeRemainingAmount(item: Item, { i18n, formatter }: Language): string | null {
+  const remainingMoney = getRemainingMoney(item);
+  if (!remainingMoney) return null;
+  if (remainingMoney.amountMinorUnits === 0) return i18n._(msg`Paid in full`);
+  const amount = formatter.formatMoney(remainingMoney);
+  return item.direction === 'payable' ? i18n._(msg`You owe ${amount}`) : amount;
 }
 
 /** "Waiting 9 days", "Open 9 days" for a payable item, or how a resolved item ended. */
@@ -82,8 +92,9 @@ export function describeNextStep(
 ): string {
   const { i18n, formatter } = language;
   const status = getEffectiveStatus(item, today);
-  if (item.resolvedAt !== null)
+  if (item.resolvedAt !== null) {
     return formatter.formatRelativeDate(getLocalDate(item.resolvedAt), today);
+  }
   if (isPaidInFull(item)) return i18n._(msg`Paid in full`);
   if (status === 'responded') return i18n._(msg`Responded · reminders paused`);
   if (status === 'snoozed' && item.snoozedUntil !== null) {
@@ -93,8 +104,9 @@ export function describeNextStep(
   if (item.promisedDate !== null && (isDue || item.promisedDate >= today)) {
     return describePromise(item.promisedDate, today, language);
   }
-  if (!isDue && nextReminderDate !== null)
+  if (!isDue && nextReminderDate !== null) {
     return describeReminder(nextReminderDate, today, language);
+  }
   const nudge = findLatestEvent(item, ['nudge']);
   if (nudge) return describeNudge(getLocalDate(nudge.at), today, language);
   return i18n._(isDue ? msg`Time to follow up` : msg`No more reminders`);

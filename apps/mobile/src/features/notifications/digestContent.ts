@@ -1,22 +1,15 @@
-import { getRemainingMoney, type CalendarDate, type Digest, type Item } from '@iou/core';
+import type { CalendarDate, Digest, Item } from '@iou/core';
 import { msg, plural } from '@lingui/core/macro';
 import type { Language } from '../../i18n/language';
-import { describeWaitingTime } from '../../items/itemDescriptions';
+import { describeRemainingAmount, describeWaitingTime } from '../../items/itemDescriptions';
 import type { DigestNotification } from '../../services/notifications';
-
-function describeAmount(item: Item, { i18n, formatter }: Language): string | null {
-  const remainingMoney = getRemainingMoney(item);
-  if (!remainingMoney) return null;
-  const amount = formatter.formatMoney(remainingMoney);
-  return item.direction === 'payable' ? i18n._(msg`You owe ${amount}`) : amount;
-}
 
 /** Has at most three parts, so that it fits one line of a notification. */
 function describeItem(item: Item, date: CalendarDate, language: Language): string {
   const { isolateText, joinParts } = language.formatter;
   const personName = item.personName === '' ? null : isolateText(item.personName);
   const title = isolateText(item.title);
-  const amount = describeAmount(item, language);
+  const amount = describeRemainingAmount(item, language);
   const subject = personName === null ? [title, amount] : [personName, amount ?? title];
   const parts = [...subject, describeWaitingTime(item, date, language)];
   return joinParts(parts.filter((part) => part !== null));

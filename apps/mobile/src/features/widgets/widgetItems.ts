@@ -1,14 +1,13 @@
-import { buildAppUrl, getRemainingMoney, type Item, type WidgetItem } from '@iou/core';
+import { buildAppUrl, type Item, type WidgetItem } from '@iou/core';
 import { msg, plural } from '@lingui/core/macro';
 import type { Language } from '../../i18n/language';
+import { describeRemainingAmount } from '../../items/itemDescriptions';
 import type { WidgetRow, WidgetSummary } from '../../widgets/widgetContent';
 
-/** The amount still owed, or else the title unless that already stands in for the name. */
-function describeDetail(item: Item, { i18n, formatter }: Language): string {
-  const money = getRemainingMoney(item);
-  if (!money) return item.personName === '' ? '' : formatter.isolateText(item.title);
-  const amount = formatter.formatMoney(money);
-  return item.direction === 'payable' ? i18n._(msg`You owe ${amount}`) : amount;
+/** The amount still owed, or else the title unless that already replaces the name. */
+function describeDetail(item: Item, language: Language): string {
+  const title = item.personName === '' ? '' : language.formatter.isolateText(item.title);
+  return describeRemainingAmount(item, language) ?? title;
 }
 
 export function buildRow(

@@ -1,14 +1,13 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod/v3';
+import type { z } from 'zod/v3';
 import { Button } from './Button';
 import { goBack } from './goBack';
 import { ScrollBody } from './ScrollBody';
 import { Sheet } from './Sheet';
 import { TextField, type TextFieldProps } from './TextField';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useNameForm } from './useNameForm';
 
 interface NameSheetProps extends Pick<TextFieldProps, 'placeholder' | 'hint' | 'autoComplete'> {
   title: string;
@@ -28,34 +27,22 @@ export function NameSheet({
   ...fieldProps
 }: NameSheetProps): ReactNode {
   const { t } = useLingui();
-  const { control, formState, handleSubmit } = useForm({
-    defaultValues: { name: initialName },
-    resolver: standardSchemaResolver(z.object({ name: schema })),
-  });
-  const { field, fieldState } = useController({ control, name: 'name' });
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const { inputProps, isDirty, isSubmitting, submitName } = useNameForm(
+    initialName,
+    schema,
+    saveName,
+  );
+  const disableDiscardGuard = useDiscardGuard(isDirty);
 
-  const save = handleSubmit(async ({ name }) => {
+  async function saveName(name: string): Promise<void> {
     if (!(await onSave(name))) return;
     disableDiscardGuard();
     goBack();
-  });
+  }
   return (
     <Sheet title={title}>
-      <ScrollBody
-        footer={<Button label={t`Save`} isLoading={formState.isSubmitting} onPress={save} />}
-      >
-        <TextField
-          {...fieldProps}
-          label={t`Name`}
-          value={field.value}
-          error={fieldState.error?.message}
-          autoFocus
-          autoCapitalize="words"
-          returnKeyType="done"
-          onChangeText={field.onChange}
-          onSubmitEditing={() => save()}
-        />
+      <ScrollBody footer={<Button label={t`Save`} isLoading={isSubmitting} onPress={submitName} />}>
+        <TextField {...fieldProps} {...inputProps} />
       </ScrollBody>
     </Sheet>
   );

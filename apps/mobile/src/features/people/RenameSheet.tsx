@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   findPerson,
   getPersonKey,
@@ -10,12 +9,12 @@ import {
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { Button } from '../../components/Button';
 import { FieldRow } from '../../components/FieldRow';
 import { PickerSheet } from '../../components/PickerSheet';
 import { RowGroup } from '../../components/RowGroup';
+import { useNameForm } from '../../components/useNameForm';
 import { useFormatter } from '../../i18n/language';
 import { useServices } from '../../services/useServices';
 import { useChunkedCommit } from '../../state/useChunkedCommit';
@@ -37,11 +36,11 @@ export function RenameSheet({ person, onDismiss }: RenameSheetProps): ReactNode 
     .string()
     .transform(cleanInputText)
     .refine((name) => getPersonKey(name) !== '', t`Enter a name.`);
-  const form = useForm({
-    resolver: standardSchemaResolver(z.object({ name: nameSchema })),
-    defaultValues: { name: person.name },
-  });
-  const { field, fieldState } = useController({ control: form.control, name: 'name' });
+  const { inputProps, isSubmitting, submitName } = useNameForm(
+    person.name,
+    nameSchema,
+    renamePerson,
+  );
 
   function confirmMerge(otherPerson: Person): Promise<boolean> {
     const oldName = isolateText(person.name);
@@ -54,7 +53,7 @@ export function RenameSheet({ person, onDismiss }: RenameSheetProps): ReactNode 
     });
   }
 
-  const save = form.handleSubmit(async ({ name }) => {
+  async function renamePerson(name: string): Promise<void> {
     const otherPerson = getPersonKey(name) === person.key ? null : findPerson(items, name);
     if (otherPerson && !(await confirmMerge(otherPerson))) return;
 
@@ -68,26 +67,19 @@ export function RenameSheet({ person, onDismiss }: RenameSheetProps): ReactNode 
     if (savedCount < personItems.length) return;
     onDismiss();
     router.setParams(buildPersonParams(personName));
-  });
+  }
 
   return (
     <PickerSheet title={t`Rename`} onDismiss={onDismiss}>
       <RowGroup>
         <FieldRow
-          label={t`Name`}
-          value={field.value}
-          onChangeText={field.onChange}
-          error={fieldState.error?.message}
+          {...inputProps}
           hint={t`Use someone else’s name to merge the two.`}
           maxLength={MAX_LENGTHS.personName}
-          autoCapitalize="words"
           autoCorrect={false}
-          autoFocus
-          returnKeyType="done"
-          onSubmitEditing={() => save()}
         />
       </RowGroup>
-      <Button label={t`Save`} onPress={save} />
+      <Button label={t`Save`} isLoading={isSubmitting} onPress={submitName} />
     </PickerSheet>
   );
 }

@@ -1,6 +1,11 @@
 import { addDays, getLocalDate, getLocalTimestamp, type CalendarDate } from '../calendar';
 import type { Mutation, Payment } from '../contracts';
-import { buildEventInsert, estimateServerTime, type ActionContext } from '../items';
+import {
+  buildEventInsert,
+  buildPaymentInsert,
+  estimateServerTime,
+  type ActionContext,
+} from '../items';
 import type { ImportedItem } from './importResult';
 
 /** A file rarely says when a debt was paid. A past date keeps it out of this month's insights. */
@@ -28,10 +33,7 @@ function createPayment(
     paidAt,
     source: 'owner',
   };
-  return [
-    { type: 'putPayment', payment },
-    buildEventInsert(itemId, { type: 'payment', payload: { paymentId: payment.id } }, context),
-  ];
+  return buildPaymentInsert(payment, context);
 }
 
 /** Creates the item in its imported status, with one payment for what is already paid. */

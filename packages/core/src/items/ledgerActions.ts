@@ -2,7 +2,7 @@ import type { CalendarDate, Timestamp } from '../calendar';
 import type { AmountIncrease, ItemEvent, Mutation, Payment } from '../contracts';
 import type { Money } from '../money';
 import type { Item } from './item';
-import { buildEventInsert, type ActionContext } from './mutationBuilders';
+import { buildEventInsert, buildPaymentInsert, type ActionContext } from './mutationBuilders';
 import { resumeReminders } from './statusActions';
 
 export interface LedgerInput extends Money {
@@ -21,11 +21,7 @@ export function addPayment(item: Item, input: LedgerInput, context: ActionContex
     paidAt: input.date,
     source: 'owner',
   };
-  return [
-    { type: 'putPayment', payment },
-    buildEventInsert(item.id, { type: 'payment', payload: { paymentId: payment.id } }, context),
-    ...resumeReminders(item, context),
-  ];
+  return [...buildPaymentInsert(payment, context), ...resumeReminders(item, context)];
 }
 
 function voidEvents(events: readonly ItemEvent[], voidedAt: Timestamp): Mutation[] {

@@ -5,6 +5,7 @@ import {
   type ItemFields,
   type ItemRecord,
   type Mutation,
+  type Payment,
 } from '../contracts';
 import { getNextUpdatedAt } from '../sync/fieldMerge';
 
@@ -47,4 +48,17 @@ export function buildEventInsert(
     type: 'putEvent',
     event: { id: eventId, itemId, at: context.now, voidedAt: null, ...content },
   };
+}
+
+/** The payment, and the event that shows it in the timeline. */
+export function buildPaymentInsert(
+  payment: Payment,
+  context: ActionContext,
+  eventId?: string,
+): Mutation[] {
+  const content = { type: 'payment', payload: { paymentId: payment.id } } as const;
+  return [
+    { type: 'putPayment', payment },
+    buildEventInsert(payment.itemId, content, context, eventId),
+  ];
 }

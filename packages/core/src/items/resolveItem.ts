@@ -3,7 +3,12 @@ import { getLocalDate } from '../calendar';
 import type { Mutation, Payment, Resolution } from '../contracts';
 import { getRemainingMoney } from './balance';
 import { findLatestEvent, isOpen, type Item } from './item';
-import { buildEventInsert, buildItemUpdate, type ActionContext } from './mutationBuilders';
+import {
+  buildEventInsert,
+  buildItemUpdate,
+  buildPaymentInsert,
+  type ActionContext,
+} from './mutationBuilders';
 import { markLinkResponsesHandled } from './statusActions';
 
 const RESOLUTION_ID_NAMESPACE = '6f1d3c52-8a47-4b0e-9c35-2e7a1b9d4f60';
@@ -43,11 +48,7 @@ function payRemainingBalance(
     paidAt: getLocalDate(context.now),
     source,
   };
-  const content = { type: 'payment', payload: { paymentId: payment.id } } as const;
-  return [
-    { type: 'putPayment', payment },
-    buildEventInsert(item.id, content, context, deriveResolutionId(item, payment.id)),
-  ];
+  return buildPaymentInsert(payment, context, deriveResolutionId(item, payment.id));
 }
 
 export function resolveItem(

@@ -6,7 +6,7 @@ import { useAccount } from './contexts';
 
 interface LimitedAction {
   addedItemCount: number;
-  run: () => Promise<unknown>;
+  runAction: () => Promise<unknown>;
 }
 
 /**
@@ -15,7 +15,7 @@ interface LimitedAction {
  */
 export function useOpenItemLimit(): (
   addedItemCount: number,
-  run: LimitedAction['run'],
+  runAction: LimitedAction['runAction'],
 ) => Promise<void> {
   const { store } = useAccount();
   const { clock } = useServices();
@@ -37,16 +37,16 @@ export function useOpenItemLimit(): (
     useCallback(() => {
       const action = deferredAction.current;
       deferredAction.current = null;
-      if (action && isAllowed(action.addedItemCount)) void action.run();
+      if (action && isAllowed(action.addedItemCount)) void action.runAction();
     }, [isAllowed]),
   );
 
-  return async (addedItemCount, run) => {
+  return async (addedItemCount, runAction) => {
     if (isAllowed(addedItemCount)) {
-      await run();
+      await runAction();
       return;
     }
-    deferredAction.current = { addedItemCount, run };
+    deferredAction.current = { addedItemCount, runAction };
     router.navigate('/paywall?feature=openItemLimit');
   };
 }

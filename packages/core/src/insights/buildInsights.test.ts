@@ -3,11 +3,10 @@ import { buildItem, buildPayment, buildResolvedItem, getNoon, TODAY } from '../.
 import { addDays, getLocalTimestamp } from '../calendar';
 import type { Item } from '../items';
 import { buildInsights, getRecoveredMinorUnits } from './buildInsights';
-import { listMonths } from './calendarMonth';
 
 afterEach(() => void vi.unstubAllEnvs());
 
-const getRecoveredDollars = (items: Item[], month = '2027-01') =>
+const getRecoveredCents = (items: Item[], month = '2027-01') =>
   getRecoveredMinorUnits(buildInsights(items, TODAY), month, 'USD');
 const getRecap = (items: Item[], month = '2027-01') =>
   buildInsights(items, TODAY).recapsByMonth.get(month);
@@ -17,7 +16,7 @@ test('sums the payments by the month in which they were received', () => {
     buildPayment({ paidAt }),
   );
 
-  expect(getRecoveredDollars([buildItem({ payments })], '2026-12')).toBe(80_00);
+  expect(getRecoveredCents([buildItem({ payments })], '2026-12')).toBe(80_00);
 });
 
 test.each<[string, Partial<Item>]>([
@@ -32,7 +31,7 @@ test.each<[string, Partial<Item>]>([
     { status: 'resolved', resolution: 'forgiven', resolvedAt: getNoon(TODAY) },
   ],
 ])('does not count %s as recovered', (_name, fields) => {
-  expect(getRecoveredDollars([buildItem(fields)])).toBe(0);
+  expect(getRecoveredCents([buildItem(fields)])).toBe(0);
 });
 
 test('lists the currencies with recovered or outstanding money', () => {
@@ -111,7 +110,3 @@ test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
     expect(getRecap(items)?.resolvedCount).toBe(1);
   },
 );
-
-test('lists months across the end of a year', () => {
-  expect(listMonths('2027-01', 3)).toEqual(['2026-11', '2026-12', '2027-01']);
-});

@@ -7,7 +7,7 @@ const DATE = '2027-06-11';
 /** 08:00 on `DATE` in London. */
 const LONDON_HISTORY = { [DATE]: Date.parse('2027-06-11T07:00Z') };
 
-function planIn(
+function planDates(
   timeZone: string,
   nowText: string,
   dates: string[],
@@ -25,7 +25,7 @@ test.each([
   ['Pacific/Auckland', '2027-04-03', '2027-04-02T19:00Z'],
   ['Pacific/Auckland', '2027-04-04', '2027-04-03T20:00Z'],
 ])('keeps the wall-clock time across daylight saving in %s on %s', (timeZone, date, expected) => {
-  const { plannedDigests } = planIn(timeZone, '2027-03-01T00:00Z', [date]);
+  const { plannedDigests } = planDates(timeZone, '2027-03-01T00:00Z', [date]);
 
   expect(plannedDigests).toMatchObject([{ firesAt: Date.parse(expected) }]);
 });
@@ -33,7 +33,12 @@ test.each([
 test('fires an hour later when daylight saving skips the digest time', () => {
   const state = { digestTime: '02:30' };
 
-  const { plannedDigests } = planIn('America/New_York', '2027-03-01T00:00Z', ['2027-03-14'], state);
+  const { plannedDigests } = planDates(
+    'America/New_York',
+    '2027-03-01T00:00Z',
+    ['2027-03-14'],
+    state,
+  );
 
   expect(plannedDigests).toMatchObject([{ firesAt: Date.parse('2027-03-14T03:30-04:00') }]);
 });
@@ -41,13 +46,15 @@ test('fires an hour later when daylight saving skips the digest time', () => {
 test('does not repeat a delivered digest after westward travel', () => {
   const state = { history: LONDON_HISTORY };
 
-  expect(planIn('America/New_York', '2027-06-11T11:00Z', [DATE], state).plannedDigests).toEqual([]);
+  expect(planDates('America/New_York', '2027-06-11T11:00Z', [DATE], state).plannedDigests).toEqual(
+    [],
+  );
 });
 
 test('fires a pending digest at once after eastward travel past its time', () => {
   const state = { history: LONDON_HISTORY, pendingIds: [`digest-${DATE}`] };
 
-  const { plannedDigests } = planIn('Asia/Karachi', '2027-06-11T05:00Z', [DATE], state);
+  const { plannedDigests } = planDates('Asia/Karachi', '2027-06-11T05:00Z', [DATE], state);
 
   expect(plannedDigests).toMatchObject([{ trigger: 'immediate' }]);
 });
@@ -55,7 +62,7 @@ test('fires a pending digest at once after eastward travel past its time', () =>
 test('fires a digest at once that the system has delayed', () => {
   const state = { history: LONDON_HISTORY, pendingIds: [`digest-${DATE}`] };
 
-  const { plannedDigests } = planIn('Europe/London', '2027-06-11T07:10Z', [DATE], state);
+  const { plannedDigests } = planDates('Europe/London', '2027-06-11T07:10Z', [DATE], state);
 
   expect(plannedDigests).toMatchObject([{ trigger: 'immediate' }]);
 });
@@ -63,19 +70,19 @@ test('fires a digest at once that the system has delayed', () => {
 test('schedules a future digest again that the system has lost', () => {
   const state = { history: LONDON_HISTORY };
 
-  expect(planIn('Europe/London', '2027-06-10T12:00Z', [DATE], state).plannedDigests).toHaveLength(
-    1,
-  );
+  expect(
+    planDates('Europe/London', '2027-06-10T12:00Z', [DATE], state).plannedDigests,
+  ).toHaveLength(1);
 });
 
 test('forgets a digest that was cancelled before its time', () => {
   const state = { history: LONDON_HISTORY, pendingIds: [`digest-${DATE}`] };
 
-  expect(planIn('Europe/London', '2027-06-10T12:00Z', [], state).history).toEqual({});
+  expect(planDates('Europe/London', '2027-06-10T12:00Z', [], state).history).toEqual({});
 });
 
 test('forgets a delivered digest after two days', () => {
   const state = { history: LONDON_HISTORY };
 
-  expect(planIn('Europe/London', '2027-06-14T12:00Z', [], state).history).toEqual({});
+  expect(planDates('Europe/London', '2027-06-14T12:00Z', [], state).history).toEqual({});
 });

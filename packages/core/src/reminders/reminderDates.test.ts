@@ -16,11 +16,11 @@ function listReminderOffsets(fields: Partial<Item>, tier: Tier = 'pro') {
     .map((date) => countDaysBetween(ANCHOR_DATE, date));
 }
 
-function snoozeUntil(offset: number) {
+function buildSnooze(offset: number) {
   return { status: 'snoozed', snoozedUntil: addDays(ANCHOR_DATE, offset) } as const;
 }
 
-const promised = { startedAt: '2027-01-01', promisedDate: ANCHOR_DATE };
+const promisedFields = { startedAt: '2027-01-01', promisedDate: ANCHOR_DATE };
 
 describe.each(['America/Los_Angeles', 'UTC', 'Pacific/Auckland'])('in %s', (timeZone) => {
   beforeEach(() => void vi.stubEnv('TZ', timeZone));
@@ -28,16 +28,16 @@ describe.each(['America/Los_Angeles', 'UTC', 'Pacific/Auckland'])('in %s', (time
 
   test.each<[string, Partial<Item>, number[]]>([
     ['no promised date', {}, [3, 5, 9, 16, 23, 30]],
-    ['a promised date', promised, [1, 3, 7, 14, 21, 28]],
-    ['a snooze between two reminders', snoozeUntil(6), [6, 9, 16, 23, 30]],
-    ['a snooze that ends on a reminder', snoozeUntil(16), [16, 23, 30]],
-    ['a snooze that ends before the first reminder', snoozeUntil(1), [1, 3, 5, 9, 16, 23, 30]],
+    ['a promised date', promisedFields, [1, 3, 7, 14, 21, 28]],
+    ['a snooze between two reminders', buildSnooze(6), [6, 9, 16, 23, 30]],
+    ['a snooze that ends on a reminder', buildSnooze(16), [16, 23, 30]],
+    ['a snooze that ends before the first reminder', buildSnooze(1), [1, 3, 5, 9, 16, 23, 30]],
     ['the sequence off', { isSequenceEnabled: false }, [3]],
     ['the status responded', { status: 'responded' }, []],
     ['the status resolved', { status: 'resolved' }, []],
     [
       'a date that the owner promised',
-      { ...promised, direction: 'payable' },
+      { ...promisedFields, direction: 'payable' },
       [0, 1, 3, 7, 14, 21, 28],
     ],
     ['a debt of the owner and no date', { direction: 'payable' }, [3, 5, 9, 16, 23, 30]],
@@ -47,10 +47,10 @@ describe.each(['America/Los_Angeles', 'UTC', 'Pacific/Auckland'])('in %s', (time
 
   test.each<[string, Partial<Item>, number[]]>([
     ['no promised date', {}, [3]],
-    ['a promised date', promised, [1]],
-    ['a snooze after the first reminder', snoozeUntil(10), [10]],
-    ['a snooze before the first reminder', snoozeUntil(1), [1, 3]],
-    ['a date that the owner promised', { ...promised, direction: 'payable' }, [0, 1]],
+    ['a promised date', promisedFields, [1]],
+    ['a snooze after the first reminder', buildSnooze(10), [10]],
+    ['a snooze before the first reminder', buildSnooze(1), [1, 3]],
+    ['a date that the owner promised', { ...promisedFields, direction: 'payable' }, [0, 1]],
   ])('schedules the reminders of a free item with %s', (_name, fields, expectedOffsets) => {
     expect(listReminderOffsets(fields, 'free')).toEqual(expectedOffsets);
   });

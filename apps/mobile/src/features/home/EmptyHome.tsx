@@ -18,8 +18,8 @@ import { SPACING } from '../../theme/metrics';
 function FirstPullState(): ReactNode {
   const { t } = useLingui();
   const { sync } = useAccount();
-  if (useStore(sync.state, ({ isSyncing }) => isSyncing))
-    return <LoadingState message={t`Getting your items…`} />;
+  const isSyncing = useStore(sync.state, (state) => state.isSyncing);
+  if (isSyncing) return <LoadingState message={t`Getting your items…`} />;
   return (
     <EmptyState
       icon={CloudOff}

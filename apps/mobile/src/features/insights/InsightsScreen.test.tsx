@@ -47,6 +47,11 @@ test('opens on the latest month with data', async () => {
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(
     'December 2026: $100.00',
   );
+});
+
+test('compares the selected month with the one before', async () => {
+  await renderApp('/insights', { items });
+
   expect(screen.getByText('$70.00 more than November')).toBeOnTheScreen();
 });
 

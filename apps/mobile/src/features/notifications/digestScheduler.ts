@@ -16,14 +16,15 @@ export interface DigestScheduler {
 export function startDigestScheduler(services: Services, account: Account): DigestScheduler {
   const { foreground, notifications, reportError } = services;
   const stopController = new AbortController();
-  const rebuild = createDigestRebuild(services, account, stopController.signal);
+  const rebuildDigests = createDigestRebuild(services, account, stopController.signal);
   let lastRebuild = Promise.resolve();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function rebuildNow(): Promise<void> {
     clearTimeout(timer);
     timer = undefined;
-    if (!stopController.signal.aborted) lastRebuild = lastRebuild.then(rebuild).catch(reportError);
+    if (!stopController.signal.aborted)
+      lastRebuild = lastRebuild.then(rebuildDigests).catch(reportError);
     return lastRebuild;
   }
 

@@ -14,7 +14,7 @@ export function startNotifications(services: Services, session: Session): void {
   let stopPushRegistration: Unsubscribe | null = null;
 
   /** An expired session keeps its digests, as it keeps its data: they lead back to the sign-in. */
-  async function followSession({ status, account }: SessionState): Promise<void> {
+  async function handleSessionChange({ status, account }: SessionState): Promise<void> {
     const previousSchedulerStop = scheduler?.stop();
     stopPushRegistration?.();
     scheduler = account && startDigestScheduler(services, account);
@@ -29,8 +29,8 @@ export function startNotifications(services: Services, session: Session): void {
     await scheduler?.rebuildNow();
   }
 
-  session.state.subscribe((state) => void followSession(state).catch(reportError));
-  followSession(session.state.getState()).catch(reportError);
+  session.state.subscribe((state) => void handleSessionChange(state).catch(reportError));
+  handleSessionChange(session.state.getState()).catch(reportError);
   notifications.refreshPermission().catch(reportError);
   notifications.registerPushTask(pullAndRebuild).catch(reportError);
 }

@@ -1,4 +1,10 @@
-import { formatAmountInput, getOutstanding, type Direction, type Person } from '@iou/core';
+import {
+  formatAmountInput,
+  getOutstanding,
+  type CurrencyCode,
+  type Direction,
+  type Person,
+} from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
@@ -26,19 +32,19 @@ function PaymentForm({
   initialCurrency,
 }: {
   debts: PersonDebts;
-  initialCurrency: string;
+  initialCurrency: CurrencyCode;
 }): ReactNode {
   const { t } = useLingui();
   const { languageTag, formatter } = useLanguage();
   const today = useToday();
-  const { values, setValues, total, amountError, allocations, save } = usePersonPaymentForm(
+  const { values, setValues, total, amountError, allocations, savePayment } = usePersonPaymentForm(
     debts,
     initialCurrency,
   );
   const amount = formatter.formatMoney(total);
 
   return (
-    <ScrollBody footer={<Button label={t`Save payment`} onPress={save} />}>
+    <ScrollBody footer={<Button label={t`Save payment`} onPress={savePayment} />}>
       {debts.totals.length > 1 && (
         <SegmentedControl
           label={t`Currency`}

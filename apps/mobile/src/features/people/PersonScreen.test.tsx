@@ -40,7 +40,7 @@ describe('rename', () => {
       .map((item) => item.personName)
       .sort();
 
-  async function renameSam(name: string) {
+  async function renamePerson(name: string) {
     const items = [buildItem(), buildResolvedItem(), buildItem({ personName: 'Priya' })];
     const app = await renderApp(SAM_URL, { items });
     await pressControl('Rename');
@@ -50,17 +50,17 @@ describe('rename', () => {
   }
 
   test('changes every item of the person', async () => {
-    expect(getNames(await renameSam(' Samuel '))).toEqual(['Priya', 'Samuel', 'Samuel']);
+    expect(getNames(await renamePerson(' Samuel '))).toEqual(['Priya', 'Samuel', 'Samuel']);
   });
 
   test('keeps showing the person', async () => {
-    await renameSam('Samuel');
+    await renamePerson('Samuel');
 
     expect(screen.getByRole('heading', { name: 'Samuel' })).toBeVisible();
   });
 
   test('merges with a name in use after a confirmation', async () => {
-    const app = await renameSam('priya');
+    const app = await renamePerson('priya');
 
     await pressControl('Merge');
 
@@ -68,7 +68,7 @@ describe('rename', () => {
   });
 
   test('changes nothing when the merge is declined', async () => {
-    const app = await renameSam('Priya');
+    const app = await renamePerson('Priya');
 
     await pressControl('Cancel');
 
@@ -76,7 +76,7 @@ describe('rename', () => {
   });
 
   test('rejects an empty name', async () => {
-    await renameSam('  ');
+    await renamePerson('  ');
 
     expect(screen.getByText('Enter a name.')).toBeVisible();
   });

@@ -43,7 +43,7 @@ interface PersonPaymentForm {
   total: Money;
   amountError: string | undefined;
   allocations: PaymentAllocation[];
-  save: () => Promise<void>;
+  savePayment: () => Promise<void>;
 }
 
 export function usePersonPaymentForm(
@@ -80,7 +80,7 @@ export function usePersonPaymentForm(
   const amountMinorUnits = parseAmount(values.amountText, { currency, locale }) ?? 0;
   const allocations = allocatePayment(person, direction, { amountMinorUnits, currency });
 
-  const save = form.handleSubmit(async () => {
+  const savePayment = form.handleSubmit(async () => {
     const paidAllocations = allocations.filter(({ payment }) => payment.amountMinorUnits > 0);
     const amount = formatter.formatMoney({ amountMinorUnits, currency });
     const savedCount = await commitInChunks(
@@ -112,6 +112,6 @@ export function usePersonPaymentForm(
     total: getTotal(currency),
     amountError: errors.amountText?.message,
     allocations,
-    save,
+    savePayment,
   };
 }

@@ -26,7 +26,7 @@ export function startWidgets(services: Services, session: Session): void {
     else publishNow();
   }
 
-  function followSession({ account }: SessionState): void {
+  function handleSessionChange({ account }: SessionState): void {
     unsubscribeFromStore?.();
     unsubscribeFromStore = account?.store.state.subscribe((state, previousState) => {
       if (state.dataset !== previousState.dataset) schedulePublish();
@@ -36,6 +36,6 @@ export function startWidgets(services: Services, session: Session): void {
   }
 
   services.foreground.subscribe(schedulePublish);
-  session.state.subscribe(followSession);
-  followSession(session.state.getState());
+  session.state.subscribe(handleSessionChange);
+  handleSessionChange(session.state.getState());
 }

@@ -30,7 +30,7 @@ export function useEmptyValues(): ItemFormValues {
 export function useSaveNewItem(
   itemId: string,
   form: ItemForm,
-  allowLeaving: () => void,
+  disableDiscardGuard: () => void,
 ): () => Promise<void> {
   const { t } = useLingui();
   const { updatePreferences } = usePreferences();
@@ -41,14 +41,14 @@ export function useSaveNewItem(
   const { draft } = form;
 
   async function storeItem(): Promise<void> {
-    if (
-      !(await commit((context) => createItem(itemId, draft, context), { confirmation: t`Added` }))
-    )
-      return;
+    const isStored = await commit((context) => createItem(itemId, draft, context), {
+      confirmation: t`Added`,
+    });
+    if (!isStored) return;
     setIsSaved(true);
     // Home must show the new item.
     if (selectedWorkspaceId !== null) updatePreferences({ selectedWorkspaceId: draft.workspaceId });
-    allowLeaving();
+    disableDiscardGuard();
     goBack();
   }
 

@@ -18,7 +18,7 @@ async function expireSessionWithFullOutbox() {
   const subject = randomUUID();
   const phone = await startDevice(server.url, await createCredentials(server.services, subject));
   phone.goOffline();
-  for (let index = 0; index < 300; index += 1) await phone.addItem();
+  for (let index = 0; index < 600; index += 1) await phone.addItem();
   await server.runWithClockOffset(366 * DAY_MS, () => {
     phone.goOnline();
     return pollUntil(() => phone.session.state.getState().status).toBe('expired');
@@ -31,7 +31,7 @@ test('pushes the outbox of an expired session after the next sign-in', async () 
 
   await phone.session.signIn(await createCredentials(server.services, subject));
 
-  expect(phone.getState().snapshot.dataset.items.size).toBe(300);
+  expect(phone.getState().snapshot.dataset.items.size).toBe(600);
 });
 
 test("neither shows nor uploads an expired session's outbox for another account", async () => {

@@ -83,8 +83,8 @@ test("a mutation id of one account does not suppress another account's", async (
   const [first, second] = [await createOtherUser(), await createOtherUser()];
   const mutations = [{ id: randomUUID(), mutation: { type: 'putItem', item: toItemRecord(item) } }];
 
-  await first.request.post('/sync/push').send({ checkpoint: null, mutations });
-  await second.request.post('/sync/push').send({ checkpoint: null, mutations });
+  await first.request.post('/sync/push').send({ checkpoints: [], mutations });
+  await second.request.post('/sync/push').send({ checkpoints: [], mutations });
 
   expect(await second.getItem(itemId)).toBeDefined();
 });

@@ -34,7 +34,7 @@ export async function createTestUser(
     const queued = mutations.map((mutation) => ({ id: randomUUID(), mutation }));
     const response = await request
       .post('/sync/push')
-      .send({ checkpoint: null, mutations: queued })
+      .send({ checkpoints: [], mutations: queued })
       .expect(200);
     return response.body;
   }

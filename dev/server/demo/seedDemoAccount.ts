@@ -18,6 +18,6 @@ export async function seedDemoAccount(services: Services, identity: Identity): P
     id: randomUUID(),
     mutation,
   }));
-  await pushMutations(services, userId, { checkpoint: null, mutations });
+  await pushMutations(services, userId, { checkpoints: [], mutations });
   await setTier(services, userId, 'pro');
 }

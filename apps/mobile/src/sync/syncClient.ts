@@ -6,7 +6,8 @@ import type { LocalStore } from '../store/localStore';
 import type { ApiClient } from './apiClient';
 import { getRetryDelayMs } from './backoff';
 import { openEventStream } from './eventStream';
-import { createSyncCycle, SyncRequestError } from './syncCycle';
+import { createSyncCycle } from './syncCycle';
+import { SyncRequestError } from './syncProgress';
 
 export interface SyncState {
   isSyncing: boolean;

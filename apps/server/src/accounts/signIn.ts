@@ -62,11 +62,11 @@ function findOrCreateUser(
           appleRefreshToken,
         }),
       )
-      .returning(['id', 'version'])
+      .returning(['id', 'version', 'checkpointId'])
       .executeTakeFirstOrThrow();
     if (user.version === 0) {
       const changes = buildInitialChanges(user.id, identity, profileDefaults, createdAt);
-      await saveChanges(transaction, user.id, user.version, changes);
+      await saveChanges(transaction, user.id, { version: 0, id: user.checkpointId }, changes);
     }
     return user.id;
   });

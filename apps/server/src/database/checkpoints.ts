@@ -11,21 +11,41 @@ export function formatCheckpoint({ version, id }: Checkpoint): string {
   return `${version}.${id}`;
 }
 
-/** Throws a 409 error when the database lacks the write that `clientCheckpoint` identifies. */
-export async function verifyCheckpoint(
+export function buildDeletedAccountError(): HttpError {
+  return new HttpError(401, 'invalid_session', 'The account is deleted');
+}
+
+export function selectLatestCheckpoint(
   executor: QueryExecutor,
   userId: string,
-  latestCheckpoint: Checkpoint,
-  clientCheckpoint: string | null,
+  lock: 'locked' | 'unlocked',
+): Promise<Checkpoint> {
+  return executor
+    .selectFrom('users')
+    .select(['version', 'checkpointId as id'])
+    .where('id', '=', userId)
+    .$if(lock === 'locked', (query) => query.forNoKeyUpdate())
+    .executeTakeFirstOrThrow(buildDeletedAccountError);
+}
+
+/** Throws a 409 error when the database lacks a write that `clientCheckpoints` identify. */
+export async function verifyCheckpoints(
+  executor: QueryExecutor,
+  userId: string,
+  latest: Checkpoint,
+  clientCheckpoints: readonly string[],
 ): Promise<void> {
-  if (clientCheckpoint === null || clientCheckpoint === formatCheckpoint(latestCheckpoint)) return;
-  const stored = await executor
+  const earlierCheckpoints = clientCheckpoints.filter((text) => text !== formatCheckpoint(latest));
+  if (earlierCheckpoints.length === 0) return;
+  const versions = earlierCheckpoints.map((text) => Number.parseInt(text, 10));
+  const rows = await executor
     .selectFrom('checkpoints')
     .select(['version', 'id'])
     .where('userId', '=', userId)
-    .where('version', '=', Number.parseInt(clientCheckpoint, 10))
-    .executeTakeFirst();
-  if (!stored || formatCheckpoint(stored) !== clientCheckpoint) {
+    .where('version', 'in', versions)
+    .execute();
+  const storedCheckpoints = rows.map(formatCheckpoint);
+  if (!earlierCheckpoints.every((text) => storedCheckpoints.includes(text))) {
     throw new HttpError(409, 'unknown_checkpoint', 'The database was restored from a backup');
   }
 }

@@ -19,9 +19,18 @@ function buildUnionSql(getClauses: (table: RecordTable) => string): string {
   return selects.join(' union all ');
 }
 
-/** One index lookup per id. With `= any($2)`, the planner scans all rows of a large account. */
-const SELECT_BY_PARENT_SQL = `
-  select records.* from unnest($2::uuid[]) as parents (parent),
+/** Spares a new id the lookups in the other tables. The Personal workspace has the user's id. */
+const SELECT_STORED_PARENTS_SQL = `
+  select parent from unnest($2::uuid[]) as parent
+  where coalesce(
+    (select true from items where user_id = $1 and id = parent),
+    (select true from workspaces where user_id = $1 and id = parent),
+    (select true from tombstones where user_id = $1 and id = parent)
+  )`;
+
+/** `offset 0` keeps one index lookup per id, where a join could scan all rows of the account. */
+export const SELECT_BY_PARENT_SQL = `
+  select records.* from (${SELECT_STORED_PARENTS_SQL} offset 0) as parents,
   lateral (${buildUnionSql((table) => `${table.parentColumn} = parent`)} offset 0) as records`;
 
 /** `version > 0` is the predicate of the partial indexes. */
@@ -33,7 +42,7 @@ const SELECT_PAGE_END_SQL = `
   order by version offset $3 - 1 limit 1`;
 
 const SELECT_CHANGES_JSON_SQL = `
-  select json_agg(json_build_object('type', type, 'record', record) order by version)::text as json
+  select string_agg('{"type":"' || type || '","record":' || record || '}', ',' order by version) as json
   from (${buildUnionSql(() => `${AFTER_VERSION_SQL} and version <= $3`)}) as changes`;
 
 /**
@@ -74,5 +83,5 @@ export async function readChangesJson(
   if (afterVersion >= endVersion) return '[]';
   const query = CompiledQuery.raw(SELECT_CHANGES_JSON_SQL, [userId, afterVersion, endVersion]);
   const { rows } = await executor.executeQuery<{ json: string | null }>(query);
-  return rows[0]?.json ?? '[]';
+  return `[${rows[0]?.json ?? ''}]`;
 }

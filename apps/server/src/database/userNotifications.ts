@@ -1,4 +1,4 @@
-import type { StreamMessage } from '@iou/core';
+import { isLinkResponse, type Change, type ItemEvent, type StreamMessage } from '@iou/core';
 import type { Services } from '../services/services';
 
 export type UserNotification =
@@ -19,4 +19,23 @@ export async function notifyUser(
   } catch (error) {
     logger.warn({ err: error }, 'notification failed');
   }
+}
+
+/** At most one, because a `NOTIFY` payload is limited to 8,000 bytes. A pull returns them all. */
+function getStreamedEvents(changes: readonly Change[]): ItemEvent[] {
+  return changes
+    .flatMap(({ type, record }) => (type === 'event' && isLinkResponse(record) ? [record] : []))
+    .slice(-1);
+}
+
+/** Tells the user's devices to pull up to `version`, unless `changes` is empty. */
+export async function notifyChanges(
+  services: Pick<Services, 'database' | 'logger'>,
+  userId: string,
+  version: number,
+  changes: readonly Change[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  const message = { version, events: getStreamedEvents(changes) };
+  await notifyUser(services, { type: 'changed', userId, message });
 }

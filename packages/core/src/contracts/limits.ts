@@ -14,3 +14,5 @@ export const MAX_LENGTHS = {
 } as const;
 
 export const MAX_PUSH_MUTATION_COUNT = 500;
+
+export const MAX_CHECKPOINT_COUNT = 16;

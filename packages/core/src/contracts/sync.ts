@@ -3,7 +3,7 @@ import type { Timestamp } from '../calendar';
 import type { ItemEvent } from './event';
 import type { ItemRecord } from './item';
 import type { AmountIncrease, Payment } from './ledger';
-import { MAX_PUSH_MUTATION_COUNT } from './limits';
+import { MAX_CHECKPOINT_COUNT, MAX_PUSH_MUTATION_COUNT } from './limits';
 import type { Mutation, RejectionReason } from './mutation';
 import { idSchema } from './primitives';
 import type { Profile } from './profile';
@@ -38,6 +38,9 @@ const checkpointSchema = v.pipe(
   v.regex(/^\d{1,15}\.[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/, 'Expected <version>.<UUID>'),
 );
 
+/** One for each request that a device had in flight, because their commit order is unknown. */
+const checkpointsSchema = v.pipe(v.array(checkpointSchema), v.maxLength(MAX_CHECKPOINT_COUNT));
+
 export interface QueuedMutation {
   id: string;
   mutation: Mutation;
@@ -45,7 +48,7 @@ export interface QueuedMutation {
 
 /** Each `mutation` is validated separately, so that an invalid one does not fail the batch. */
 export const pushRequestSchema = v.object({
-  checkpoint: v.nullable(checkpointSchema),
+  checkpoints: checkpointsSchema,
   mutations: v.pipe(
     v.array(v.unknown()),
     v.maxLength(MAX_PUSH_MUTATION_COUNT),
@@ -68,7 +71,11 @@ export interface PushResponse {
 
 export const pullQuerySchema = v.object({
   after: v.pipe(v.string(), v.regex(/^\d{1,15}$/, 'Expected a version'), v.transform(Number)),
-  checkpoint: v.optional(checkpointSchema),
+  checkpoints: v.pipe(
+    v.optional(v.string(), ''),
+    v.transform((text) => (text === '' ? [] : text.split(','))),
+    checkpointsSchema,
+  ),
 });
 export type PullQuery = v.InferOutput<typeof pullQuerySchema>;
 

@@ -28,7 +28,7 @@ export const accountsAndRecordsSql = `
   );
 
   create table mutation_results (
-    user_id uuid not null references users on delete cascade,
+    user_id uuid not null,
     id uuid not null,
     rejection_reason text,
     primary key (user_id, id)
@@ -78,7 +78,7 @@ export const accountsAndRecordsSql = `
   );
 
   create table items (
-    user_id uuid not null references users on delete cascade,
+    user_id uuid not null,
     id uuid not null,
     version bigint not null,
     -- No foreign key: an item whose workspace is deleted or unknown belongs to Personal.
@@ -180,6 +180,18 @@ export const accountsAndRecordsSql = `
     parent_id uuid not null,
     primary key (user_id, id)
   );
+
+  -- Replaces two foreign keys to users, whose check per row would take a third of a bulk write.
+  -- No row outlives its user, because every write locks the user's row.
+  create function delete_user_rows() returns trigger language plpgsql as $$
+  begin
+    delete from items where user_id = old.id;
+    delete from mutation_results where user_id = old.id;
+    return null;
+  end $$;
+
+  create trigger delete_user_rows after delete on users
+    for each row execute function delete_user_rows();
 
   -- The predicate reserves these indexes for pulls. Otherwise the planner can choose one for a
   -- foreign key check, which then scans every row of the account.

@@ -111,7 +111,7 @@ test.each([
 test('rejects a deeply nested mutation', async () => {
   const user = await createTestUser(server);
   const mutation = '['.repeat(100_000) + ']'.repeat(100_000);
-  const body = `{"checkpoint":null,"mutations":[{"id":"${randomUUID()}","mutation":${mutation}}]}`;
+  const body = `{"checkpoints":[],"mutations":[{"id":"${randomUUID()}","mutation":${mutation}}]}`;
 
   const response = await user.request.post('/sync/push').type('json').send(body);
 

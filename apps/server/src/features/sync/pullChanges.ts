@@ -1,7 +1,10 @@
 import type { PullQuery, PullResponse } from '@iou/core';
-import { formatCheckpoint, verifyCheckpoint } from '../../database/checkpoints';
+import {
+  formatCheckpoint,
+  selectLatestCheckpoint,
+  verifyCheckpoints,
+} from '../../database/checkpoints';
 import { findPageEndVersion, readChangesJson } from '../../database/readRecords';
-import { selectLatestCheckpoint } from '../../database/writeUserRecords';
 import type { Services } from '../../services/services';
 
 const PAGE_CHANGE_COUNT = 5000;
@@ -10,14 +13,14 @@ const PAGE_CHANGE_COUNT = 5000;
 export function pullChanges(
   { database, clock }: Services,
   userId: string,
-  { after, checkpoint }: PullQuery,
+  { after, checkpoints }: PullQuery,
 ): Promise<string> {
   return database.kysely
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (transaction) => {
       const latest = await selectLatestCheckpoint(transaction, userId, 'unlocked');
-      await verifyCheckpoint(transaction, userId, latest, checkpoint ?? null);
+      await verifyCheckpoints(transaction, userId, latest, checkpoints);
       const pageEndVersion =
         latest.version - after > PAGE_CHANGE_COUNT
           ? await findPageEndVersion(transaction, userId, after, PAGE_CHANGE_COUNT)

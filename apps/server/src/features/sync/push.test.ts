@@ -39,7 +39,7 @@ test('returns the stored result for a repeated mutation id', async () => {
   const user = await createTestUser(server);
   const item = await user.addItem({ currency: 'EUR' });
   const [mutation] = addPayment(item, PAYMENT, user.getContext());
-  const body = { checkpoint: null, mutations: [{ id: randomUUID(), mutation }] };
+  const body = { checkpoints: [], mutations: [{ id: randomUUID(), mutation }] };
   await user.request.post('/sync/push').send(body);
   await user.push(editItem(item, { currency: 'USD' }, user.getContext()));
 
@@ -74,7 +74,7 @@ test('refuses a batch of more than 500 mutations', async () => {
   const user = await createTestUser(server);
   const mutations = Array.from({ length: 501 }, () => ({ id: randomUUID(), mutation: {} }));
 
-  const response = await user.request.post('/sync/push').send({ checkpoint: null, mutations });
+  const response = await user.request.post('/sync/push').send({ checkpoints: [], mutations });
 
   expect(response.status).toBe(400);
 });
@@ -84,7 +84,58 @@ test('refuses a checkpoint that the database does not hold', async () => {
 
   const response = await user.request
     .post('/sync/push')
-    .send({ checkpoint: `2.${randomUUID()}`, mutations: [] });
+    .send({ checkpoints: [`2.${randomUUID()}`], mutations: [] });
 
   expect(response.body.error.code).toBe('unknown_checkpoint');
+});
+
+test('refuses a push when one of several checkpoints is unknown', async () => {
+  const user = await createTestUser(server);
+  const { checkpoint } = await user.pull();
+  await user.addItem();
+
+  const response = await user.request
+    .post('/sync/push')
+    .send({ checkpoints: [checkpoint, `3.${randomUUID()}`], mutations: [] });
+
+  expect(response.body.error.code).toBe('unknown_checkpoint');
+});
+
+test('keeps every field that concurrent pushes edit on one item', async () => {
+  const user = await createTestUser(server);
+  const item = await user.addItem();
+  const fields = { title: 'Title', notes: 'Notes', personName: 'Name', contact: 'a@example.com' };
+
+  await Promise.all(
+    Object.entries(fields).map(([name, value]) =>
+      user.push(editItem(item, { [name]: value }, user.getContext())),
+    ),
+  );
+
+  expect(await user.getItem(item.id)).toMatchObject(fields);
+});
+
+test('applies a mutation once when its requests arrive concurrently', async () => {
+  const user = await createTestUser(server);
+  const item = await user.addItem();
+  const { version } = await user.pull();
+  const [mutation] = editItem(item, { title: 'Edited' }, user.getContext());
+  const body = { checkpoints: [], mutations: [{ id: randomUUID(), mutation }] };
+
+  await Promise.all([1, 2, 3, 4].map(() => user.request.post('/sync/push').send(body).expect(200)));
+
+  expect((await user.pull()).version).toBe(version + 1);
+});
+
+test('leaves only a tombstone of an item that one batch creates and deletes', async () => {
+  const user = await createTestUser(server);
+  const { version } = await user.pull();
+  const itemId = randomUUID();
+
+  await user.push([
+    ...createItem(itemId, buildItemDraft(), user.getContext()),
+    { type: 'deleteItem', itemId },
+  ]);
+
+  expect((await user.pull(version)).changes.map(({ type }) => type)).toEqual(['tombstone']);
 });

@@ -1,83 +1,48 @@
-import {
-  clampMutation,
-  getMutationTargetId,
-  mutationSchema,
-  type Change,
-  type Mutation,
-  type MutationResult,
-  type PushRequest,
-  type PushResponse,
-  type RejectionReason,
-  type Timestamp,
-} from '@iou/core';
+import { mutationSchema, type PushRequest, type PushResponse } from '@iou/core';
 import * as v from 'valibot';
-import { formatCheckpoint, verifyCheckpoint, type Checkpoint } from '../../database/checkpoints';
-import type { QueryExecutor } from '../../database/connect';
-import { loadDataset } from '../../database/readRecords';
-import { writeUserRecords, type UserWrite } from '../../database/writeUserRecords';
+import { formatCheckpoint } from '../../database/checkpoints';
+import { WriteConflictError } from '../../database/saveChanges';
+import { notifyChanges } from '../../database/userNotifications';
+import { runWithUserLock } from '../../database/writeUserRecords';
 import type { Services } from '../../services/services';
-import { registerMutations, saveRejections } from './mutationResults';
-import { applyWithinQuota, loadRecordQuota } from './recordQuota';
+import { applyBatch, type AppliedBatch, type Batch } from './applyBatch';
 
-interface ParsedMutation {
-  id: string;
-  /** `null` when the mutation fails validation. */
-  mutation: Mutation | null;
-}
+/** A device sends larger batches concurrently, so they would conflict with each other. */
+const MAX_OPTIMISTIC_MUTATION_COUNT = 50;
 
-function parseMutations(request: PushRequest): ParsedMutation[] {
-  return request.mutations.map(({ id, mutation }) => {
+function parseBatch(userId: string, request: PushRequest): Batch {
+  const entries = request.mutations.map(({ id, mutation }) => {
     const result = v.safeParse(mutationSchema, mutation, { abortEarly: true });
     return { id, mutation: result.success ? result.output : null };
   });
+  return { userId, clientCheckpoints: request.checkpoints, entries };
 }
 
-async function applyBatch(
-  transaction: QueryExecutor,
-  userId: string,
-  latest: Checkpoint,
-  batch: ParsedMutation[],
-  now: Timestamp,
-): Promise<UserWrite<MutationResult[]>> {
-  const mutationIds = batch.map(({ id }) => id);
-  const mutations = batch.flatMap(({ mutation }) => mutation ?? []);
-  const targetIds = mutations.map((mutation) => getMutationTargetId(mutation, userId));
-  const knownResults = await registerMutations(transaction, userId, mutationIds);
-  const dataset = await loadDataset(transaction, userId, targetIds);
-  const quota = await loadRecordQuota(transaction, userId, latest.version, mutations);
-  const changes: Change[] = [];
-
-  function applyOrReject(mutation: Mutation | null): RejectionReason | null {
-    if (!mutation) return 'invalid_mutation';
-    const outcome = applyWithinQuota(dataset, clampMutation(dataset, mutation, now), quota);
-    if (!outcome.isAccepted) return outcome.reason;
-    changes.push(...outcome.changes);
-    return null;
+/** A small batch first runs without a transaction, which takes two statements instead of five. */
+async function saveBatch({ database, clock }: Services, batch: Batch): Promise<AppliedBatch> {
+  if (batch.entries.length <= MAX_OPTIMISTIC_MUTATION_COUNT) {
+    try {
+      return await applyBatch(database.kysely, batch, clock);
+    } catch (error) {
+      if (!(error instanceof WriteConflictError)) throw error;
+    }
   }
-
-  const results = batch.map(({ id, mutation }) => {
-    const result = knownResults.get(id) ?? { id, rejectionReason: applyOrReject(mutation) };
-    knownResults.set(id, result);
-    return result;
-  });
-  await saveRejections(transaction, userId, [...knownResults.values()]);
-  return { changes, result: results };
+  return runWithUserLock(database, batch.userId, (transaction) =>
+    applyBatch(transaction, batch, clock),
+  );
 }
 
-/** Applies the mutations in order, in one transaction. A repeated id gets its stored result. */
+/** Applies the mutations in order and atomically. A repeated id gets its stored result. */
 export async function pushMutations(
   services: Services,
   userId: string,
   request: PushRequest,
 ): Promise<PushResponse> {
-  const batch = parseMutations(request);
-  const write = await writeUserRecords(services, userId, async (transaction, latest) => {
-    await verifyCheckpoint(transaction, userId, latest, request.checkpoint);
-    return applyBatch(transaction, userId, latest, batch, services.clock.getTime());
-  });
+  const { results, changes, checkpoint } = await saveBatch(services, parseBatch(userId, request));
+  await notifyChanges(services, userId, checkpoint.version, changes);
   return {
-    results: write.result,
-    checkpoint: formatCheckpoint(write.checkpoint),
+    results,
+    checkpoint: formatCheckpoint(checkpoint),
     serverTime: services.clock.getTime(),
   };
 }

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { DAY_MS } from '@iou/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { startHttpListener } from '../../apps/server/src/http/httpListener';
 import { startServerProcess } from '../../apps/server/test/startServerProcess';
@@ -131,4 +134,15 @@ test('ends a request that outlasts the shutdown timeout', async () => {
   );
 
   await expect(fetch(`http://127.0.0.1:${listener.port}`)).rejects.toThrow();
+});
+
+test('does not wait at shutdown for a connection that has sent no request', async () => {
+  const address = { host: '127.0.0.1', port: 0 };
+  const listener = await startHttpListener((_request, response) => response.end(), address, DAY_MS);
+  const socket = connect(listener.port, address.host);
+  await fetch(`http://127.0.0.1:${listener.port}`);
+
+  await Promise.all([listener.close(), once(socket, 'close')]);
+
+  expect(socket.destroyed).toBe(true);
 });

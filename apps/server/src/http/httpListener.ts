@@ -19,12 +19,24 @@ export async function startHttpListener(
   shutdownTimeoutMs = SHUTDOWN_TIMEOUT_MS,
 ): Promise<HttpListener> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, handler).listen(address);
+  let activeRequestCount = 0;
+  server.on('request', (_request, response) => {
+    activeRequestCount += 1;
+    response.once('close', () => (activeRequestCount -= 1));
+  });
+
+  /** `closeIdleConnections` spares a connection that has not sent its first request. */
+  function closeUnusedConnections(): void {
+    if (activeRequestCount === 0) server.closeAllConnections();
+    else server.closeIdleConnections();
+  }
+
   await once(server, 'listening');
   return {
     port: (server.address() as AddressInfo).port,
     async close() {
       // `close` ends only the connections that are idle at the time of the call.
-      const idleTimer = setInterval(() => server.closeIdleConnections(), 50);
+      const idleTimer = setInterval(closeUnusedConnections, 50);
       const deadlineTimer = setTimeout(() => server.closeAllConnections(), shutdownTimeoutMs);
       await once(server.close(), 'close');
       clearInterval(idleTimer);

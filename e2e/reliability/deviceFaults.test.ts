@@ -91,3 +91,12 @@ test('pulls an unreadable bucket again after a restart', async () => {
 
   expect(phone.getItem(item.id)?.title).toBe(item.title);
 });
+
+test('removes the local data of an account that another device deletes', async () => {
+  const { phone, tablet } = await startDevicePair(server.services, server.url);
+
+  await phone.session.deleteAccount();
+
+  await pollUntil(() => tablet.session.state.getState().status).toBe('signedOut');
+  await pollUntil(() => tablet.services.storage.values.size).toBe(0);
+});

@@ -1,6 +1,12 @@
 import { deleteItem, editItem } from '@iou/core';
 import { expect, test } from 'vitest';
-import { buildPaymentAction, pollUntil, startDevicePair } from './support/device';
+import {
+  buildPaymentAction,
+  createCredentials,
+  pollUntil,
+  startDevice,
+  startDevicePair,
+} from './support/device';
 import { cloneDatabase, startLocalServer } from './support/environment';
 import { normalizeDataset } from './support/normalizeDataset';
 
@@ -80,4 +86,21 @@ test('shows a payment that the restored database rejects', async () => {
   expect(phone.getState().rejections).toMatchObject([
     { reason: 'currency_mismatch', mutation: { type: 'putPayment' } },
   ]);
+});
+
+test('writes back an account that was created after the backup, at its next sign-in', async () => {
+  const firstServer = await startLocalServer(await cloneDatabase());
+  const { phone, item, subject } = await startDevicePair(firstServer.services, firstServer.url);
+  await firstServer.close();
+  await phone.commit(buildPaymentAction(item));
+  const server = await startLocalServer(await cloneDatabase(), firstServer.port);
+  await pollUntil(() => phone.session.state.getState().status).toBe('expired');
+
+  await phone.session.signIn(await createCredentials(server.services, subject));
+
+  const newDevice = await startDevice(
+    server.url,
+    await createCredentials(server.services, subject),
+  );
+  expect(newDevice.getItem(item.id)?.payments).toHaveLength(1);
 });

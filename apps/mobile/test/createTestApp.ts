@@ -13,6 +13,7 @@ export const CREDENTIALS = {
   sessionToken: 'session-token',
   userId: USER_ID,
   provider: 'google',
+  subject: 'subject',
   email: 'aisha@example.com',
 } as const;
 

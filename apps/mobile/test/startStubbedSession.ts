@@ -10,6 +10,7 @@ export const CREDENTIALS = {
   sessionToken: 'token',
   userId: USER_ID,
   provider: 'google',
+  subject: 'subject',
   email: null,
 } as const;
 

@@ -107,7 +107,7 @@ test('pushes the outbox of an expired session when the same account signs in', a
 test("keeps an expired session's outbox through another account's sign-in and sign-out", async () => {
   const { session, countRequests } = await startExpiredSession();
 
-  await session.signIn({ ...CREDENTIALS, userId: randomUUID() });
+  await session.signIn({ ...CREDENTIALS, userId: randomUUID(), subject: 'other' });
   await session.signOut();
   expect(countRequests('POST /sync/push')).toBe(1);
   await session.signIn(CREDENTIALS);
@@ -134,4 +134,11 @@ test('removes the local data when a sync is refused before the deletion responds
   await session.deleteAccount();
 
   expect([session.state.getState().status, services.storage.values.size]).toEqual(['signedOut', 0]);
+});
+
+test('reports a deletion as done when the account is already deleted', async () => {
+  const { network, session } = await startStubbedSession();
+  network.handlers['DELETE /account'] = () => buildErrorResponse(401, 'account_deleted');
+
+  expect(await session.deleteAccount()).toBe(true);
 });

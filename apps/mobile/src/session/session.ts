@@ -2,12 +2,17 @@ import type { SignInResponse } from '@iou/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SyncServices } from '../services/syncServices';
 import { openLocalStore, type LocalStore } from '../store/localStore';
-import { removeUserData } from '../store/removeUserData';
 import { createTaskQueue } from '../store/taskQueue';
-import { createApiClient, type ApiClient } from '../sync/apiClient';
+import { copyUserData, removeUserData } from '../store/userData';
+import { createApiClient, type ApiClient, type SessionRefusalCode } from '../sync/apiClient';
 import { createSyncClient, type SyncClient } from '../sync/syncClient';
 import { createTokenRevoker } from './sessionRevocation';
-import { readCredentials, removeCredentials, writeCredentials } from './storedCredentials';
+import {
+  findLostUserId,
+  readCredentials,
+  removeCredentials,
+  writeCredentials,
+} from './storedCredentials';
 
 export interface Account extends SignInResponse {
   store: LocalStore;
@@ -39,14 +44,16 @@ export function createSession(services: SyncServices): Session {
   const enqueue = createTaskQueue();
 
   async function openAccount(credentials: SignInResponse): Promise<Account> {
-    const { sessionToken, userId, provider, email } = credentials;
+    const { sessionToken, userId, provider, subject, email } = credentials;
     const api = createApiClient(network, {
       sessionToken,
-      onSessionRefused: () => void enqueue(() => expireSession(sessionToken)).catch(reportError),
+      onSessionRefused(code) {
+        enqueue(() => endRefusedSession(sessionToken, code)).catch(reportError);
+      },
     });
     const store = await openLocalStore(services, userId);
     const sync = createSyncClient(services, store, api);
-    return { sessionToken, userId, provider, email, api, store, sync };
+    return { sessionToken, userId, provider, subject, email, api, store, sync };
   }
 
   function activateAccount(account: Account): void {
@@ -60,9 +67,10 @@ export function createSession(services: SyncServices): Session {
     await account.store.close();
   }
 
-  async function expireSession(sessionToken: string): Promise<void> {
+  async function endRefusedSession(sessionToken: string, code: SessionRefusalCode): Promise<void> {
     const { account } = state.getState();
     if (account?.sessionToken !== sessionToken) return;
+    if (code === 'account_deleted') return removeAccount(account);
     await closeAccount(account, 'expired');
     await writeCredentials(secureStorage, account, 'expired');
   }
@@ -97,8 +105,11 @@ export function createSession(services: SyncServices): Session {
   async function signIn(credentials: SignInResponse): Promise<void> {
     const previousAccount = state.getState().account;
     if (previousAccount) await closeAccount(previousAccount, 'expired');
+    const lostUserId = findLostUserId(await readCredentials(secureStorage), credentials);
+    if (lostUserId) await copyUserData(storage, lostUserId, credentials.userId);
     const account = await openAccount(credentials);
     await writeCredentials(secureStorage, credentials, 'signedIn');
+    if (lostUserId) await removeUserData(storage, lostUserId).catch(reportError);
     await account.sync.syncNow();
     activateAccount(account);
   }
@@ -114,9 +125,10 @@ export function createSession(services: SyncServices): Session {
   async function deleteAccount(): Promise<boolean> {
     const { account } = state.getState();
     if (!account) return false;
-    const { isOk } = await account.api.request('DELETE', '/account');
-    if (isOk) await removeAccount(account);
-    return isOk;
+    const result = await account.api.request('DELETE', '/account');
+    const isDeleted = result.isOk || result.code === 'account_deleted';
+    if (isDeleted) await removeAccount(account);
+    return isDeleted;
   }
 
   // One transition runs at a time, so two stores never write the keys of the same account.

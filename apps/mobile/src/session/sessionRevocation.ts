@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { SyncServices } from '../services/syncServices';
 import { parseStoredJson } from '../store/parseStoredJson';
 import { createTaskQueue } from '../store/taskQueue';
-import { createApiClient } from '../sync/apiClient';
+import { createApiClient, isSessionRefusal } from '../sync/apiClient';
 
 const PENDING_TOKENS_KEY = 'iou.tokensToRevoke';
 
@@ -33,7 +33,7 @@ export function createTokenRevoker(services: SyncServices): TokenRevoker {
     for (const sessionToken of await readTokens()) {
       const api = createApiClient(network, { sessionToken });
       const result = await api.request('DELETE', '/auth/session');
-      if (!result.isOk && result.code !== 'invalid_session') return;
+      if (!result.isOk && !isSessionRefusal(result.code)) return;
       await updateTokens((tokens) => tokens.filter((token) => token !== sessionToken));
     }
   }

@@ -33,9 +33,15 @@ export interface ApiClient {
   ) => Promise<ApiResult<Data>>;
 }
 
+export type SessionRefusalCode = 'invalid_session' | 'account_deleted';
+
+export function isSessionRefusal(code: string): code is SessionRefusalCode {
+  return code === 'invalid_session' || code === 'account_deleted';
+}
+
 export interface ApiCredentials {
   sessionToken: string;
-  onSessionRefused?: () => void;
+  onSessionRefused?: (code: SessionRefusalCode) => void;
 }
 
 /** A reverse proxy's error page is not JSON. */
@@ -73,7 +79,7 @@ export function createApiClient(network: Network, credentials?: ApiCredentials):
         };
       }
       const code = await readErrorCode(response);
-      if (code === 'invalid_session') credentials?.onSessionRefused?.();
+      if (isSessionRefusal(code)) credentials?.onSessionRefused?.(code);
       const retryAfterMs = readRetryAfterMs(response);
       return { isOk: false, status: response.status, code, retryAfterMs };
     } catch {

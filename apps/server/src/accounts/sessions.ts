@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, idSchema } from '@iou/core';
 import type { Request, RequestHandler, Response } from 'express';
 import jwt from 'jsonwebtoken';
+import { CompiledQuery, sql } from 'kysely';
 import * as v from 'valibot';
+import { buildDeletedAccountError } from '../database/checkpoints';
 import { HttpError } from '../http/httpError';
 import type { Services } from '../services/services';
 
@@ -55,9 +57,26 @@ const sessionsByRequest = new WeakMap<Request, Session | null>();
 
 /** Returns `null` unless the bearer token is signed and unexpired. It can still be revoked. */
 export function readSessionToken(services: Services, request: Request): Session | null {
-  if (!sessionsByRequest.has(request))
+  if (!sessionsByRequest.has(request)) {
     sessionsByRequest.set(request, verifySessionToken(services, request));
+  }
   return sessionsByRequest.get(request) ?? null;
+}
+
+/** Raw SQL, because every request runs it and the query builder costs more than the query. */
+async function isSessionStored({ database }: Services, session: Session): Promise<boolean> {
+  const query = CompiledQuery.raw('select from sessions where user_id = $1 and id = $2', [
+    session.userId,
+    session.sessionId,
+  ]);
+  return (await database.kysely.executeQuery(query)).rows.length > 0;
+}
+
+async function isAccountDeleted({ database }: Services, userId: string): Promise<boolean> {
+  const { rows } = await sql`
+    select from deleted_users where id_hash = sha256(uuid_send(${userId}))
+  `.execute(database.kysely);
+  return rows.length > 0;
 }
 
 /** Responds with 401 unless the request has a valid session. Place it before the body parser. */
@@ -65,13 +84,10 @@ export function requireSession(services: Services): RequestHandler {
   return async (request, response, next) => {
     const session = readSessionToken(services, request);
     if (!session) throw buildSessionError();
-    const row = await services.database.kysely
-      .selectFrom('sessions')
-      .select('id')
-      .where('userId', '=', session.userId)
-      .where('id', '=', session.sessionId)
-      .executeTakeFirst();
-    if (!row) throw buildSessionError();
+    if (!(await isSessionStored(services, session))) {
+      const isDeleted = await isAccountDeleted(services, session.userId);
+      throw isDeleted ? buildDeletedAccountError() : buildSessionError();
+    }
     response.locals.session = session;
     next();
   };

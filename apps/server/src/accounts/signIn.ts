@@ -80,5 +80,6 @@ export async function signIn(
 ): Promise<SignInResponse> {
   const userId = await findOrCreateUser(services, identity, profileDefaults);
   const sessionToken = await createSession(services, userId);
-  return { sessionToken, userId, provider: identity.provider, email: identity.email };
+  const { provider, subject, email } = identity;
+  return { sessionToken, userId, provider, subject, email };
 }

@@ -12,7 +12,7 @@ export function formatCheckpoint({ version, id }: Checkpoint): string {
 }
 
 export function buildDeletedAccountError(): HttpError {
-  return new HttpError(401, 'invalid_session', 'The account is deleted');
+  return new HttpError(401, 'account_deleted', 'The account is deleted');
 }
 
 export function selectLatestCheckpoint(

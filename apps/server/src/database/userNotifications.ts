@@ -28,14 +28,13 @@ function getStreamedEvents(changes: readonly Change[]): ItemEvent[] {
     .slice(-1);
 }
 
-/** Tells the user's devices to pull up to `version`, unless `changes` is empty. */
+/** Tells the user's devices to pull up to `version`. */
 export async function notifyChanges(
   services: Pick<Services, 'database' | 'logger'>,
   userId: string,
   version: number,
   changes: readonly Change[],
 ): Promise<void> {
-  if (changes.length === 0) return;
   const message = { version, events: getStreamedEvents(changes) };
   await notifyUser(services, { type: 'changed', userId, message });
 }

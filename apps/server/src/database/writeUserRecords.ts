@@ -37,6 +37,6 @@ export async function writeUserRecords<Result>(
       return { ...write, checkpoint: saved };
     },
   );
-  await notifyChanges(services, userId, checkpoint.version, changes);
+  if (changes.length > 0) await notifyChanges(services, userId, checkpoint.version, changes);
   return { result };
 }

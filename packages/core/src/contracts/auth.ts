@@ -35,5 +35,7 @@ export interface SignInResponse {
   sessionToken: string;
   userId: string;
   provider: AuthProvider;
+  /** The provider's id of the person. */
+  subject: string;
   email: string | null;
 }

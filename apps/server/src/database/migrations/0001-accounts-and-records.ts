@@ -12,6 +12,9 @@ export const accountsAndRecordsSql = `
     unique (provider, subject)
   );
 
+  -- Lets a device tell a deleted account from one that a restored backup lacks.
+  create table deleted_users (id_hash bytea primary key);
+
   create table sessions (
     user_id uuid not null references users on delete cascade,
     id uuid not null,
@@ -181,17 +184,18 @@ export const accountsAndRecordsSql = `
     primary key (user_id, id)
   );
 
-  -- Replaces two foreign keys to users, whose check per row would take a third of a bulk write.
-  -- No row outlives its user, because every write locks the user's row.
-  create function delete_user_rows() returns trigger language plpgsql as $$
+  -- The deletions replace two foreign keys, whose check per row would take a third of a bulk
+  -- write. No row outlives its user, because every write locks the user's row.
+  create function finish_user_deletion() returns trigger language plpgsql as $$
   begin
     delete from items where user_id = old.id;
     delete from mutation_results where user_id = old.id;
+    insert into deleted_users values (sha256(uuid_send(old.id))) on conflict do nothing;
     return null;
   end $$;
 
-  create trigger delete_user_rows after delete on users
-    for each row execute function delete_user_rows();
+  create trigger finish_user_deletion after delete on users
+    for each row execute function finish_user_deletion();
 
   -- The predicate reserves these indexes for pulls. Otherwise the planner can choose one for a
   -- foreign key check, which then scans every row of the account.

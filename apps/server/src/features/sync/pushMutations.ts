@@ -39,6 +39,7 @@ export async function pushMutations(
   request: PushRequest,
 ): Promise<PushResponse> {
   const { results, changes, checkpoint } = await saveBatch(services, parseBatch(userId, request));
+  // Also without changes: a repeated push can follow a commit whose notification was lost.
   await notifyChanges(services, userId, checkpoint.version, changes);
   return {
     results,

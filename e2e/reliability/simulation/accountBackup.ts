@@ -13,7 +13,7 @@ export async function backUpAccount({ pool }: Database, userId: string) {
     (name) => `(select json_agg(t)::text from ${name} t where user_id = $1) as ${name}`,
   );
   const { rows } = await pool.query(
-    `select version, checkpoint_id, ${selects.join(', ')} from users where id = $1`,
+    `select version, partition_versions, checkpoint_id, ${selects.join(', ')} from users where id = $1`,
     [userId],
   );
   const [backup] = rows;
@@ -21,11 +21,10 @@ export async function backUpAccount({ pool }: Database, userId: string) {
   return async function restoreAccount() {
     const client = await pool.connect();
     await client.query('begin');
-    await client.query('update users set version = $2, checkpoint_id = $3 where id = $1', [
-      userId,
-      backup.version,
-      backup.checkpoint_id,
-    ]);
+    await client.query(
+      'update users set version = $2, partition_versions = $3, checkpoint_id = $4 where id = $1',
+      [userId, backup.version, backup.partition_versions, backup.checkpoint_id],
+    );
     for (const name of TABLE_NAMES) {
       await client.query(`delete from ${name} where user_id = $1`, [userId]);
     }

@@ -1,6 +1,9 @@
-import { getMutationTargetId, MAX_PUSH_MUTATION_COUNT, type QueuedMutation } from '@iou/core';
-
-const PARTITION_COUNT = 4;
+import {
+  getPartitionIndex,
+  MAX_PUSH_MUTATION_COUNT,
+  PARTITION_COUNT,
+  type QueuedMutation,
+} from '@iou/core';
 
 /** In a full account, a deletion makes room for a later insertion with another target. */
 function releasesQuota({ mutation }: QueuedMutation): boolean {
@@ -20,8 +23,7 @@ export function partitionMutations(
   }
   const partitions = Array.from({ length: PARTITION_COUNT }, (): QueuedMutation[] => []);
   for (const queued of mutations) {
-    const lastDigit = Number.parseInt(getMutationTargetId(queued.mutation, userId).slice(-1), 16);
-    partitions[lastDigit % PARTITION_COUNT]?.push(queued);
+    partitions[getPartitionIndex(queued.mutation, userId)]?.push(queued);
   }
   return partitions;
 }

@@ -66,7 +66,7 @@ function findOrCreateUser(
       .executeTakeFirstOrThrow();
     if (user.version === 0) {
       const changes = buildInitialChanges(user.id, identity, profileDefaults, createdAt);
-      await saveChanges(transaction, user.id, { version: 0, id: user.checkpointId }, changes);
+      await saveChanges(transaction, user.id, { version: 0, id: user.checkpointId }, { changes });
     }
     return user.id;
   });

@@ -1,11 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { getChangeParentId, type Change, type MutationResult, type RecordType } from '@iou/core';
+import {
+  getChangeParentId,
+  PARTITION_COUNT,
+  type Change,
+  type MutationResult,
+  type RecordType,
+} from '@iou/core';
 import { CompiledQuery } from 'kysely';
 import type { Checkpoint } from './checkpoints';
 import type { QueryExecutor } from './connect';
 import { buildSaveSql } from './saveSql';
 
-/** Another write of the same user committed after the caller read its records. */
+export interface Write {
+  changes: readonly Change[];
+  mutationResults?: readonly MutationResult[];
+  /** The partitions that the write has read or changes. The default is all of them. */
+  partitionIndexes?: ReadonlySet<number>;
+}
+
+/** Another write to the same partition committed after the caller read its records. */
 export class WriteConflictError extends Error {}
 
 /** Keeps the last state of each record, and omits the records whose parent `changes` delete. */
@@ -24,41 +37,45 @@ function groupRecordsByType(changes: readonly Change[]): Map<RecordType, Map<str
 }
 
 /**
- * Gives each changed record the next version, and stores the records, `mutationResults` and a new
- * checkpoint in one atomic statement. Throws `WriteConflictError`, and stores nothing, unless
- * `previous` is still the user's latest checkpoint.
+ * Gives each changed record the next version, and stores `write` with a new checkpoint in one
+ * atomic statement. `readCheckpoint` was the latest when the caller read its records. A caller that
+ * has not held the user's row lock since then can get a `WriteConflictError`.
  */
 export async function saveChanges(
   executor: QueryExecutor,
   userId: string,
-  previous: Checkpoint,
-  changes: readonly Change[],
-  mutationResults: readonly MutationResult[] = [],
+  readCheckpoint: Checkpoint,
+  { changes, mutationResults = [], partitionIndexes }: Write,
 ): Promise<Checkpoint> {
   const recordsByType = groupRecordsByType(changes);
   const types = [...recordsByType.keys()].sort();
   const recordValues: unknown[] = [];
-  let { version } = previous;
+  let recordCount = 0;
   for (const type of types) {
     const records = [...(recordsByType.get(type)?.values() ?? [])];
-    recordValues.push(version, JSON.stringify(records));
-    version += records.length;
+    recordValues.push(recordCount, JSON.stringify(records));
+    recordCount += records.length;
   }
 
-  // A write of only mutation results also takes a version, which is the key of its checkpoint.
-  const checkpoint = { version: Math.max(version, previous.version + 1), id: randomUUID() };
+  const checkpointId = randomUUID();
+  // A write without records also takes a version, which is the key of its checkpoint.
+  const versionCount = Math.max(recordCount, 1);
+  const isUsedByPartition = Array.from(
+    { length: PARTITION_COUNT },
+    (_value, index) => partitionIndexes?.has(index) ?? true,
+  );
   const query = CompiledQuery.raw(buildSaveSql(types), [
     userId,
-    previous.id,
-    checkpoint.version,
-    checkpoint.id,
+    readCheckpoint.version,
+    readCheckpoint.id,
+    checkpointId,
+    versionCount,
+    isUsedByPartition,
     mutationResults.map(({ id }) => id),
     mutationResults.map(({ rejectionReason }) => rejectionReason),
     ...recordValues,
   ]);
-  const { numAffectedRows } = await executor.executeQuery(query);
-  if (!numAffectedRows) {
-    throw new WriteConflictError(`Version ${previous.version} is no longer the user's latest`);
-  }
-  return checkpoint;
+  const [checkpoint] = (await executor.executeQuery<Checkpoint>(query)).rows;
+  if (checkpoint) return checkpoint;
+  throw new WriteConflictError(`Records changed after version ${readCheckpoint.version}`);
 }

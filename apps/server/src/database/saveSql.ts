@@ -1,18 +1,37 @@
 import type { RecordType } from '@iou/core';
 import { RECORD_TABLES, toColumnName, type RecordTable } from './recordTables';
 
-/** Locks the user's row. Every other clause reads `writer`, so a conflict stores nothing. */
+/**
+ * Locks the user's row and takes `$5` versions, unless a partition that `$6` marks was written
+ * after the checkpoint `$2`.`$3`, or a restore has lost that checkpoint. Every other clause reads
+ * `writer`, so a conflict stores nothing.
+ */
 const WRITER_CLAUSE = `writer as (
-  update users set version = $3, checkpoint_id = $4 where id = $1 and checkpoint_id = $2
-  returning id
+  update users set
+    version = version + $5,
+    checkpoint_id = $4,
+    partition_versions = array(
+      select case when is_used then version + $5 else partition_version end
+      from unnest(partition_versions, $6::boolean[]) as partitions (partition_version, is_used)
+    )
+  where id = $1 and (
+    checkpoint_id = $3
+    or exists (select from checkpoints where user_id = $1 and version = $2 and id = $3)
+    and $2 >= all (
+      select partition_version
+      from unnest(partition_versions, $6::boolean[]) as partitions (partition_version, is_used)
+      where is_used
+    )
+  )
+  returning id, version, version - $5 as base_version
 )`;
 
 const RESULTS_CLAUSE = `saved_results as (
   insert into mutation_results (user_id, id, rejection_reason)
-  select writer.id, results.* from writer, unnest($5::uuid[], $6::text[]) as results
+  select writer.id, results.* from writer, unnest($7::uuid[], $8::text[]) as results
 )`;
 
-const FIXED_PARAMETER_COUNT = 6;
+const FIXED_PARAMETER_COUNT = 8;
 
 /** Foreign keys cascade the deletion of an item to the records that belong to it. */
 const DELETE_CLAUSES = (['item', 'workspace', 'attachment'] as const).map(
@@ -29,11 +48,11 @@ function buildUpsertClause(type: RecordType, typeIndex: number): string {
   const fields = fieldTypes.map(([field]) => `records."${field}"`);
   const columns = ['version', ...fieldTypes.map(([field]) => toColumnName(field))];
   const assignments = columns.map((column) => `${column} = excluded.${column}`);
-  const versionParameter = `$${FIXED_PARAMETER_COUNT + 2 * typeIndex + 1}`;
+  const offsetParameter = `$${FIXED_PARAMETER_COUNT + 2 * typeIndex + 1}`;
   const recordsParameter = `$${FIXED_PARAMETER_COUNT + 2 * typeIndex + 2}`;
   return `saved_${table.name} as (
     insert into ${table.name} (user_id, ${columns.join(', ')})
-    select writer.id, ${versionParameter} + ordinality, ${fields.join(', ')}
+    select writer.id, base_version + ${offsetParameter} + ordinality, ${fields.join(', ')}
     from writer, rows from (
       json_to_recordset(${recordsParameter}) as (${definitions.join(', ')})
     ) with ordinality as records
@@ -45,9 +64,8 @@ function buildUpsertClause(type: RecordType, typeIndex: number): string {
 const sqlByTypes = new Map<string, string>();
 
 /**
- * The parameters are the user id, the previous checkpoint id, the new version, the new checkpoint
- * id, the mutation ids and their rejection reasons. Each of `types` adds two: the version before
- * its first record, and a JSON array of its records.
+ * `saveChanges` lists the fixed parameters. Each of `types` adds two more: the number of records
+ * of the earlier types, and a JSON array of its own.
  */
 export function buildSaveSql(types: readonly RecordType[]): string {
   const key = types.join();
@@ -58,7 +76,8 @@ export function buildSaveSql(types: readonly RecordType[]): string {
   if (types.includes('tombstone')) clauses.push(...DELETE_CLAUSES);
   const saveSql = `
     with ${clauses.join(', ')}
-    insert into checkpoints (user_id, version, id) select id, $3, $4 from writer`;
+    insert into checkpoints (user_id, version, id) select id, version, $4 from writer
+    returning version, id`;
   sqlByTypes.set(key, saveSql);
   return saveSql;
 }

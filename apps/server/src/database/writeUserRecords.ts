@@ -33,7 +33,7 @@ export async function writeUserRecords<Result>(
     async (transaction, latest) => {
       const write = await buildWrite(transaction);
       if (write.changes.length === 0) return { ...write, checkpoint: latest };
-      const saved = await saveChanges(transaction, userId, latest, write.changes);
+      const saved = await saveChanges(transaction, userId, latest, { changes: write.changes });
       return { ...write, checkpoint: saved };
     },
   );

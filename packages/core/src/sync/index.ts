@@ -6,3 +6,4 @@ export * from './fieldMerge';
 export type { MutationOutcome } from './mutationOutcome';
 export * from './recoveryMutations';
 export * from './recordLimits';
+export * from './partitions';

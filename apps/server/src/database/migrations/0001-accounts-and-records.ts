@@ -7,6 +7,8 @@ export const accountsAndRecordsSql = `
     email text,
     apple_refresh_token text,
     version bigint not null default 0,
+    -- The version of the latest write to each partition.
+    partition_versions bigint[] not null default '{0,0,0,0}',
     checkpoint_id uuid not null default gen_random_uuid(),
     created_at bigint not null,
     unique (provider, subject)

@@ -1,6 +1,7 @@
 import {
   clampMutation,
   getMutationTargetId,
+  getPartitionIndex,
   type Change,
   type Mutation,
   type MutationResult,
@@ -64,6 +65,14 @@ export async function applyBatch(
   });
 
   if (newResults.length === 0) return { results, changes, checkpoint: latest };
-  const checkpoint = await saveChanges(executor, userId, latest, changes, newResults);
+  // A quota depends on the whole account, and an invalid mutation has no partition.
+  const usesAllPartitions = quota.size > 0 || mutations.length < entries.length;
+  const checkpoint = await saveChanges(executor, userId, latest, {
+    changes,
+    mutationResults: newResults,
+    partitionIndexes: usesAllPartitions
+      ? undefined
+      : new Set(mutations.map((mutation) => getPartitionIndex(mutation, userId))),
+  });
   return { results, changes, checkpoint };
 }

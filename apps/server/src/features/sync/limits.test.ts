@@ -117,3 +117,14 @@ test('rejects a deeply nested mutation', async () => {
 
   expect(getReasons(response.body)).toEqual(['invalid_mutation']);
 });
+
+test('holds the limit of an account against concurrent pushes to all partitions', async () => {
+  const { user } = await createAlmostFullAccount();
+  const itemIds = [...'0123'].map((digit) => randomUUID().slice(0, -1) + digit);
+
+  const responses = await Promise.all(
+    itemIds.map((itemId) => user.push(createItem(itemId, buildItemDraft(), user.getContext()))),
+  );
+
+  expect(responses.flatMap(getReasons).filter((reason) => reason === null)).toHaveLength(1);
+});

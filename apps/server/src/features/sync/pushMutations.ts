@@ -7,9 +7,6 @@ import { runWithUserLock } from '../../database/writeUserRecords';
 import type { Services } from '../../services/services';
 import { applyBatch, type AppliedBatch, type Batch } from './applyBatch';
 
-/** A device sends larger batches concurrently, so they would conflict with each other. */
-const MAX_OPTIMISTIC_MUTATION_COUNT = 50;
-
 function parseBatch(userId: string, request: PushRequest): Batch {
   const entries = request.mutations.map(({ id, mutation }) => {
     const result = v.safeParse(mutationSchema, mutation, { abortEarly: true });
@@ -18,14 +15,12 @@ function parseBatch(userId: string, request: PushRequest): Batch {
   return { userId, clientCheckpoints: request.checkpoints, entries };
 }
 
-/** A small batch first runs without a transaction, which takes two statements instead of five. */
+/** The first attempt holds no lock while it reads and merges. The second one cannot conflict. */
 async function saveBatch({ database, clock }: Services, batch: Batch): Promise<AppliedBatch> {
-  if (batch.entries.length <= MAX_OPTIMISTIC_MUTATION_COUNT) {
-    try {
-      return await applyBatch(database.kysely, batch, clock);
-    } catch (error) {
-      if (!(error instanceof WriteConflictError)) throw error;
-    }
+  try {
+    return await applyBatch(database.kysely, batch, clock);
+  } catch (error) {
+    if (!(error instanceof WriteConflictError)) throw error;
   }
   return runWithUserLock(database, batch.userId, (transaction) =>
     applyBatch(transaction, batch, clock),

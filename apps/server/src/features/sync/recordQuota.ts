@@ -2,7 +2,9 @@ import {
   applyMutation,
   getPutRecordType,
   isInsertion,
+  MAX_PUSH_MUTATION_COUNT,
   MAX_RECORD_COUNTS_PER_ACCOUNT,
+  PARTITION_COUNT,
   type LimitedRecordType,
   type Dataset,
   type Mutation,
@@ -15,10 +17,10 @@ import { RECORD_TABLES } from '../../database/recordTables';
 /** How many more records of each type the account can hold. An absent type is far from its limit. */
 type RecordQuota = Map<LimitedRecordType, number>;
 
-/**
- * Each record has taken at least one version, so `latestVersion` bounds every count. Only an
- * account that `mutations` could take past a limit needs a query.
- */
+/** Concurrent pushes can commit one batch per partition without seeing each other. */
+const QUOTA_MARGIN = PARTITION_COUNT * MAX_PUSH_MUTATION_COUNT;
+
+/** Each record has taken a version, so `latestVersion` bounds every count and spares most queries. */
 export async function loadRecordQuota(
   executor: QueryExecutor,
   userId: string,
@@ -29,17 +31,19 @@ export async function loadRecordQuota(
   for (const type of new Set(mutations.map(getPutRecordType))) {
     if (type === null) continue;
     const maxCount = MAX_RECORD_COUNTS_PER_ACCOUNT[type];
-    if (latestVersion + mutations.length <= maxCount) continue;
+    if (latestVersion + QUOTA_MARGIN <= maxCount) continue;
     const { rows } = await sql<{ count: number }>`
       select count(*) from ${sql.table(RECORD_TABLES[type].name)} where user_id = ${userId}
     `.execute(executor);
-    quota.set(type, maxCount - (rows[0]?.count ?? 0));
+    const remainingCount = maxCount - (rows[0]?.count ?? 0);
+    if (remainingCount < QUOTA_MARGIN) quota.set(type, remainingCount);
   }
   return quota;
 }
 
 function addToQuota(quota: RecordQuota, type: LimitedRecordType, count: number): void {
-  quota.set(type, (quota.get(type) ?? Infinity) + count);
+  const remainingCount = quota.get(type);
+  if (remainingCount !== undefined) quota.set(type, remainingCount + count);
 }
 
 function releaseDeletedRecords(dataset: Dataset, mutation: Mutation, quota: RecordQuota): void {

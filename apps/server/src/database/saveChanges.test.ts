@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { startTestServer } from '../../test/testServer';
 import { createTestUser } from '../../test/testUser';
 import { selectLatestCheckpoint } from './checkpoints';
+import type { QueryExecutor } from './connect';
 import { saveChanges, WriteConflictError } from './saveChanges';
 import { runWithUserLock } from './writeUserRecords';
 
@@ -25,29 +26,53 @@ async function countLockWaits() {
   return rowCount;
 }
 
-/** Commits a write to partition 0 while a write to `partitionIndex` waits for the user's row. */
-async function saveBehindOtherWrite(partitionIndex: number) {
-  const { userId, checkpoint } = await readNewAccount();
+/** Commits `runOtherWrite` while a write to partition 0 waits for the user's row. */
+async function saveBehindOtherWrite(
+  { userId, checkpoint }: Awaited<ReturnType<typeof readNewAccount>>,
+  runOtherWrite: (transaction: QueryExecutor) => Promise<unknown>,
+) {
   const { outcomes } = await runWithUserLock(database, userId, async (transaction) => {
-    await saveChanges(transaction, userId, checkpoint, buildWrite(0));
-    const saving = saveChanges(database.kysely, userId, checkpoint, buildWrite(partitionIndex));
+    await runOtherWrite(transaction);
+    const saving = saveChanges(database.kysely, userId, checkpoint, buildWrite(0));
     const outcomes = Promise.allSettled([saving]);
     await vi.waitUntil(countLockWaits, { timeout: 10_000 });
     return { outcomes };
   });
-  return { readVersion: checkpoint.version, outcome: (await outcomes)[0] };
+  return (await outcomes)[0];
 }
 
 test('refuses a write whose partition changes while it waits for the lock', async () => {
-  const { outcome } = await saveBehindOtherWrite(0);
+  const account = await readNewAccount();
+
+  const outcome = await saveBehindOtherWrite(account, (transaction) =>
+    saveChanges(transaction, account.userId, account.checkpoint, buildWrite(0)),
+  );
 
   expect(outcome).toMatchObject({ reason: expect.any(WriteConflictError) });
 });
 
 test('gives a write the version after a concurrent write to another partition', async () => {
-  const { readVersion, outcome } = await saveBehindOtherWrite(1);
+  const account = await readNewAccount();
 
-  expect(outcome).toMatchObject({ value: { version: readVersion + 2 } });
+  const outcome = await saveBehindOtherWrite(account, (transaction) =>
+    saveChanges(transaction, account.userId, account.checkpoint, buildWrite(1)),
+  );
+
+  expect(outcome).toMatchObject({ value: { version: account.checkpoint.version + 2 } });
+});
+
+test('refuses a write whose account is restored while it waits for the lock', async () => {
+  const account = await readNewAccount();
+
+  const outcome = await saveBehindOtherWrite(account, (transaction) =>
+    transaction
+      .updateTable('users')
+      .set({ version: 0, checkpointId: randomUUID() })
+      .where('id', '=', account.userId)
+      .execute(),
+  );
+
+  expect(outcome).toMatchObject({ reason: expect.any(WriteConflictError) });
 });
 
 test('refuses a write after a write that names no partition', async () => {
@@ -61,7 +86,7 @@ test('refuses a write after a write that names no partition', async () => {
 
 test('refuses a write whose records were read before a restore', async () => {
   const { userId, checkpoint } = await readNewAccount();
-  const lostCheckpoint = { version: checkpoint.version + 1, id: randomUUID() };
+  const lostCheckpoint = { version: checkpoint.version - 1, id: randomUUID() };
 
   const saving = saveChanges(database.kysely, userId, lostCheckpoint, buildWrite(0));
 

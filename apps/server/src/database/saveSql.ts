@@ -16,11 +16,14 @@ const WRITER_CLAUSE = `writer as (
     )
   where id = $1 and (
     checkpoint_id = $3
-    or exists (select from checkpoints where user_id = $1 and version = $2 and id = $3)
-    and $2 >= all (
-      select partition_version
-      from unnest(partition_versions, $6::boolean[]) as partitions (partition_version, is_used)
-      where is_used
+    or (
+      version > $2
+      and exists (select from checkpoints where user_id = $1 and version = $2 and id = $3)
+      and $2 >= all (
+        select partition_version
+        from unnest(partition_versions, $6::boolean[]) as partitions (partition_version, is_used)
+        where is_used
+      )
     )
   )
   returning id, version, version - $5 as base_version

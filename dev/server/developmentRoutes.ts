@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import * as v from 'valibot';
-import { getSession, requireSession } from '../../apps/server/src/accounts/sessions';
+import { getSession, requireSession } from '../../apps/server/src/accounts/requireSession';
 import { parseInput, readJsonBody } from '../../apps/server/src/http/parseInput';
 import type { DevelopmentServices } from './createDevelopmentServices';
 import { seedDemoAccount } from './demo/seedDemoAccount';

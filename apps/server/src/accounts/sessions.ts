@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { DAY_MS, idSchema } from '@iou/core';
-import type { Request, RequestHandler, Response } from 'express';
+import { randomUUID, type KeyObject } from 'node:crypto';
+import { DAY_MS, idSchema, type Timestamp } from '@iou/core';
+import type { Request } from 'express';
 import jwt from 'jsonwebtoken';
-import { CompiledQuery, sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import * as v from 'valibot';
-import { buildDeletedAccountError } from '../database/checkpoints';
-import { HttpError } from '../http/httpError';
 import type { Services } from '../services/services';
 
 export const SESSION_LIFETIME_MS = 365 * DAY_MS;
@@ -15,6 +13,15 @@ export interface Session {
   userId: string;
   sessionId: string;
 }
+
+interface VerifiedToken {
+  session: Session;
+  key: KeyObject;
+  expiresAt: Timestamp;
+}
+
+/** The rate limit and `requireSession` read each token, and a sync cycle makes several requests. */
+const verifiedTokens = new LRUCache<string, VerifiedToken>({ max: 10_000 });
 
 const claimsSchema = v.object({ sub: idSchema, jti: idSchema, exp: v.number() });
 
@@ -32,69 +39,28 @@ export async function createSession(services: Services, userId: string): Promise
   });
 }
 
-function buildSessionError(): HttpError {
-  return new HttpError(401, 'invalid_session', 'The session token is missing, expired or revoked');
-}
-
-function verifySessionToken({ settings, clock }: Services, request: Request): Session | null {
-  const token = request.get('Authorization')?.replace(/^Bearer /, '');
-  if (!token) return null;
+function verifyToken({ settings, clock }: Services, token: string): Session | null {
   try {
     const payload = jwt.verify(token, settings.sessionKey, {
       algorithms: ['HS256'],
       audience: SESSION_AUDIENCE,
       clockTimestamp: clock.getTime() / 1000,
     });
-    const claims = v.parse(claimsSchema, payload);
-    return { userId: claims.sub, sessionId: claims.jti };
+    const { sub: userId, jti: sessionId, exp } = v.parse(claimsSchema, payload);
+    const session = { userId, sessionId };
+    verifiedTokens.set(token, { session, key: settings.sessionKey, expiresAt: exp * 1000 });
+    return session;
   } catch {
     return null;
   }
 }
 
-/** The rate limit and `requireSession` both read the token of each request. */
-const sessionsByRequest = new WeakMap<Request, Session | null>();
-
 /** Returns `null` unless the bearer token is signed and unexpired. It can still be revoked. */
 export function readSessionToken(services: Services, request: Request): Session | null {
-  if (!sessionsByRequest.has(request)) {
-    sessionsByRequest.set(request, verifySessionToken(services, request));
-  }
-  return sessionsByRequest.get(request) ?? null;
-}
-
-/** Raw SQL, because every request runs it and the query builder costs more than the query. */
-async function isSessionStored({ database }: Services, session: Session): Promise<boolean> {
-  const query = CompiledQuery.raw('select from sessions where user_id = $1 and id = $2', [
-    session.userId,
-    session.sessionId,
-  ]);
-  return (await database.kysely.executeQuery(query)).rows.length > 0;
-}
-
-async function isAccountDeleted({ database }: Services, userId: string): Promise<boolean> {
-  const { rows } = await sql`
-    select from deleted_users where id_hash = sha256(uuid_send(${userId}))
-  `.execute(database.kysely);
-  return rows.length > 0;
-}
-
-/** Responds with 401 unless the request has a valid session. Place it before the body parser. */
-export function requireSession(services: Services): RequestHandler {
-  return async (request, response, next) => {
-    const session = readSessionToken(services, request);
-    if (!session) throw buildSessionError();
-    if (!(await isSessionStored(services, session))) {
-      const isDeleted = await isAccountDeleted(services, session.userId);
-      throw isDeleted ? buildDeletedAccountError() : buildSessionError();
-    }
-    response.locals.session = session;
-    next();
-  };
-}
-
-export function getSession(response: Response): Session {
-  const session = response.locals.session as Session | undefined;
-  if (!session) throw new Error('getSession requires the requireSession middleware on the route');
-  return session;
+  const token = request.get('Authorization')?.replace(/^Bearer /, '');
+  if (!token) return null;
+  const cached = verifiedTokens.get(token);
+  const isCurrent =
+    cached?.key === services.settings.sessionKey && services.clock.getTime() < cached.expiresAt;
+  return isCurrent ? cached.session : verifyToken(services, token);
 }

@@ -10,9 +10,8 @@ function buildUnionSql(getClauses: (table: RecordTable) => string): string {
       (field) => `${toColumnName(field)} as "${field}"`,
     );
     return `(
-      select version, '${type}' as type,
-        (select row_to_json(fields) from (select ${columns.join(', ')}) fields) as record
-      from ${table.name}
+      select version, '${type}' as type, row_to_json(fields) as record
+      from ${table.name}, lateral (select ${columns.join(', ')}) as fields
       where user_id = $1 and ${getClauses(table)}
     )`;
   });
@@ -31,7 +30,7 @@ const SELECT_STORED_PARENTS_SQL = `
 /** `offset 0` keeps one index lookup per id, where a join could scan all rows of the account. */
 export const SELECT_BY_PARENT_SQL = `
   select records.* from (${SELECT_STORED_PARENTS_SQL} offset 0) as parents,
-  lateral (${buildUnionSql((table) => `${table.parentColumn} = parent`)} offset 0) as records`;
+  lateral (${buildUnionSql((table) => `${table.name}.${table.parentColumn} = parent`)} offset 0) as records`;
 
 /** `version > 0` is the predicate of the partial indexes. */
 const AFTER_VERSION_SQL = 'version > 0 and version > $2';

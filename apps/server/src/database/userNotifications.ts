@@ -8,17 +8,16 @@ export type UserNotification =
 
 /**
  * Reaches the event streams of every server process. Call it after the commit: `NOTIFY` inside a
- * transaction serializes all commits. A failure is only logged, because the write has succeeded.
+ * transaction serializes all commits. The caller does not wait, and a failure is only logged,
+ * because the write has succeeded and the streams' heartbeat covers a lost notification.
  */
-export async function notifyUser(
+export function notifyUser(
   { database, logger }: Pick<Services, 'database' | 'logger'>,
   notification: UserNotification,
-): Promise<void> {
-  try {
-    await database.notify(JSON.stringify(notification));
-  } catch (error) {
+): void {
+  database.notify(JSON.stringify(notification)).catch((error: unknown) => {
     logger.warn({ err: error }, 'notification failed');
-  }
+  });
 }
 
 /** At most one, because a `NOTIFY` payload is limited to 8,000 bytes. A pull returns them all. */
@@ -29,12 +28,12 @@ function getStreamedEvents(changes: readonly Change[]): ItemEvent[] {
 }
 
 /** Tells the user's devices to pull up to `version`. */
-export async function notifyChanges(
+export function notifyChanges(
   services: Pick<Services, 'database' | 'logger'>,
   userId: string,
   version: number,
   changes: readonly Change[],
-): Promise<void> {
+): void {
   const message = { version, events: getStreamedEvents(changes) };
-  await notifyUser(services, { type: 'changed', userId, message });
+  notifyUser(services, { type: 'changed', userId, message });
 }

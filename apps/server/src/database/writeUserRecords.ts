@@ -26,7 +26,7 @@ export async function writeUserRecords<Result>(
   services: Pick<Services, 'database' | 'logger'>,
   userId: string,
   buildWrite: (transaction: QueryExecutor) => Promise<UserWrite<Result>>,
-): Promise<{ result: Result }> {
+): Promise<Result> {
   const { changes, result, checkpoint } = await runWithUserLock(
     services.database,
     userId,
@@ -37,6 +37,6 @@ export async function writeUserRecords<Result>(
       return { ...write, checkpoint: saved };
     },
   );
-  if (changes.length > 0) await notifyChanges(services, userId, checkpoint.version, changes);
-  return { result };
+  if (changes.length > 0) notifyChanges(services, userId, checkpoint.version, changes);
+  return result;
 }

@@ -36,5 +36,5 @@ export async function deleteAccount(services: Services, userId: string): Promise
     }
     if (user.appleRefreshToken) await queueAppleRevocation(transaction, user.appleRefreshToken);
   });
-  await notifyUser(services, { type: 'revoked', userId, sessionId: null });
+  notifyUser(services, { type: 'revoked', userId, sessionId: null });
 }

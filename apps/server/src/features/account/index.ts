@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { getSession, requireSession } from '../../accounts/sessions';
+import { getSession, requireSession } from '../../accounts/requireSession';
 import type { Feature } from '../../http/feature';
 import type { Services } from '../../services/services';
 import { APPLE_REVOCATION_TASK, createAppleRevocationTask } from './appleRevocation';

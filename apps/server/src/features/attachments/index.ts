@@ -1,7 +1,7 @@
 import { idSchema, MAX_ATTACHMENT_BYTE_COUNT } from '@iou/core';
 import express, { Router } from 'express';
 import * as v from 'valibot';
-import { getSession, requireSession } from '../../accounts/sessions';
+import { getSession, requireSession } from '../../accounts/requireSession';
 import type { Feature } from '../../http/feature';
 import { parseInput } from '../../http/parseInput';
 import { createRateLimit } from '../../http/rateLimit';

@@ -31,7 +31,7 @@ export async function uploadAttachment(
   };
 
   await scheduleOrphanCleanup(services.database.kysely, key);
-  const { result } = await writeUserRecords(services, key.userId, async (transaction) => {
+  return writeUserRecords(services, key.userId, async (transaction) => {
     await cancelOrphanCleanup(transaction, key);
     const stored = await findAttachment(transaction, key);
     if (stored) return { changes: [], result: stored };
@@ -41,5 +41,4 @@ export async function uploadAttachment(
     await writeFile(services, key, content);
     return { changes: [{ type: 'attachment', record }], result: record };
   });
-  return result;
 }

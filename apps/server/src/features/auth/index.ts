@@ -1,6 +1,6 @@
 import { appleSignInRequestSchema, googleSignInRequestSchema } from '@iou/core';
 import { Router } from 'express';
-import { getSession, requireSession } from '../../accounts/sessions';
+import { getSession, requireSession } from '../../accounts/requireSession';
 import { signIn } from '../../accounts/signIn';
 import type { Feature } from '../../http/feature';
 import { getClientAddress } from '../../http/getClientAddress';

@@ -8,5 +8,5 @@ export async function revokeSession(services: Services, session: Session): Promi
     .where('userId', '=', session.userId)
     .where('id', '=', session.sessionId)
     .execute();
-  await notifyUser(services, { type: 'revoked', ...session });
+  notifyUser(services, { type: 'revoked', ...session });
 }

@@ -1,7 +1,7 @@
 import { nudgeRequestSchema, type NudgeResponse } from '@iou/core';
 import { Router } from 'express';
 import { requirePaidFeature } from '../../accounts/requirePaidFeature';
-import { getSession, requireSession } from '../../accounts/sessions';
+import { getSession, requireSession } from '../../accounts/requireSession';
 import type { Feature } from '../../http/feature';
 import { parseInput, readJsonBody } from '../../http/parseInput';
 import { createRateLimit } from '../../http/rateLimit';

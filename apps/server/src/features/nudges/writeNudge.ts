@@ -37,7 +37,7 @@ export async function writeNudge(
 ): Promise<string> {
   const { items, profile } = await loadDataset(services.database.kysely, userId, [userId, itemId]);
   const item = items.get(itemId);
-  if (!item || !profile) throw new HttpError(404, 'item_not_found', 'No item has this itemId');
+  if (!item || !profile) throw new HttpError(404, 'unknown_item', 'No item has this itemId');
   if (!canNudge(item)) {
     throw new HttpError(409, 'item_not_nudgeable', 'The item is resolved, payable or paid in full');
   }

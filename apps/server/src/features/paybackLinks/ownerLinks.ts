@@ -34,7 +34,7 @@ async function writeLink(
   itemId: string,
   getNextLink: (activeLink: PaybackLink | null) => PaybackLink,
 ): Promise<PaybackLinkResponse> {
-  const { result: link } = await writeUserRecords(services, userId, async (transaction) => {
+  const link = await writeUserRecords(services, userId, async (transaction) => {
     const item = (await loadDataset(transaction, userId, [itemId])).items.get(itemId);
     if (!item) throw new HttpError(404, 'unknown_item', `No item has the id ${itemId}`);
     if (!canHavePaybackLink(item)) {

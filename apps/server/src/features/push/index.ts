@@ -1,6 +1,6 @@
 import { pushTokenRequestSchema } from '@iou/core';
 import { Router } from 'express';
-import { getSession, requireSession } from '../../accounts/sessions';
+import { getSession, requireSession } from '../../accounts/requireSession';
 import type { Feature } from '../../http/feature';
 import { parseInput, readJsonBody } from '../../http/parseInput';
 import type { Services } from '../../services/services';

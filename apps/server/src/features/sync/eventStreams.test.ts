@@ -3,7 +3,7 @@ import express from 'express';
 import { expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../../test/testServer';
 import { createTestUser, type TestUser } from '../../../test/testUser';
-import { getSession, requireSession } from '../../accounts/sessions';
+import { getSession, requireSession } from '../../accounts/requireSession';
 import { handleErrors } from '../../http/handleErrors';
 import { startHttpListener } from '../../http/httpListener';
 import { createEventStreams } from './eventStreams';

@@ -1,11 +1,11 @@
 import type { StreamMessage } from '@iou/core';
 import type { Response } from 'express';
 import type { Session } from '../../accounts/sessions';
+import { loadSessionVersions } from '../../accounts/sessionVersions';
 import type { UserNotification } from '../../database/userNotifications';
 import { HttpError } from '../../http/httpError';
 import type { Services } from '../../services/services';
 import { createNotificationListener } from './notificationListener';
-import { loadSessionVersions } from './sessionVersions';
 
 const DEFAULT_OPTIONS = {
   /** Below the idle timeout of common reverse proxies. */
@@ -55,9 +55,9 @@ export function createEventStreams(services: Services, options = DEFAULT_OPTIONS
     const streams = [...allStreams];
     if (streams.length === 0) return;
     const versions = await loadSessionVersions(services, streams);
-    for (const stream of streams) {
-      const version = versions.get(stream.sessionId);
-      if (version === undefined) stream.response.end();
+    for (const [index, stream] of streams.entries()) {
+      const version = versions[index] ?? null;
+      if (version === null) stream.response.end();
       else sendMessage(stream, { version, events: [] });
     }
   }

@@ -1,6 +1,6 @@
 import { pullQuerySchema, pushRequestSchema } from '@iou/core';
 import express, { Router } from 'express';
-import { getSession, requireSession } from '../../accounts/sessions';
+import { getSession, requireSession } from '../../accounts/requireSession';
 import type { Feature } from '../../http/feature';
 import { parseInput } from '../../http/parseInput';
 import type { Services } from '../../services/services';

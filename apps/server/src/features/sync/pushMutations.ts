@@ -35,7 +35,7 @@ export async function pushMutations(
 ): Promise<PushResponse> {
   const { results, changes, checkpoint } = await saveBatch(services, parseBatch(userId, request));
   // Also without changes: a repeated push can follow a commit whose notification was lost.
-  await notifyChanges(services, userId, checkpoint.version, changes);
+  notifyChanges(services, userId, checkpoint.version, changes);
   return {
     results,
     checkpoint: formatCheckpoint(checkpoint),

@@ -12,7 +12,7 @@ const owner = await createUploader(server);
 const { itemId } = owner;
 const workspaceId = randomUUID();
 const payment = buildPayment({ itemId });
-await owner.push([
+await owner.pushMutations([
   ...createWorkspace(workspaceId, 'Shop', owner.getContext()),
   { type: 'putPayment', payment },
 ]);
@@ -50,7 +50,7 @@ async function expectOwnerUnchanged() {
 test.each(Object.entries(MUTATIONS))("another account's %s changes nothing", async (type, body) => {
   const other = await createOtherUser();
 
-  const { results } = await other.push([{ type, ...body } as Mutation]);
+  const { results } = await other.pushMutations([{ type, ...body } as Mutation]);
 
   expect(results[0]?.rejectionReason).not.toBe('invalid_mutation');
   await expectOwnerUnchanged();
@@ -59,7 +59,7 @@ test.each(Object.entries(MUTATIONS))("another account's %s changes nothing", asy
 test('an item with the same id in another account shares no record', async () => {
   const other = await createOtherUser();
 
-  await other.push([{ type: 'putItem', item: toItemRecord(item) }]);
+  await other.pushMutations([{ type: 'putItem', item: toItemRecord(item) }]);
 
   const expectedChildren = { payments: [], events: [], paybackLinks: [], attachments: [] };
   expect(await other.getItem(itemId)).toMatchObject(expectedChildren);
@@ -67,10 +67,10 @@ test('an item with the same id in another account shares no record', async () =>
 
 test('the same item id in another account gives no access to its link or photo', async () => {
   const other = await createOtherUser();
-  await other.push([{ type: 'putItem', item: toItemRecord(item) }]);
+  await other.pushMutations([{ type: 'putItem', item: toItemRecord(item) }]);
 
   await other.request.put(`/attachments/${attachmentId}?itemId=${itemId}`).send(buildJpeg(50));
-  await other.push([
+  await other.pushMutations([
     { type: 'revokePaybackLink', itemId, linkId: link.id },
     { type: 'deleteAttachment', itemId, attachmentId },
     { type: 'deleteItem', itemId },
@@ -128,7 +128,7 @@ test("another account's purchase, push token, sign-out and deletion change nothi
 test("a pull holds none of another account's records", async () => {
   const other = await createOtherUser();
 
-  const { changes } = await other.pull();
+  const { changes } = await other.pullChanges();
 
   expect(new Set(changes.map(({ record }) => record.id))).toEqual(new Set([other.userId]));
 });

@@ -67,9 +67,9 @@ test('logs no row value of a database error', async () => {
   await pool.query("alter table items add constraint failing check (kind <> 'refund')");
   const draft = buildItemDraft({ kind: 'refund', title: PRIVATE_TEXT });
 
-  await expect(user.push(createItem(randomUUID(), draft, user.getContext()))).rejects.toThrow(
-    '500',
-  );
+  await expect(
+    user.pushMutations(createItem(randomUUID(), draft, user.getContext())),
+  ).rejects.toThrow('500');
 
   await expectLogWithout('violates check constraint', [PRIVATE_TEXT]);
 });

@@ -23,12 +23,13 @@ function sendThroughProxy(clientAddress: string, headers: Record<string, string>
   });
 }
 
-async function repeatRequest(count: number, send: (index: number) => Promise<Response>) {
-  for (let index = 0; index < count; index += 1) expect((await send(index)).status).not.toBe(429);
+async function repeatRequest(count: number, requestRoute: (index: number) => Promise<Response>) {
+  for (let index = 0; index < count; index += 1)
+    expect((await requestRoute(index)).status).not.toBe(429);
 }
 
-function exhaustLimit(send: (index: number) => Promise<Response>) {
-  return repeatRequest(REQUEST_RATE_LIMIT.maxRequestCount, send);
+function exhaustLimit(requestRoute: (index: number) => Promise<Response>) {
+  return repeatRequest(REQUEST_RATE_LIMIT.maxRequestCount, requestRoute);
 }
 
 const buildForgedHeader = (index: number) => ({ 'X-Forwarded-For': `192.0.2.${index % 256}` });
@@ -44,11 +45,12 @@ test('refuses a client behind the proxy that forges X-Forwarded-For, and no othe
 });
 
 test('ignores X-Forwarded-For when no proxy is trusted', async () => {
-  const send = (index: number) => sendRequest(`${directServer.url}/x`, buildForgedHeader(index));
+  const requestRoute = (index: number) =>
+    sendRequest(`${directServer.url}/x`, buildForgedHeader(index));
 
-  await exhaustLimit(send);
+  await exhaustLimit(requestRoute);
 
-  expect((await send(0)).status).toBe(429);
+  expect((await requestRoute(0)).status).toBe(429);
 });
 
 test('counts an IPv6 /64 network as one client', async () => {
@@ -62,20 +64,22 @@ test('counts a session apart from the other users at its address', async () => {
     await createTestUser(proxiedServer),
     await createTestUser(proxiedServer),
   ];
-  const send = ({ sessionToken }: typeof first) =>
+  const requestRoute = ({ sessionToken }: typeof first) =>
     sendThroughProxy('203.0.113.3', { Authorization: `Bearer ${sessionToken}` });
 
-  await exhaustLimit(() => send(first));
+  await exhaustLimit(() => requestRoute(first));
 
-  expect([(await send(first)).status, (await send(second)).status]).toEqual([429, 404]);
+  expect([(await requestRoute(first)).status, (await requestRoute(second)).status]).toEqual([
+    429, 404,
+  ]);
 });
 
 test('limits sign-ins per client behind the proxy', async () => {
-  const send = (forwardedFor: string) =>
+  const requestRoute = (forwardedFor: string) =>
     sendRequest(`${proxiedServer.url}/auth/google`, { 'X-Forwarded-For': forwardedFor }, 'POST');
 
-  await repeatRequest(300, (index) => send(`192.0.2.${index % 256}, 203.0.113.4`));
+  await repeatRequest(300, (index) => requestRoute(`192.0.2.${index % 256}, 203.0.113.4`));
 
-  const responses = [await send('203.0.113.4'), await send('203.0.113.5')];
+  const responses = [await requestRoute('203.0.113.4'), await requestRoute('203.0.113.5')];
   expect(responses.map(({ status }) => status)).toEqual([429, 400]);
 });

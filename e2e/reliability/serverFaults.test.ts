@@ -116,7 +116,7 @@ test('finishes an active push at shutdown, with event streams open', async () =>
   const { item, subject } = await startDevicePair(server.services, server.url);
   const user = await createTestUser(server, { subject });
   const writes = await suspendWrites(databaseUrl);
-  const push = user.push([{ type: 'deleteItem', itemId: item.id }]);
+  const push = user.pushMutations([{ type: 'deleteItem', itemId: item.id }]);
   await writes.waitForWrite();
 
   const closing = server.close();

@@ -18,17 +18,21 @@ export async function createUploader(
   const user = await createTestUser(server, options);
   const item = await user.addItem();
 
-  function upload({ id = randomUUID() as string, itemId = item.id, content = buildJpeg() } = {}) {
+  function uploadPhoto({
+    id = randomUUID() as string,
+    itemId = item.id,
+    content = buildJpeg(),
+  } = {}) {
     return user.request.put(`/attachments/${id}`).query({ itemId }).type('image/png').send(content);
   }
 
   async function addAttachment(): Promise<string> {
-    return (await upload().expect(200)).body.id;
+    return (await uploadPhoto().expect(200)).body.id;
   }
 
   async function getAttachments() {
     return (await user.getItem(item.id)).attachments;
   }
 
-  return { ...user, itemId: item.id, upload, addAttachment, getAttachments };
+  return { ...user, itemId: item.id, uploadPhoto, addAttachment, getAttachments };
 }

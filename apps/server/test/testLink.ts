@@ -16,7 +16,7 @@ export async function createTestLink(
   const user = await createTestUser(server);
   if (overrides.profile) {
     const { profile } = await user.getDataset();
-    await user.push(updateProfile(profile!, overrides.profile, user.getContext()));
+    await user.pushMutations(updateProfile(profile!, overrides.profile, user.getContext()));
   }
   const item = await user.addItem(overrides.item);
   const linkPath = `/items/${item.id}/payback-link`;

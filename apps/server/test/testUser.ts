@@ -30,7 +30,7 @@ export async function createTestUser(
   const request = supertest.agent(server.url).auth(sessionToken, { type: 'bearer' });
   const getContext = () => buildActionContext({ now: server.services.clock.getTime() });
 
-  async function push(mutations: Mutation[]): Promise<PushResponse> {
+  async function pushMutations(mutations: Mutation[]): Promise<PushResponse> {
     const queued = mutations.map((mutation) => ({ id: randomUUID(), mutation }));
     const response = await request
       .post('/sync/push')
@@ -39,13 +39,13 @@ export async function createTestUser(
     return response.body;
   }
 
-  async function pull(after = 0): Promise<PullResponse> {
+  async function pullChanges(after = 0): Promise<PullResponse> {
     return (await request.get('/sync/pull').query({ after }).expect(200)).body;
   }
 
   async function getDataset() {
     const dataset = createDataset(userId);
-    applyChanges(dataset, (await pull()).changes);
+    applyChanges(dataset, (await pullChanges()).changes);
     return dataset;
   }
 
@@ -55,11 +55,21 @@ export async function createTestUser(
 
   async function addItem(overrides: Partial<ItemDraft> = {}) {
     const itemId = randomUUID();
-    await push(
+    await pushMutations(
       createItem(itemId, buildItemDraft({ workspaceId: userId, ...overrides }), getContext()),
     );
     return getItem(itemId);
   }
 
-  return { userId, sessionToken, request, getContext, push, pull, getDataset, getItem, addItem };
+  return {
+    userId,
+    sessionToken,
+    request,
+    getContext,
+    pushMutations,
+    pullChanges,
+    getDataset,
+    getItem,
+    addItem,
+  };
 }

@@ -21,23 +21,24 @@ function buildLedgerInput(item: Item) {
 
 /** Each edit writes a text that no other edit writes, so that the winner can be identified. */
 export const ACTIONS = {
-  create: (_item, context) => createItem(context.createId(), buildItemDraft(), context),
+  createItem: (_item, context) => createItem(context.createId(), buildItemDraft(), context),
   editTitle: (item, context) => editItem(item, { title: context.createId() }, context),
   editNotes: (item, context) => editItem(item, { notes: context.createId() }, context),
   changeCurrency(item, context) {
     const currency = item.currency === 'USD' ? 'EUR' : 'USD';
     return isCurrencyLocked(item) ? [] : editItem(item, { currency }, context);
   },
-  pay: (item, context) => addPayment(item, buildLedgerInput(item), context),
-  increase: (item, context) => addAmountIncrease(item, buildLedgerInput(item), context),
+  addPayment: (item, context) => addPayment(item, buildLedgerInput(item), context),
+  addAmountIncrease: (item, context) => addAmountIncrease(item, buildLedgerInput(item), context),
   voidPayment(item, context) {
     const payment = item.payments.find(({ voidedAt }) => voidedAt === null);
     return payment ? voidPayment(item, payment, context) : [];
   },
-  settle: (item, context) => resolveItem(item, { resolution: 'settled', source: 'owner' }, context),
-  reopen: reopenItem,
-  snooze: (item, context) => snoozeItem(item, 3, context),
-  delete: deleteItem,
+  settleItem: (item, context) =>
+    resolveItem(item, { resolution: 'settled', source: 'owner' }, context),
+  reopenItem,
+  snoozeItem: (item, context) => snoozeItem(item, 3, context),
+  deleteItem,
 } satisfies Record<string, (item: Item, context: ActionContext) => Mutation[]>;
 
 export const ACTION_NAMES = Object.keys(ACTIONS) as (keyof typeof ACTIONS)[];

@@ -29,7 +29,9 @@ export async function runSchedule(server: TestServer, steps: Step[]) {
   const subject = randomUUID();
   const owner = await createTestUser(server, { subject });
   const itemIds: string[] = [randomUUID(), randomUUID()];
-  await owner.push(itemIds.flatMap((id) => createItem(id, buildItemDraft(), owner.getContext())));
+  await owner.pushMutations(
+    itemIds.flatMap((id) => createItem(id, buildItemDraft(), owner.getContext())),
+  );
   const credentials = await createCredentials(server.services, subject);
   const devices = await Promise.all(
     Array.from({ length: DEVICE_COUNT }, () => createSimulatedDevice(server.url, credentials)),
@@ -43,7 +45,7 @@ export async function runSchedule(server: TestServer, steps: Step[]) {
   let wasRestored = false;
   const getItemId = (itemIndex: number) => itemIds[itemIndex % itemIds.length]!;
 
-  async function act(device: SimulatedDevice, step: Extract<Step, { type: 'act' }>) {
+  async function commitAction(device: SimulatedDevice, step: Extract<Step, { type: 'act' }>) {
     const result = await device.getStore().commit((context, dataset) => {
       const item = dataset.items.get(getItemId(step.itemIndex));
       return item ? ACTIONS[step.action](item, context) : [];
@@ -54,7 +56,7 @@ export async function runSchedule(server: TestServer, steps: Step[]) {
     if (first?.type === 'putItem') itemIds.push(first.item.id);
   }
 
-  async function respond({ itemIndex, action }: Extract<Step, { type: 'respond' }>) {
+  async function respondToLink({ itemIndex, action }: Extract<Step, { type: 'respond' }>) {
     const itemId = getItemId(itemIndex);
     const { body } = await owner.request.post(`/items/${itemId}/payback-link`);
     if (!body.link) return;
@@ -74,12 +76,12 @@ export async function runSchedule(server: TestServer, steps: Step[]) {
   }
 
   async function runStep(step: Step) {
-    if (step.type === 'respond') return respond(step);
+    if (step.type === 'respond') return respondToLink(step);
     if (step.type === 'restoreOrBackUp') return restoreOrBackUp();
     const device = devices[step.deviceIndex]!;
     switch (step.type) {
       case 'act':
-        return act(device, step);
+        return commitAction(device, step);
       case 'sync':
         device.faults.network = [...step.faults];
         return step.isAwaited ? device.syncNow() : void device.syncNow();

@@ -24,15 +24,15 @@ export async function createSimulatedDevice(apiUrl: string, credentials: SignInR
 
   async function fetchWithFaults(url: string, request: HttpRequest) {
     const fault = faults.isOnline ? faults.network.shift() : 'lostRequest';
-    const send = () => fetch(url, request);
-    if (!fault) return send();
+    const sendRequest = () => fetch(url, request);
+    if (!fault) return sendRequest();
     if (fault === 'duplicate') {
-      const [duplicate, response] = await Promise.all([send(), send()]);
+      const [duplicate, response] = await Promise.all([sendRequest(), sendRequest()]);
       await duplicate.text();
       return response;
     }
-    if (fault === 'lostResponse') await (await send()).text();
-    if (fault === 'delayed') delayedRequests.push(send);
+    if (fault === 'lostResponse') await (await sendRequest()).text();
+    if (fault === 'delayed') delayedRequests.push(sendRequest);
     throw new TypeError('Network request failed');
   }
 
@@ -67,7 +67,7 @@ export async function createSimulatedDevice(apiUrl: string, credentials: SignInR
       app = await launchApp();
     },
     async deliverDelayedRequests() {
-      for (const send of delayedRequests.splice(0)) await (await send()).text();
+      for (const sendRequest of delayedRequests.splice(0)) await (await sendRequest()).text();
     },
   };
 }

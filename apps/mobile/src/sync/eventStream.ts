@@ -63,15 +63,15 @@ export function openEventStream(
   function scheduleReconnection(retryAfterMs?: number): void {
     controller.abort();
     failureCount += 1;
-    setTimer(connect, getRetryDelayMs(failureCount, retryAfterMs));
+    setTimer(openConnection, getRetryDelayMs(failureCount, retryAfterMs));
   }
 
   /** A stream that ends and a stream that fails need the same response. */
-  function connect(): void {
+  function openConnection(): void {
     readStream().then(scheduleReconnection, () => scheduleReconnection());
   }
 
-  connect();
+  openConnection();
   return () => {
     isClosed = true;
     clearTimeout(timer);

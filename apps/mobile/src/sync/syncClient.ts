@@ -90,7 +90,7 @@ export function createSyncClient(
     if (version !== store.state.getState().snapshot.cursor?.version) requestSync();
   }
 
-  function reconnect(): void {
+  function restartEventStream(): void {
     closeStream?.();
     if (!connectivity.getValue() || !foreground.getValue()) return;
     requestSync();
@@ -107,13 +107,13 @@ export function createSyncClient(
     syncNow,
     start() {
       subscriptions = [
-        connectivity.subscribe(reconnect),
-        foreground.subscribe(reconnect),
+        connectivity.subscribe(restartEventStream),
+        foreground.subscribe(restartEventStream),
         store.state.subscribe(({ outbox }, previous) => {
           if (outbox.length > previous.outbox.length) requestSync();
         }),
       ];
-      reconnect();
+      restartEventStream();
     },
     stop() {
       isStopped = true;

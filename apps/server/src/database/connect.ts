@@ -1,7 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { createNotifier } from './createNotifier';
+import { createNotificationSender } from './notificationSender';
 import { prepareStatements } from './prepareStatements';
 import type { Tables } from './tables';
 
@@ -16,7 +16,7 @@ export interface Database {
   url: string;
   pool: pg.Pool;
   kysely: Kysely<Tables>;
-  notify: (payload: string) => Promise<void>;
+  sendNotification: (payload: string) => Promise<void>;
 }
 
 /** Connects on first use. `kysely.destroy()` closes the pool. */
@@ -46,5 +46,5 @@ export function connectDatabase(url: string, logger: Logger): Database {
     dialect: new PostgresDialect({ pool: prepareStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  return { url, pool, kysely, notify: createNotifier(kysely) };
+  return { url, pool, kysely, sendNotification: createNotificationSender(kysely) };
 }

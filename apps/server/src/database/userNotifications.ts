@@ -15,7 +15,7 @@ export function notifyUser(
   { database, logger }: Pick<Services, 'database' | 'logger'>,
   notification: UserNotification,
 ): void {
-  database.notify(JSON.stringify(notification)).catch((error: unknown) => {
+  database.sendNotification(JSON.stringify(notification)).catch((error: unknown) => {
     logger.warn({ err: error }, 'notification failed');
   });
 }

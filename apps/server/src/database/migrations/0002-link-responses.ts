@@ -1,10 +1,3 @@
-import type { Timestamp } from '@iou/core';
-
-export interface LinkResponseTables {
-  /** One row per response that counts toward its link's daily limit. */
-  linkResponses: { userId: string; linkId: string; receivedAt: Timestamp };
-}
-
 export const linkResponsesSql = `
   create table link_responses (
     user_id uuid not null,

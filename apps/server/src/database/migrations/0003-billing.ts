@@ -1,19 +1,3 @@
-import type { PurchaseState, Receipt, Timestamp } from '@iou/core';
-
-/** The row is also the receipt with which the purchase is verified again. */
-export interface PurchaseRow extends Receipt {
-  id: string;
-  userId: string;
-  state: PurchaseState;
-  activeUntil: Timestamp | null;
-  /** The time of the next verification. `null` when the purchase can no longer change. */
-  verifyAt: Timestamp | null;
-}
-
-export interface BillingTables {
-  purchases: PurchaseRow;
-}
-
 export const billingSql = `
   -- The primary key omits user_id, so that one purchase belongs to one account.
   create table purchases (

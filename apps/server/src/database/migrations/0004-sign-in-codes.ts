@@ -1,18 +1,3 @@
-import type { Locale, Timestamp } from '@iou/core';
-
-export interface SignInCodeTables {
-  signInCodes: {
-    email: string;
-    /** Changes with each request, so the mail job of a replaced request finds no row. */
-    requestId: string;
-    locale: Locale;
-    /** `null` until the mail job has generated the code. */
-    codeHash: string | null;
-    attemptCount: number;
-    expiresAt: Timestamp;
-  };
-}
-
 export const signInCodesSql = `
   create table sign_in_codes (
     email text primary key,

@@ -29,7 +29,7 @@ async function createPopulatedUser() {
   const user = await createUploader(server);
   const { userId, itemId } = user;
   await user.addAttachment();
-  await user.push([
+  await user.pushMutations([
     { type: 'putPayment', payment: buildPayment({ itemId }) },
     { type: 'putAmountIncrease', amountIncrease: buildAmountIncrease({ itemId }) },
     { type: 'deleteItem', itemId: (await user.addItem()).id },

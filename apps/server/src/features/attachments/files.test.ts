@@ -36,9 +36,10 @@ function simulateFullDisk() {
 test.each<[string, (user: Uploader, attachmentId: string) => Promise<unknown>]>([
   [
     'attachment',
-    ({ push, itemId }, attachmentId) => push([{ type: 'deleteAttachment', itemId, attachmentId }]),
+    ({ pushMutations, itemId }, attachmentId) =>
+      pushMutations([{ type: 'deleteAttachment', itemId, attachmentId }]),
   ],
-  ['item', ({ push, itemId }) => push([{ type: 'deleteItem', itemId }])],
+  ['item', ({ pushMutations, itemId }) => pushMutations([{ type: 'deleteItem', itemId }])],
   ['user', ({ userId }) => kysely.deleteFrom('users').where('id', '=', userId).execute()],
 ])('deleting the %s deletes the file', async (_name, deleteRecord) => {
   const user = await createUploader(server);
@@ -66,7 +67,7 @@ test('a job deletes the file of an upload that failed before its commit', async 
     await writeAttachment(key, content);
     throw new Error('connection lost');
   });
-  await user.upload().expect(500);
+  await user.uploadPhoto().expect(500);
 
   await sql`
     select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())
@@ -80,7 +81,7 @@ describe('an upload to a full disk', () => {
     const user = await createUploader(server);
     simulateFullDisk();
 
-    expect(await user.upload()).toMatchObject({
+    expect(await user.uploadPhoto()).toMatchObject({
       status: 507,
       body: { error: { code: 'storage_full' } },
     });
@@ -90,7 +91,7 @@ describe('an upload to a full disk', () => {
     const user = await createUploader(server);
     simulateFullDisk();
 
-    await user.upload();
+    await user.uploadPhoto();
 
     expect([await user.getAttachments(), await listFiles(user)]).toEqual([[], []]);
   });
@@ -99,9 +100,9 @@ describe('an upload to a full disk', () => {
     const user = await createUploader(server);
     const id = randomUUID();
     simulateFullDisk();
-    await user.upload({ id });
+    await user.uploadPhoto({ id });
 
-    await user.upload({ id });
+    await user.uploadPhoto({ id });
 
     expect((await user.request.get(`/attachments/${id}`)).body).toEqual(buildJpeg());
   });

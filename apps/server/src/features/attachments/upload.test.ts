@@ -28,7 +28,7 @@ test('adds a synced record with the type of the content, not of the header', asy
 test('returns an image of the maximum size unchanged', async () => {
   const user = await createUploader(server);
   const content = buildJpeg(MAX_ATTACHMENT_BYTE_COUNT);
-  const { body: attachment } = await user.upload({ content }).expect(200);
+  const { body: attachment } = await user.uploadPhoto({ content }).expect(200);
 
   const response = await user.request
     .get(`/attachments/${attachment.id}`)
@@ -49,7 +49,7 @@ test('hides an attachment from another user', async () => {
 test("refuses an upload to another user's item", async () => {
   const [owner, other] = [await createUploader(server), await createUploader(server)];
 
-  expect(await other.upload({ itemId: owner.itemId })).toMatchObject(
+  expect(await other.uploadPhoto({ itemId: owner.itemId })).toMatchObject(
     buildError(404, 'unknown_item'),
   );
 });
@@ -60,7 +60,7 @@ test.each([
 ] as const)('refuses the upload of a %s user', async (_name, options) => {
   const user = await createUploader(server, options);
 
-  expect(await user.upload()).toMatchObject(buildError(403, 'paid_tier_required'));
+  expect(await user.uploadPhoto()).toMatchObject(buildError(403, 'paid_tier_required'));
 });
 
 test('lets a lapsed user read an earlier attachment', async () => {
@@ -79,20 +79,22 @@ test.each([
 ])('refuses %s', async (_name, content, status, code) => {
   const user = await createUploader(server);
 
-  expect(await user.upload({ content })).toMatchObject(buildError(status, code));
+  expect(await user.uploadPhoto({ content })).toMatchObject(buildError(status, code));
 });
 
 test('refuses an id that is not a UUID', async () => {
   const user = await createUploader(server);
 
-  expect(await user.upload({ id: '..%2Fphoto' })).toMatchObject(buildError(400, 'invalid_request'));
+  expect(await user.uploadPhoto({ id: '..%2Fphoto' })).toMatchObject(
+    buildError(400, 'invalid_request'),
+  );
 });
 
 test('keeps the first content of a repeated id', async () => {
   const user = await createUploader(server);
   const id = await user.addAttachment();
 
-  await user.upload({ id, content: buildJpeg(50) }).expect(200);
+  await user.uploadPhoto({ id, content: buildJpeg(50) }).expect(200);
 
   expect((await user.request.get(`/attachments/${id}`)).body).toEqual(buildJpeg());
 });
@@ -101,7 +103,7 @@ test('stores concurrent uploads of one id once', async () => {
   const user = await createUploader(server);
   const id = randomUUID();
 
-  await Promise.all([1, 2, 3, 4].map(() => user.upload({ id }).expect(200)));
+  await Promise.all([1, 2, 3, 4].map(() => user.uploadPhoto({ id }).expect(200)));
 
   expect(await user.getAttachments()).toHaveLength(1);
 });
@@ -109,23 +111,23 @@ test('stores concurrent uploads of one id once', async () => {
 test('does not restore a deleted attachment when its upload is retried', async () => {
   const user = await createUploader(server);
   const id = await user.addAttachment();
-  await user.push([{ type: 'deleteAttachment', itemId: user.itemId, attachmentId: id }]);
+  await user.pushMutations([{ type: 'deleteAttachment', itemId: user.itemId, attachmentId: id }]);
 
-  expect(await user.upload({ id })).toMatchObject(buildError(410, 'deleted'));
+  expect(await user.uploadPhoto({ id })).toMatchObject(buildError(410, 'deleted'));
 });
 
 test('refuses an upload to a deleted item', async () => {
   const user = await createUploader(server);
-  await user.push([{ type: 'deleteItem', itemId: user.itemId }]);
+  await user.pushMutations([{ type: 'deleteItem', itemId: user.itemId }]);
 
-  expect(await user.upload()).toMatchObject(buildError(410, 'deleted'));
+  expect(await user.uploadPhoto()).toMatchObject(buildError(410, 'deleted'));
 });
 
 test("refuses an upload above the item's attachment count", async () => {
   const user = await createUploader(server);
   for (let count = 0; count < MAX_ITEM_ATTACHMENT_COUNT; count++) await user.addAttachment();
 
-  expect(await user.upload()).toMatchObject(buildError(409, 'too_many_attachments'));
+  expect(await user.uploadPhoto()).toMatchObject(buildError(409, 'too_many_attachments'));
 });
 
 test("refuses an upload above the user's quota", async () => {
@@ -137,5 +139,5 @@ test("refuses an upload above the user's quota", async () => {
     .where('id', '=', id)
     .execute();
 
-  expect(await user.upload()).toMatchObject(buildError(409, 'quota_exceeded'));
+  expect(await user.uploadPhoto()).toMatchObject(buildError(409, 'quota_exceeded'));
 });

@@ -55,11 +55,11 @@ describe('a submitted receipt', () => {
   test('writes no new version when it is repeated', async () => {
     const { receipt } = store.addSubscription();
     const user = await createBuyer(receipt);
-    const before = await user.pull();
+    const before = await user.pullChanges();
 
     await submitReceipt(user, receipt).expect(200, { state: 'active' });
 
-    expect((await user.pull()).changes).toEqual(before.changes);
+    expect((await user.pullChanges()).changes).toEqual(before.changes);
   });
 
   test('grants nothing while its payment is pending', async () => {

@@ -1,4 +1,4 @@
-import type { PurchaseRow } from '../../database/migrations/0003-billing';
+import type { PurchaseRow } from '../../database/tables';
 import type { StorePurchase } from '../../services/billing';
 import type { Services } from '../../services/services';
 import { getRetryTime } from './purchaseSchedule';

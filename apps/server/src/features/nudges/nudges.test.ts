@@ -49,7 +49,7 @@ test('uses another wording for the next attempt', async () => {
 
 test('tells the writer the number of earlier nudges', async () => {
   const { user, item } = await createProUserWithItem();
-  await user.push(logNudge(item, { tone: 'polite', locale: 'en' }, user.getContext()));
+  await user.pushMutations(logNudge(item, { tone: 'polite', locale: 'en' }, user.getContext()));
 
   await requestNudge(user, item.id);
 

@@ -7,22 +7,22 @@ const server = await startTestServer();
 const CLOSED_HEADING = '<h1>This request is closed.</h1>';
 
 function resolveLinkedItem({ user, item }) {
-  return user.push(
+  return user.pushMutations(
     resolveItem(item, { resolution: 'settled', source: 'owner' }, user.getContext()),
   );
 }
 
 const CLOSING_OPERATIONS = {
   'the link is revoked': ({ user, item, link }) =>
-    user.push([{ type: 'revokePaybackLink', itemId: item.id, linkId: link.id }]),
+    user.pushMutations([{ type: 'revokePaybackLink', itemId: item.id, linkId: link.id }]),
   'the item is resolved': resolveLinkedItem,
   'the item is resolved and reopened': async ({ user, item }) => {
     await resolveLinkedItem({ user, item });
-    await user.push(reopenItem(await user.getItem(item.id), user.getContext()));
+    await user.pushMutations(reopenItem(await user.getItem(item.id), user.getContext()));
   },
-  'the item is deleted': ({ user, item }) => user.push(deleteItem(item)),
+  'the item is deleted': ({ user, item }) => user.pushMutations(deleteItem(item)),
   'the item becomes payable': ({ user, item }) =>
-    user.push(editItem(item, { direction: 'payable' }, user.getContext())),
+    user.pushMutations(editItem(item, { direction: 'payable' }, user.getContext())),
 };
 
 describe.each(Object.entries(CLOSING_OPERATIONS))('after %s', (_description, closeLink) => {

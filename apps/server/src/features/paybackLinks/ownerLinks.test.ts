@@ -41,7 +41,7 @@ test('concurrent requests return one link', async () => {
 
 test('a revoked link is replaced by a new one', async () => {
   const { user, item, link, linkPath, url } = await createTestLink(server);
-  await user.push([{ type: 'revokePaybackLink', itemId: item.id, linkId: link.id }]);
+  await user.pushMutations([{ type: 'revokePaybackLink', itemId: item.id, linkId: link.id }]);
 
   expect((await user.request.post(linkPath).expect(200)).body.url).not.toBe(url);
 });
@@ -58,7 +58,9 @@ test('an expired link is replaced by a new one', async () => {
 
 test('refuses a link for a resolved item', async () => {
   const { user, item, linkPath } = await createTestLink(server);
-  await user.push(resolveItem(item, { resolution: 'settled', source: 'owner' }, user.getContext()));
+  await user.pushMutations(
+    resolveItem(item, { resolution: 'settled', source: 'owner' }, user.getContext()),
+  );
 
   expect((await user.request.post(linkPath)).status).toBe(409);
 });
@@ -87,7 +89,7 @@ test.each(['post', 'patch'])('%s requires a session', async (method) => {
 
 test('an update does not reactivate a revoked link', async () => {
   const { user, item, link, linkPath } = await createTestLink(server);
-  await user.push([{ type: 'revokePaybackLink', itemId: item.id, linkId: link.id }]);
+  await user.pushMutations([{ type: 'revokePaybackLink', itemId: item.id, linkId: link.id }]);
 
   const response = await user.request.patch(linkPath).send({ includesPaymentMethods: true });
 

@@ -150,7 +150,7 @@ test('sends nothing to a device whose session has expired', async () => {
 test('sends nothing for a deleted item', async () => {
   const device = await createDevice();
   const payload = await addLinkResponse(device);
-  await device.push(deleteItem(await device.getItem(payload.itemId)));
+  await device.pushMutations(deleteItem(await device.getItem(payload.itemId)));
 
   await sendLinkResponsePush(server.services, payload);
 

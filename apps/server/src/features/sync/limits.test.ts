@@ -46,7 +46,7 @@ test('rejects only the new items above the limit of an account', async () => {
   const { user, item } = await createAlmostFullAccount();
   const merge: Mutation = { type: 'putItem', item: toItemRecord(item) };
 
-  const response = await user.push([buildItemInsert(user), buildItemInsert(user), merge]);
+  const response = await user.pushMutations([buildItemInsert(user), buildItemInsert(user), merge]);
 
   expect(getReasons(response)).toEqual([null, 'limit_exceeded', null]);
 });
@@ -54,7 +54,7 @@ test('rejects only the new items above the limit of an account', async () => {
 test('accepts an item in a full account after a deletion in the same batch', async () => {
   const { user, item } = await createAlmostFullAccount();
 
-  const response = await user.push([
+  const response = await user.pushMutations([
     buildItemInsert(user),
     ...deleteItem(item),
     buildItemInsert(user),
@@ -69,7 +69,7 @@ test('rejects a workspace above the limit of an account', async () => {
     createWorkspace(randomUUID(), 'Shop', user.getContext()),
   );
 
-  const response = await user.push(mutations.flat());
+  const response = await user.pushMutations(mutations.flat());
 
   expect(getReasons(response).slice(-2)).toEqual([null, 'limit_exceeded']);
 });
@@ -79,7 +79,7 @@ const TEXT_FIELDS = ['title', 'personName', 'contact', 'itemDescription', 'notes
 test.each(TEXT_FIELDS)('rejects a %s above its maximum length', async (field) => {
   const user = await createTestUser(server);
 
-  const response = await user.push([
+  const response = await user.pushMutations([
     buildItemInsert(user, { [field]: 'a'.repeat(MAX_LENGTHS[field] + 1) }),
   ]);
 
@@ -94,7 +94,7 @@ test('accepts a full batch of the largest items', async () => {
     buildItemInsert(user, Object.fromEntries(texts)),
   );
 
-  expect(new Set(getReasons(await user.push(mutations)))).toEqual(new Set([null]));
+  expect(new Set(getReasons(await user.pushMutations(mutations)))).toEqual(new Set([null]));
 });
 
 test.each([
@@ -123,7 +123,9 @@ test('holds the limit of an account against concurrent pushes to all partitions'
   const itemIds = [...'0123'].map((digit) => randomUUID().slice(0, -1) + digit);
 
   const responses = await Promise.all(
-    itemIds.map((itemId) => user.push(createItem(itemId, buildItemDraft(), user.getContext()))),
+    itemIds.map((itemId) =>
+      user.pushMutations(createItem(itemId, buildItemDraft(), user.getContext())),
+    ),
   );
 
   expect(responses.flatMap(getReasons).filter((reason) => reason === null)).toHaveLength(1);

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { USER_NOTIFICATION_CHANNEL } from '../../database/createNotifier';
+import { USER_NOTIFICATION_CHANNEL } from '../../database/notificationSender';
 import type { UserNotification } from '../../database/userNotifications';
 import type { Services } from '../../services/services';
 

@@ -10,14 +10,16 @@ const server = await startTestServer();
 test('returns each record once across pages, despite gaps in the versions', async () => {
   const user = await createTestUser(server);
   const item = await user.addItem();
-  await user.push(editItem(item, { title: 'Edited' }, user.getContext()));
+  await user.pushMutations(editItem(item, { title: 'Edited' }, user.getContext()));
   for (let batchIndex = 0; batchIndex < 10; batchIndex += 1) {
     const itemIds = Array.from({ length: 500 }, () => randomUUID());
-    await user.push(itemIds.flatMap((id) => createItem(id, buildItemDraft(), user.getContext())));
+    await user.pushMutations(
+      itemIds.flatMap((id) => createItem(id, buildItemDraft(), user.getContext())),
+    );
   }
 
-  const first = await user.pull();
-  const second = await user.pull(first.version);
+  const first = await user.pullChanges();
+  const second = await user.pullChanges(first.version);
 
   expect([first.changes.length, first.hasMore]).toEqual([5000, true]);
   expect([second.changes.length, second.hasMore]).toEqual([3, false]);
@@ -25,7 +27,7 @@ test('returns each record once across pages, despite gaps in the versions', asyn
 
 test('returns no change to a device that is up to date', async () => {
   const user = await createTestUser(server);
-  const { version } = await user.pull();
+  const { version } = await user.pullChanges();
 
-  expect(await user.pull(version)).toMatchObject({ changes: [], version, hasMore: false });
+  expect(await user.pullChanges(version)).toMatchObject({ changes: [], version, hasMore: false });
 });

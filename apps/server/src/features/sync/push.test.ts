@@ -30,7 +30,7 @@ test('applies the valid mutations of a batch that holds an invalid one', async (
   );
   const valid = createItem(randomUUID(), buildItemDraft(), user.getContext());
 
-  const { results } = await user.push([invalid[0], valid[0]]);
+  const { results } = await user.pushMutations([invalid[0], valid[0]]);
 
   expect(results.map((result) => result.rejectionReason)).toEqual(['invalid_mutation', null]);
 });
@@ -41,7 +41,7 @@ test('returns the stored result for a repeated mutation id', async () => {
   const [mutation] = addPayment(item, PAYMENT, user.getContext());
   const body = { checkpoints: [], mutations: [{ id: randomUUID(), mutation }] };
   await user.request.post('/sync/push').send(body);
-  await user.push(editItem(item, { currency: 'USD' }, user.getContext()));
+  await user.pushMutations(editItem(item, { currency: 'USD' }, user.getContext()));
 
   const response = await user.request.post('/sync/push').send(body);
 
@@ -51,23 +51,23 @@ test('returns the stored result for a repeated mutation id', async () => {
 test('clamps a timestamp from a fast clock, so that a later edit wins', async () => {
   const user = await createTestUser(server);
   const item = await user.addItem();
-  await user.push(
+  await user.pushMutations(
     editItem(item, { title: 'First' }, { ...user.getContext(), serverOffsetMs: DAY_MS }),
   );
 
-  await user.push(editItem(item, { title: 'Second' }, user.getContext()));
+  await user.pushMutations(editItem(item, { title: 'Second' }, user.getContext()));
 
   expect((await user.getItem(item.id)).title).toBe('Second');
 });
 
 test('leaves only a tombstone of a deleted item', async () => {
   const user = await createTestUser(server);
-  const { version } = await user.pull();
+  const { version } = await user.pullChanges();
   const item = await user.addItem();
 
-  await user.push([...addPayment(item, PAYMENT, user.getContext()), ...deleteItem(item)]);
+  await user.pushMutations([...addPayment(item, PAYMENT, user.getContext()), ...deleteItem(item)]);
 
-  expect((await user.pull(version)).changes.map(({ type }) => type)).toEqual(['tombstone']);
+  expect((await user.pullChanges(version)).changes.map(({ type }) => type)).toEqual(['tombstone']);
 });
 
 test('refuses a batch of more than 500 mutations', async () => {
@@ -91,7 +91,7 @@ test('refuses a checkpoint that the database does not hold', async () => {
 
 test('refuses a push when one of several checkpoints is unknown', async () => {
   const user = await createTestUser(server);
-  const { checkpoint } = await user.pull();
+  const { checkpoint } = await user.pullChanges();
   await user.addItem();
 
   const response = await user.request
@@ -108,7 +108,7 @@ test('keeps every field that concurrent pushes edit on one item', async () => {
 
   await Promise.all(
     Object.entries(fields).map(([name, value]) =>
-      user.push(editItem(item, { [name]: value }, user.getContext())),
+      user.pushMutations(editItem(item, { [name]: value }, user.getContext())),
     ),
   );
 
@@ -118,24 +118,24 @@ test('keeps every field that concurrent pushes edit on one item', async () => {
 test('applies a mutation once when its requests arrive concurrently', async () => {
   const user = await createTestUser(server);
   const item = await user.addItem();
-  const { version } = await user.pull();
+  const { version } = await user.pullChanges();
   const [mutation] = editItem(item, { title: 'Edited' }, user.getContext());
   const body = { checkpoints: [], mutations: [{ id: randomUUID(), mutation }] };
 
   await Promise.all([1, 2, 3, 4].map(() => user.request.post('/sync/push').send(body).expect(200)));
 
-  expect((await user.pull()).version).toBe(version + 1);
+  expect((await user.pullChanges()).version).toBe(version + 1);
 });
 
 test('leaves only a tombstone of an item that one batch creates and deletes', async () => {
   const user = await createTestUser(server);
-  const { version } = await user.pull();
+  const { version } = await user.pullChanges();
   const itemId = randomUUID();
 
-  await user.push([
+  await user.pushMutations([
     ...createItem(itemId, buildItemDraft(), user.getContext()),
     { type: 'deleteItem', itemId },
   ]);
 
-  expect((await user.pull(version)).changes.map(({ type }) => type)).toEqual(['tombstone']);
+  expect((await user.pullChanges(version)).changes.map(({ type }) => type)).toEqual(['tombstone']);
 });

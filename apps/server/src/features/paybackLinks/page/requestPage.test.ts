@@ -21,7 +21,7 @@ async function getPage(path: string, acceptLanguage = 'en') {
 test('the amount includes increases and payments', async () => {
   const { user, item, pagePath } = await createTestLink(server);
   const entry = { currency: 'USD', date: TODAY, note: null };
-  await user.push([
+  await user.pushMutations([
     ...addAmountIncrease(item, { ...entry, amountMinorUnits: 25_50 }, user.getContext()),
     ...addPayment(item, { ...entry, amountMinorUnits: 40_00 }, user.getContext()),
   ]);
@@ -67,11 +67,11 @@ test('the link preview holds no amount, even when the title does', async () => {
 
 test('opening the page changes nothing', async () => {
   const { user, pagePath } = await createTestLink(server);
-  const { version } = await user.pull();
+  const { version } = await user.pullChanges();
 
   await getPage(pagePath);
 
-  expect((await user.pull(version)).changes).toEqual([]);
+  expect((await user.pullChanges(version)).changes).toEqual([]);
 });
 
 test('is neither cached nor indexed, and sends no referrer', async () => {

@@ -7,7 +7,9 @@ export const USER_NOTIFICATION_CHANNEL = 'user_notifications';
  * Returns a function that sends one `NOTIFY` payload. The payloads that arrive during a statement
  * share the next one, because PostgreSQL commits notifications one transaction at a time.
  */
-export function createNotifier(kysely: Kysely<Tables>): (payload: string) => Promise<void> {
+export function createNotificationSender(
+  kysely: Kysely<Tables>,
+): (payload: string) => Promise<void> {
   const payloads: string[] = [];
   let lastBatch = Promise.resolve();
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
-import { useServices } from '../../services/useServices';
+import { useOpenLegalPage } from '../../components/useOpenLegalPage';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 
 function TextButton({ label, ...props }: TouchableProps & { label: string }): ReactNode {
@@ -23,14 +23,12 @@ interface PaywallLinksProps {
 
 export function PaywallLinks({ isRestoreDisabled, onRestore }: PaywallLinksProps): ReactNode {
   const { t } = useLingui();
-  const { urlOpener, network } = useServices();
-  const openPage = (path: string): Promise<boolean> =>
-    urlOpener.openUrl(`${network.apiUrl}${path}`);
+  const openLegalPage = useOpenLegalPage();
   return (
     <View style={styles.links}>
       <TextButton label={t`Restore`} disabled={isRestoreDisabled} onPress={onRestore} />
-      <TextButton role="link" label={t`Terms`} onPress={() => openPage('/terms')} />
-      <TextButton role="link" label={t`Privacy`} onPress={() => openPage('/privacy')} />
+      <TextButton role="link" label={t`Terms`} onPress={() => openLegalPage('terms')} />
+      <TextButton role="link" label={t`Privacy`} onPress={() => openLegalPage('privacy')} />
     </View>
   );
 }

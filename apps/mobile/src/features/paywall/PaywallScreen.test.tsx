@@ -164,9 +164,9 @@ test('restores a plan that the store reports as already owned', async () => {
 });
 
 test.each([
-  ['Terms', 'https://api.example/terms'],
-  ['Privacy', 'https://api.example/privacy'],
-])('opens the %s page', async (name, url) => {
+  ['Terms', 'https://api.example/terms?lang=en'],
+  ['Privacy', 'https://api.example/privacy?lang=en'],
+])("opens the %s page in the app's language", async (name, url) => {
   const app = await openPaywall();
 
   await pressControl(name, 'link');

@@ -4,21 +4,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { useLanguage } from '../../i18n/language';
-import { useServices } from '../../services/useServices';
+import { useOpenLegalPage } from '../../components/useOpenLegalPage';
 
 export function LegalRows(): ReactNode {
   const { t } = useLingui();
-  const { locale } = useLanguage();
-  const { network, urlOpener } = useServices();
-
-  function openPage(path: string): Promise<boolean> {
-    return urlOpener.openUrl(`${network.apiUrl}${path}?lang=${locale}`);
-  }
+  const openLegalPage = useOpenLegalPage();
   return (
     <RowGroup>
-      <Row icon={ShieldCheck} label={t`Privacy policy`} onPress={() => openPage('/privacy')} />
-      <Row icon={FileText} label={t`Terms of use`} onPress={() => openPage('/terms')} />
+      <Row icon={ShieldCheck} label={t`Privacy policy`} onPress={() => openLegalPage('privacy')} />
+      <Row icon={FileText} label={t`Terms of use`} onPress={() => openLegalPage('terms')} />
     </RowGroup>
   );
 }

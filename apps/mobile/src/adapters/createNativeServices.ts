@@ -23,7 +23,7 @@ import { expoHaptics, nativeDialogs, nativeToaster } from './nativeFeedback';
 import { createNativeGoogleSignIn } from './nativeGoogleSignIn';
 import { createNativeImagePicker } from './nativeImagePicker';
 import { nativeLayoutDirection } from './nativeLayoutDirection';
-import { expoClipboard, nativeShareSheet, nativeUrlOpener } from './nativeSharing';
+import { createNativeShareSheet, expoClipboard, nativeUrlOpener } from './nativeSharing';
 import { nativeSheetPresenter } from './nativeSheetPresenter';
 import { createNativeWidgets } from './nativeWidgets';
 import { systemClock } from './systemClock';
@@ -69,7 +69,7 @@ export function createNativeServices(): Services {
     reportError: console.error,
     secureStorage: expoSecureStorage,
     shareInbox: createExpoShareInbox(),
-    shareSheet: nativeShareSheet,
+    shareSheet: createNativeShareSheet(),
     sheetPresenter: nativeSheetPresenter,
     speechRecognizer: createExpoSpeechRecognizer(),
     storage: asyncStorage,

@@ -1,25 +1,44 @@
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform, Share } from 'react-native';
-import { nativeShareSheet, nativeUrlOpener } from './nativeSharing';
+import { createNativeShareSheet, nativeUrlOpener } from './nativeSharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: function (directory, name) {
-    return { uri: `${directory}/${name}`, create: jest.fn(), write: jest.fn() };
-  },
-}));
+
+async function shareExport() {
+  await createNativeShareSheet().shareFile({
+    name: 'items.csv',
+    mimeType: 'text/csv',
+    content: 'title',
+  });
+  const [uri, options] = jest.mocked(shareAsync).mock.lastCall;
+  return { file: new File(uri), options };
+}
 
 test('reports a completed share only where the platform can tell', async () => {
   jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
 
-  expect(await nativeShareSheet.shareText('Hi')).toBe(Platform.OS === 'ios' ? 'shared' : 'unknown');
+  expect(await createNativeShareSheet().shareText('Hi')).toBe(
+    Platform.OS === 'ios' ? 'shared' : 'unknown',
+  );
 });
 
-test('shares a file from the cache with its media type', async () => {
-  await nativeShareSheet.shareFile({ name: 'items.csv', mimeType: 'text/csv', content: 'title' });
+test('shares a file with its name, content and media type', async () => {
+  const { file, options } = await shareExport();
 
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/items.csv', { mimeType: 'text/csv' });
+  expect([file.name, await file.text(), options]).toEqual([
+    'items.csv',
+    'title',
+    { mimeType: 'text/csv' },
+  ]);
+});
+
+test('deletes a shared file at the next launch', async () => {
+  const { file } = await shareExport();
+
+  createNativeShareSheet();
+
+  expect(file.exists).toBe(false);
 });
 
 test('reports a URL that no app handles', async () => {

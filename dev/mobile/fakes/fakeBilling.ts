@@ -39,7 +39,7 @@ export function createFakeBilling({ idGenerator, recordEffect }: FakeEnvironment
   function toTransaction(receipt: Receipt): StoreTransaction {
     return {
       receipt,
-      finish: () => callStore(() => recordEffect('finished purchase', receipt.product)),
+      confirmDelivery: () => callStore(() => recordEffect('finished purchase', receipt.product)),
     };
   }
 

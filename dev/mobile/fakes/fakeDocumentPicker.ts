@@ -2,7 +2,6 @@ import type {
   DocumentPicker,
   PickedDocument,
 } from '../../../apps/mobile/src/services/documentPicker';
-import type { FakeEnvironment } from './fakeEnvironment';
 
 interface FakeDocumentPicker extends DocumentPicker {
   /** Answers the next pick without the browser's file chooser. `null` cancels it. */
@@ -19,7 +18,7 @@ function pickBrowserFile(): Promise<File | undefined> {
   });
 }
 
-export function createFakeDocumentPicker(_environment: FakeEnvironment): FakeDocumentPicker {
+export function createFakeDocumentPicker(): FakeDocumentPicker {
   const queuedDocuments: (PickedDocument | null)[] = [];
   return {
     setNextDocument: (pickedDocument) => void queuedDocuments.push(pickedDocument),

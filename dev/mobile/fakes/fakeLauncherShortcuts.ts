@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LauncherShortcuts } from '../../../apps/mobile/src/services/launcherShortcuts';
-import type { FakeEnvironment } from './fakeEnvironment';
 
 interface ShortcutState {
   title: string | null;
@@ -12,7 +11,7 @@ interface FakeLauncherShortcuts extends LauncherShortcuts {
   state: StoreApi<ShortcutState>;
 }
 
-export function createFakeLauncherShortcuts(_environment: FakeEnvironment): FakeLauncherShortcuts {
+export function createFakeLauncherShortcuts(): FakeLauncherShortcuts {
   const state = createStore<ShortcutState>(() => ({ title: null, hasPendingPress: false }));
   return {
     state,

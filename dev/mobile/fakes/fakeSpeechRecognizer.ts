@@ -4,7 +4,6 @@ import type {
   DictationResult,
   SpeechRecognizer,
 } from '../../../apps/mobile/src/services/speechRecognizer';
-import type { FakeEnvironment } from './fakeEnvironment';
 
 interface SpeechState {
   spokenText: string;
@@ -17,7 +16,7 @@ interface FakeSpeechRecognizer extends SpeechRecognizer {
 }
 
 /** Hears `spokenText` at once, and listens until it is stopped. */
-export function createFakeSpeechRecognizer(_environment: FakeEnvironment): FakeSpeechRecognizer {
+export function createFakeSpeechRecognizer(): FakeSpeechRecognizer {
   const state = createStore<SpeechState>(() => ({
     spokenText: 'Sam owes me 50 Friday',
     failure: null,
@@ -32,7 +31,7 @@ export function createFakeSpeechRecognizer(_environment: FakeEnvironment): FakeS
 
   return {
     state,
-    listen({ onPartialText, signal }) {
+    recognizeSpeech({ onPartialText, signal }) {
       const { failure, spokenText } = state.getState();
       if (failure) return Promise.resolve({ status: 'failed', failure });
       state.setState({ isListening: true });

@@ -1,7 +1,6 @@
 import type { TextBlock } from '@iou/core';
 import type { TextRecognizer } from '../../../apps/mobile/src/services/textRecognizer';
 import { buildChatScreenshot } from '../../../packages/core/test/chatScreenshot';
-import type { FakeEnvironment } from './fakeEnvironment';
 
 export const RECOGNITION_DURATION_MS = 800;
 
@@ -38,7 +37,7 @@ const BLOCKS_BY_URI: Record<string, TextBlock[]> = {
 };
 
 /** Reads every image other than the samples as the sample chat. */
-export function createFakeTextRecognizer(_environment: FakeEnvironment): TextRecognizer {
+export function createFakeTextRecognizer(): TextRecognizer {
   return {
     async recognizeText(imageUri) {
       await new Promise((resolve) => setTimeout(resolve, RECOGNITION_DURATION_MS));

@@ -1,13 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Widgets } from '../../../apps/mobile/src/services/widgets';
 import type { WidgetEntry } from '../../../apps/mobile/src/widgets/widgetContent';
-import type { FakeEnvironment } from './fakeEnvironment';
 
 interface FakeWidgets extends Widgets {
   state: StoreApi<{ entries: readonly WidgetEntry[] }>;
 }
 
-export function createFakeWidgets(_environment: FakeEnvironment): FakeWidgets {
+export function createFakeWidgets(): FakeWidgets {
   const state = createStore<{ entries: readonly WidgetEntry[] }>(() => ({ entries: [] }));
   return {
     state,

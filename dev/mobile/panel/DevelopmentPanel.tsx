@@ -5,6 +5,7 @@ import { DeviceSection } from './DeviceSection';
 import { EffectsSection } from './EffectsSection';
 import { NotificationsSection } from './NotificationsSection';
 import type { PanelProps } from './panelProps';
+import { PhotosSection } from './PhotosSection';
 import { WidgetsSection } from './WidgetsSection';
 
 /** Controls the fakes, and shows what they would have done on a phone. */
@@ -14,6 +15,7 @@ export function DevelopmentPanel(props: PanelProps): ReactNode {
       <strong>Development panel</strong>
       <DeviceSection {...props} />
       <BillingSection {...props} />
+      <PhotosSection {...props} />
       <EffectsSection {...props} />
       <NotificationsSection {...props} />
       <CaptureSection {...props} />

@@ -35,7 +35,7 @@ test('reads an unsupported file as empty text', () => {
 });
 
 test('clears the shared payloads', () => {
-  createExpoShareInbox().clear();
+  createExpoShareInbox().clearContent();
 
   expect(clearSharedPayloads).toHaveBeenCalled();
 });

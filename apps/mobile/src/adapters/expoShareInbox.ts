@@ -15,7 +15,7 @@ export function createExpoShareInbox(): ShareInbox {
       const texts = payloads.filter(({ shareType }) => shareType === 'text' || shareType === 'url');
       return { type: 'text', text: texts.map(({ value }) => value).join('\n') };
     },
-    clear: clearSharedPayloads,
+    clearContent: clearSharedPayloads,
     subscribe(onShare) {
       const subscription = Linking.addEventListener('url', ({ url }) => {
         if (isShareUrl(url)) onShare();

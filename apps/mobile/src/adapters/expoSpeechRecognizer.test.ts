@@ -27,7 +27,7 @@ function runDictation(events, options = {}) {
   });
   const { signal } = new AbortController();
   const defaults = { locale: 'en', region: 'US', onPartialText: () => {}, signal };
-  return createExpoSpeechRecognizer().listen({ ...defaults, ...options });
+  return createExpoSpeechRecognizer().recognizeSpeech({ ...defaults, ...options });
 }
 
 test('resolves with the last transcript that is not empty', async () => {

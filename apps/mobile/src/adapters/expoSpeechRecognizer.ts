@@ -33,7 +33,7 @@ function getSpeechLanguageTag({ locale, region }: DictationOptions): string {
 }
 
 /** The library emits `end` last, also after an error or an abort. */
-function transcribe(options: DictationOptions): Promise<DictationResult> {
+function runRecognition(options: DictationOptions): Promise<DictationResult> {
   return new Promise((resolve) => {
     let text = '';
     let failure: DictationFailure = 'no_speech';
@@ -63,13 +63,13 @@ function transcribe(options: DictationOptions): Promise<DictationResult> {
 
 export function createExpoSpeechRecognizer(): SpeechRecognizer {
   return {
-    async listen(options) {
+    async recognizeSpeech(options) {
       if (!SpeechRecognition.isRecognitionAvailable()) {
         return { status: 'failed', failure: 'unavailable' };
       }
       const { granted } = await SpeechRecognition.requestPermissionsAsync();
       if (options.signal.aborted) return { status: 'cancelled' };
-      return granted ? transcribe(options) : { status: 'failed', failure: 'permission_denied' };
+      return granted ? runRecognition(options) : { status: 'failed', failure: 'permission_denied' };
     },
     stopListening: () => SpeechRecognition.stop(),
   };

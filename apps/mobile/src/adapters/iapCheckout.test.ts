@@ -80,13 +80,13 @@ test('removes both listeners afterwards', async () => {
 });
 
 test('finishes an App Store transaction without consuming it', async () => {
-  await toTransaction(PURCHASE).finish();
+  await toTransaction(PURCHASE).confirmDelivery();
 
   expect(finishTransaction).toHaveBeenCalledWith({ purchase: PURCHASE, isConsumable: false });
 });
 
 test('leaves the acknowledgement of a Google Play purchase to the server', async () => {
-  await toTransaction({ ...PURCHASE, store: 'google' }).finish();
+  await toTransaction({ ...PURCHASE, store: 'google' }).confirmDelivery();
 
   expect(finishTransaction).not.toHaveBeenCalled();
 });

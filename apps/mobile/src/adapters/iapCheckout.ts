@@ -17,7 +17,7 @@ export function toTransaction(purchase: Purchase): StoreTransaction | null {
   const store = purchase.store === 'apple' ? 'appStore' : 'googlePlay';
   return {
     receipt: { store, product, token: purchase.purchaseToken },
-    async finish() {
+    async confirmDelivery() {
       // The server acknowledges a Google Play purchase.
       if (store === 'appStore') await finishTransaction({ purchase, isConsumable: false });
     },

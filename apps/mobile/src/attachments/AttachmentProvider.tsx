@@ -17,6 +17,6 @@ export function AttachmentProvider({ children }: { children: ReactNode }): React
     () => createAttachmentStore(services, session, account),
     [services, session, account],
   );
-  useEffect(() => attachmentStore.start(), [attachmentStore]);
+  useEffect(() => attachmentStore.startFileSync(), [attachmentStore]);
   return <StoreProvider value={attachmentStore}>{children}</StoreProvider>;
 }

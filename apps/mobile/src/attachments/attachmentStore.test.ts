@@ -23,12 +23,12 @@ async function startApp(options: TestAppOptions = {}) {
     attachments,
     openStore,
     uploadFile,
-    stop: attachments.start(),
+    stopFileSync: attachments.startFileSync(),
     async addPhoto(itemId = ITEM.id) {
       await attachments.addPhoto(itemId, 'file:///photo.jpg');
       await jest.advanceTimersByTimeAsync(0);
     },
-    async countUploaded({ itemId = ITEM.id, delayMs = 0 } = {}) {
+    async countUploadedPhotos({ itemId = ITEM.id, delayMs = 0 } = {}) {
       await jest.advanceTimersByTimeAsync(delayMs);
       return app.getDataset().items.get(itemId)!.attachments.length;
     },
@@ -37,13 +37,12 @@ async function startApp(options: TestAppOptions = {}) {
 }
 
 describe('a photo is uploaded', () => {
-  test('once, and stays on the device', async () => {
+  test('once', async () => {
     const app = await startApp();
 
     await app.addPhoto();
 
-    expect(app.uploadFile).toHaveBeenCalledTimes(1);
-    expect([await app.countUploaded(), app.listFiles().length]).toEqual([1, 1]);
+    expect([await app.countUploadedPhotos(), app.uploadFile.mock.calls.length]).toEqual([1, 1]);
   });
 
   test('when the connection returns', async () => {
@@ -55,17 +54,17 @@ describe('a photo is uploaded', () => {
 
     app.device.connectivity.setValue(true);
 
-    expect(await app.countUploaded()).toBe(2);
+    expect(await app.countUploadedPhotos()).toBe(2);
   });
 
   test('after a restart of the app', async () => {
     const app = await startApp();
-    app.stop();
+    app.stopFileSync();
     await app.addPhoto();
 
-    app.openStore().start();
+    app.openStore().startFileSync();
 
-    expect(await app.countUploaded()).toBe(1);
+    expect(await app.countUploadedPhotos()).toBe(1);
   });
 
   test('after its new item is saved', async () => {
@@ -77,7 +76,7 @@ describe('a photo is uploaded', () => {
 
     await app.getAccount().store.commit((context) => createItem(itemId, buildItemDraft(), context));
 
-    expect(await app.countUploaded({ itemId })).toBe(1);
+    expect(await app.countUploadedPhotos({ itemId })).toBe(1);
   });
 
   test('again after a network failure', async () => {
@@ -86,7 +85,7 @@ describe('a photo is uploaded', () => {
 
     await app.addPhoto();
 
-    expect(await app.countUploaded({ delayMs: 1000 })).toBe(1);
+    expect(await app.countUploadedPhotos({ delayMs: 1000 })).toBe(1);
   });
 
   test('although the server refuses an earlier one', async () => {
@@ -96,7 +95,7 @@ describe('a photo is uploaded', () => {
     await app.addPhoto();
     await app.addPhoto();
 
-    expect(await app.countUploaded({ delayMs: 60_000 })).toBe(1);
+    expect(await app.countUploadedPhotos({ delayMs: 60_000 })).toBe(1);
   });
 
   test('when its lapsed owner subscribes again', async () => {
@@ -107,11 +106,19 @@ describe('a photo is uploaded', () => {
     app.server.writeChanges([buildEntitlementChange('pro')]);
     await app.getAccount().sync.syncNow();
 
-    expect(await app.countUploaded()).toBe(1);
+    expect(await app.countUploadedPhotos()).toBe(1);
   });
 });
 
 describe('a local file', () => {
+  test('is kept after its upload', async () => {
+    const app = await startApp();
+
+    await app.addPhoto();
+
+    expect([await app.countUploadedPhotos(), app.listFiles().length]).toEqual([1, 1]);
+  });
+
   test('is deleted with its item', async () => {
     const app = await startApp();
     await app.addPhoto();

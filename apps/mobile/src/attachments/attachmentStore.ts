@@ -10,7 +10,7 @@ import { clearFailures, startUploader } from './attachmentUploader';
 export interface AttachmentStore {
   state: StoreApi<AttachmentState>;
   /** Uploads pending files and deletes obsolete ones, until the returned function is called. */
-  start: () => Unsubscribe;
+  startFileSync: () => Unsubscribe;
   addPhoto: (itemId: string, sourceUri: string) => Promise<void>;
   /** Resolves to false when the download failed. */
   downloadPhoto: (photo: Pick<Photo, 'id' | 'itemId'>) => Promise<boolean>;
@@ -77,7 +77,7 @@ export function createAttachmentStore(
 
   return {
     state,
-    start() {
+    startFileSync() {
       deleteObsoleteFiles();
       const subscriptions = [
         store.state.subscribe(deleteObsoleteFiles),

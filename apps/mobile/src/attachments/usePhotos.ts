@@ -11,7 +11,7 @@ export function useItemPhotos(itemId: string): Photo[] {
 
 interface PhotoDownload {
   isUnavailable: boolean;
-  retry: () => void;
+  retryDownload: () => void;
 }
 
 /** Downloads a photo that has no local file, and tries again when the connection returns. */
@@ -29,6 +29,6 @@ export function usePhotoDownload({ id, itemId, uri }: Photo): PhotoDownload {
 
   return {
     isUnavailable: uri === null && (hasFailed || !isOnline),
-    retry: () => setRetryCount((count) => count + 1),
+    retryDownload: () => setRetryCount((count) => count + 1),
   };
 }

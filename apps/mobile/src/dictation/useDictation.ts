@@ -24,7 +24,7 @@ export function useDictation(onText: (text: string) => void): Dictation {
 
   async function runDictation(signal: AbortSignal): Promise<void> {
     const result = await speechRecognizer
-      .listen({
+      .recognizeSpeech({
         locale,
         region: getDeviceRegion(localization),
         signal,

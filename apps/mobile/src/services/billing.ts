@@ -12,7 +12,7 @@ export interface StoreOffer {
 export interface StoreTransaction {
   receipt: Receipt;
   /** Tells the store that the purchase is delivered. Until then the store reports it again. */
-  finish: () => Promise<void>;
+  confirmDelivery: () => Promise<void>;
 }
 
 export type CheckoutResult =

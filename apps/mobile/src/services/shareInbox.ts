@@ -4,7 +4,7 @@ export type SharedContent = { type: 'text'; text: string } | { type: 'image'; im
 export interface ShareInbox {
   getContent(): SharedContent | null;
   /** Also deletes a shared image's file. */
-  clear(): void;
+  clearContent(): void;
   /** Calls `onShare` when content arrives while the app is running. */
   subscribe(onShare: () => void): () => void;
 }

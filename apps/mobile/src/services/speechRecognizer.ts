@@ -19,7 +19,7 @@ export interface DictationOptions {
 
 export interface SpeechRecognizer {
   /** Asks for permission if needed, then listens until a pause or a call to `stopListening`. */
-  listen(options: DictationOptions): Promise<DictationResult>;
-  /** Makes the pending `listen` call resolve with what was said so far. */
+  recognizeSpeech(options: DictationOptions): Promise<DictationResult>;
+  /** Makes the pending `recognizeSpeech` call resolve with what was said so far. */
   stopListening(): void;
 }

@@ -29,7 +29,7 @@ export function PhotoPage({ photo, label, onStep }: PhotoPageProps): ReactNode {
   const { t } = useLingui();
   const { bottom } = useSafeAreaInsets();
   const forwardSwipe = useLanguage().direction === 'rtl' ? 'right' : 'left';
-  const { isUnavailable, retry } = usePhotoDownload(photo);
+  const { isUnavailable, retryDownload } = usePhotoDownload(photo);
   const [scale, setScale] = useState(1);
   const isZoomed = scale > 1;
 
@@ -52,7 +52,7 @@ export function PhotoPage({ photo, label, onStep }: PhotoPageProps): ReactNode {
           title={t`Couldn’t load this photo`}
           message={t`Check your connection and try again.`}
         >
-          <Button variant="surface" label={t`Try again`} onPress={retry} />
+          <Button variant="surface" label={t`Try again`} onPress={retryDownload} />
         </EmptyState>
       )}
       <View style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}>

@@ -82,11 +82,18 @@ test('reports an incorrect code', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/That code isn’t right/);
 });
 
-test('offers a new code only after 30 seconds', async () => {
-  const app = await requestCode();
-  expect(screen.queryByText('Send a new code')).toBeNull();
+test('offers no new code in the first 30 seconds', async () => {
+  await requestCode();
 
+  await advanceTime(29_000);
+
+  expect(screen.queryByText('Send a new code')).toBeNull();
+});
+
+test('sends a new code on request after 30 seconds', async () => {
+  const app = await requestCode();
   await advanceTime(30_000);
+
   await pressControl('Send a new code');
 
   expect(app.getBodies(CODE_ROUTE)).toHaveLength(2);

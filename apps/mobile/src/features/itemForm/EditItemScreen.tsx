@@ -25,17 +25,17 @@ function EditItemForm({ item }: { item: Item }): ReactNode {
     toFormValues({ ...item, workspaceId }, defaultCurrency, languageTag),
     item,
   );
-  const allowLeaving = useDiscardGuard(form.hasEdits);
+  const disableDiscardGuard = useDiscardGuard(form.hasEdits);
   const commit = useCommit();
   const deleteItem = useDeleteItem(item);
 
   async function saveItem(): Promise<void> {
     if (!form.validate()) return;
-    if (
-      !(await commit((context) => editItem(item, form.draft, context), { confirmation: t`Saved` }))
-    )
-      return;
-    allowLeaving();
+    const isSaved = await commit((context) => editItem(item, form.draft, context), {
+      confirmation: t`Saved`,
+    });
+    if (!isSaved) return;
+    disableDiscardGuard();
     goBack();
   }
   return (

@@ -26,8 +26,8 @@ export function NewItemScreen(): ReactNode {
   const itemId = useNewItemId();
   const hasPhotos = useItemPhotos(itemId).length > 0;
   const hasContent = `${personName}${title}${amountText}` !== '';
-  const allowLeaving = useDiscardGuard(form.hasEdits || hasContent || hasPhotos);
-  const saveItem = useSaveNewItem(itemId, form, allowLeaving);
+  const disableDiscardGuard = useDiscardGuard(form.hasEdits || hasContent || hasPhotos);
+  const saveItem = useSaveNewItem(itemId, form, disableDiscardGuard);
   return (
     <Sheet title={t`New item`}>
       <ScrollBody footer={<Button label={t`Save`} onPress={saveItem} />}>

@@ -135,12 +135,19 @@ test('gives each item of a combined nudge its own link and event', async () => {
   expect(new Set(app.getNudgeEvents().map(({ itemId }) => itemId)).size).toBe(3);
 });
 
-test('copies the message with its link, and logs nothing', async () => {
+test('copies the message with its link', async () => {
   const app = await renderNudgeComposer({ items: [ITEM] });
 
   await pressControl('Copy');
 
   expect(app.getEffects('clipboard')).toEqual([expect.stringContaining(getLinkUrl(ITEM))]);
+});
+
+test('logs no nudge for a message that is only copied', async () => {
+  const app = await renderNudgeComposer();
+
+  await pressControl('Copy');
+
   expect(app.getNudgeEvents()).toEqual([]);
 });
 

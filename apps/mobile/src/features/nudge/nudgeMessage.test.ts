@@ -8,7 +8,7 @@ import { getMessageText, renderNudgeComposer } from '../../../test/renderNudgeCo
 const FAILURE_MESSAGE = "Couldn't write message, template used.";
 const WRITTEN_RESPONSE = { body: { text: 'Please pay.' } };
 
-function respondAfter(delayMs: number) {
+function buildDelayedHandler(delayMs: number) {
   return () =>
     new Promise<StubResponse>((resolve) => setTimeout(resolve, delayMs, WRITTEN_RESPONSE));
 }
@@ -109,7 +109,7 @@ test('uses the template when writing fails', async () => {
 });
 
 test('accepts a message that arrives within 15 s', async () => {
-  await renderNudgeComposer({ handlers: { 'POST /ai/nudge': respondAfter(14_900) } });
+  await renderNudgeComposer({ handlers: { 'POST /ai/nudge': buildDelayedHandler(14_900) } });
   await pressControl('Write');
 
   await advanceTime(14_900);
@@ -118,7 +118,7 @@ test('accepts a message that arrives within 15 s', async () => {
 });
 
 test('uses the template when writing takes over 15 s', async () => {
-  await renderNudgeComposer({ handlers: { 'POST /ai/nudge': respondAfter(15_100) } });
+  await renderNudgeComposer({ handlers: { 'POST /ai/nudge': buildDelayedHandler(15_100) } });
   const template = getMessageText();
   await pressControl('Write');
 
@@ -129,7 +129,7 @@ test('uses the template when writing takes over 15 s', async () => {
 });
 
 test('keeps text typed while a message is being written', async () => {
-  await renderNudgeComposer({ handlers: { 'POST /ai/nudge': respondAfter(1000) } });
+  await renderNudgeComposer({ handlers: { 'POST /ai/nudge': buildDelayedHandler(1000) } });
   await pressControl('Write');
   await typeText('Message', 'My own words');
 

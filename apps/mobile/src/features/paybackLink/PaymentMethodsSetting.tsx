@@ -13,6 +13,7 @@ import { useState, type ReactNode } from 'react';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useFormatter } from '../../i18n/language';
 import { useServices } from '../../services/useServices';
 import { useAccount } from '../../state/contexts';
 import { useProfile } from '../../state/useLocalState';
@@ -47,6 +48,7 @@ export function PaymentMethodsSetting({
   link: PaybackLink;
 }): ReactNode {
   const { t } = useLingui();
+  const { joinParts } = useFormatter();
   const [isIncluded, saveIsIncluded] = useIncludesPaymentMethods(link);
   const methodNames = getPaymentOptions(item, useProfile()).map(({ method }) =>
     method === 'bankDetails' ? t`Bank details` : PAYMENT_PROVIDER_NAMES[method],
@@ -61,7 +63,7 @@ export function PaymentMethodsSetting({
         <SwitchRow
           icon={Wallet}
           label={t`Show how to pay`}
-          description={methodNames.join(' · ')}
+          description={joinParts(methodNames)}
           isOn={isIncluded}
           onChange={saveIsIncluded}
         />

@@ -57,7 +57,7 @@ export function LedgerEntryForm({
   const [note, setNote] = useState('');
   // The saved entry changes the balance, against which the typed amount is no longer valid.
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const allowLeaving = useDiscardGuard(amountText !== '' || note !== '');
+  const disableDiscardGuard = useDiscardGuard(amountText !== '' || note !== '');
 
   const amountContext = { currency, locale: languageTag };
   const amountMinorUnits = parseAmount(amountText, amountContext);
@@ -72,7 +72,7 @@ export function LedgerEntryForm({
     const isSaved = await onSubmit({ amountMinorUnits, currency, date, note: cleanNote });
     setIsSubmitted(isSaved);
     if (!isSaved) return;
-    allowLeaving();
+    disableDiscardGuard();
     onSaved();
   }
 

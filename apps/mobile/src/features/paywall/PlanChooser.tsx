@@ -26,8 +26,8 @@ export function PlanChooser(): ReactNode {
   const { haptics } = useServices();
   const isOnline = useIsOnline();
   const hasLargeText = useHasLargeText();
-  const { offers, reload } = useOffers();
-  const { isBusy, outcome, buy, restore } = useCheckout();
+  const { offers, reloadOffers } = useOffers();
+  const { isBusy, outcome, startPurchase, startRestoration } = useCheckout();
   const [chosenProduct, setChosenProduct] = useState<Product | null>(null);
   const selectedProduct = chosenProduct ?? offers?.[0]?.product;
   const hasOpenPayment = outcome?.status === 'pending' || outcome?.status === 'unconfirmed';
@@ -42,7 +42,7 @@ export function PlanChooser(): ReactNode {
       return <Banner icon={WifiOff} message={t`You’re offline. Connect to see the plans.`} />;
     if (!offers) return <LoadingState message={t`Getting prices…`} />;
     if (offers.length === 0) {
-      const action = { label: t`Try again`, onPress: reload };
+      const action = { label: t`Try again`, onPress: reloadOffers };
       return (
         <Banner icon={Store} message={t`The store isn’t available right now.`} action={action} />
       );
@@ -78,9 +78,9 @@ export function PlanChooser(): ReactNode {
         label={t`Continue`}
         isDisabled={!isOnline || !offers?.length || hasOpenPayment}
         isLoading={isBusy}
-        onPress={() => selectedProduct && buy(selectedProduct)}
+        onPress={() => selectedProduct && startPurchase(selectedProduct)}
       />
-      <PaywallLinks isRestoreDisabled={isBusy} onRestore={restore} />
+      <PaywallLinks isRestoreDisabled={isBusy} onRestore={startRestoration} />
     </>
   );
   // Large benefits would fill the sheet, and leave Continue without a visible price.

@@ -28,7 +28,7 @@ export async function deliverTransaction(
   const result = response.isOk
     ? response.data.state
     : (FAILURE_RESULTS[response.code] ?? 'unconfirmed');
-  if (FINAL_RESULTS.includes(result)) await transaction.finish().catch(reportError);
+  if (FINAL_RESULTS.includes(result)) await transaction.confirmDelivery().catch(reportError);
   if (result === 'active' && !(await sync.syncNow())) return 'unconfirmed';
   return result;
 }

@@ -8,8 +8,8 @@ interface Checkout {
   isBusy: boolean;
   /** The outcome of the latest purchase or restoration. */
   outcome: CheckoutOutcome | null;
-  buy: (product: Product) => Promise<void>;
-  restore: () => Promise<void>;
+  startPurchase: (product: Product) => Promise<void>;
+  startRestoration: () => Promise<void>;
 }
 
 export function useCheckout(): Checkout {
@@ -33,7 +33,7 @@ export function useCheckout(): Checkout {
   return {
     isBusy,
     outcome,
-    buy: (product) => runOperation(() => buyProduct(services, account, product)),
-    restore: () => runOperation(() => restorePurchases(services, account)),
+    startPurchase: (product) => runOperation(() => buyProduct(services, account, product)),
+    startRestoration: () => runOperation(() => restorePurchases(services, account)),
   };
 }

@@ -9,7 +9,7 @@ const DISPLAY_ORDER: Product[] = ['yearly', 'monthly', 'lifetime'];
 interface Offers {
   /** `null` while loading, and empty when the store is unavailable. */
   offers: StoreOffer[] | null;
-  reload: () => void;
+  reloadOffers: () => void;
 }
 
 function sortOffers(offers: StoreOffer[]): StoreOffer[] {
@@ -41,5 +41,5 @@ export function useOffers(): Offers {
     };
   }, [billing, reportError, isOnline, reloadCount]);
 
-  return { offers, reload: () => setReloadCount((count) => count + 1) };
+  return { offers, reloadOffers: () => setReloadCount((count) => count + 1) };
 }

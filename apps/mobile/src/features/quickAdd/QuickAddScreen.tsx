@@ -44,13 +44,13 @@ function QuickAddForm({
     personName: defaultPersonName || parsedValues.personName,
   });
   const isEmpty = text.trim() === '' && !form.hasEdits;
-  const allowLeaving = useDiscardGuard(text !== initialText || form.hasEdits);
+  const disableDiscardGuard = useDiscardGuard(text !== initialText || form.hasEdits);
   const { isPending, handlePress: saveItem } = usePendingPress(
-    useSaveNewItem(useNewItemId(), form, allowLeaving),
+    useSaveNewItem(useNewItemId(), form, disableDiscardGuard),
   );
 
   function openFullForm(): void {
-    allowLeaving();
+    disableDiscardGuard();
     router.replace({ pathname: '/items/new', params: { values: JSON.stringify(form.values) } });
   }
 

@@ -70,7 +70,7 @@ export function PaymentMethodsSheet(): ReactNode {
   const { field: bankDetailsField } = useController({ control, name: 'bankDetails' });
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
-  const save = handleSubmit(async (paymentMethods) => {
+  const savePaymentMethods = handleSubmit(async (paymentMethods) => {
     const feedback = { confirmation: t`Payment details saved` };
     if (!(await updateProfile({ paymentMethods }, feedback))) return;
     disableDiscardGuard();
@@ -78,7 +78,7 @@ export function PaymentMethodsSheet(): ReactNode {
   });
   return (
     <Sheet title={t`How to pay`}>
-      <ScrollBody footer={<Button label={t`Save`} onPress={save} />}>
+      <ScrollBody footer={<Button label={t`Save`} onPress={savePaymentMethods} />}>
         <Banner
           icon={EyeOff}
           tint="primary"

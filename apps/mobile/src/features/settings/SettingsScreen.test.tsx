@@ -43,10 +43,16 @@ test.each([
   ['free', 'Free plan, room for 9 more items'],
   ['pro', 'Yearly plan'],
   ['lapsed', 'Pro has ended. Everything you added is still here.'],
-])('describes the plan of a %s user, and opens the Paywall', async (tier, expectedText) => {
-  const app = await renderApp('/settings', { tier, items: [buildItem()] });
+])('describes the plan of a %s user', async (tier, expectedText) => {
+  await renderApp('/settings', { tier, items: [buildItem()] });
 
-  await pressControl(RegExp(expectedText));
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('opens the Paywall from the plan', async () => {
+  const app = await renderApp('/settings');
+
+  await pressControl(/IOU Pro/);
 
   expect(app.getPathname()).toBe('/paywall');
 });

@@ -17,7 +17,7 @@ export function ShareImportScreen(): ReactNode {
     const unsubscribe = shareInbox.subscribe(() => setContent(shareInbox.getContent()));
     return () => {
       unsubscribe();
-      shareInbox.clear();
+      shareInbox.clearContent();
     };
   }, [shareInbox]);
 

@@ -89,7 +89,7 @@ export function SignInScreen(): ReactNode {
       <ScrollBody footer={footer}>
         <View style={styles.content}>
           <SignInIllustration />
-          <View style={styles.pitch}>
+          <View style={styles.introduction}>
             <Text
               role="heading"
               variant="display"
@@ -107,5 +107,5 @@ export function SignInScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
-  pitch: { gap: SPACING.md, paddingHorizontal: SPACING.sm },
+  introduction: { gap: SPACING.md, paddingHorizontal: SPACING.sm },
 });

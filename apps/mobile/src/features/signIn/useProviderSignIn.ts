@@ -17,7 +17,7 @@ export function useProviderSignIn(): {
   const { appleSignIn, googleSignIn, network, localization, reportError } = useServices();
   const session = useSession();
   const [state, setState] = useState<SignInState>({ status: 'idle' });
-  const isActive = useRef(false);
+  const isSigningIn = useRef(false);
 
   async function attemptSignIn(provider: Provider): Promise<SignInState> {
     const credential = await (
@@ -39,15 +39,15 @@ export function useProviderSignIn(): {
   }
 
   async function signIn(provider: Provider): Promise<void> {
-    if (isActive.current) return;
-    isActive.current = true;
+    if (isSigningIn.current) return;
+    isSigningIn.current = true;
     try {
       setState(await attemptSignIn(provider));
     } catch (error) {
       reportError(error);
       setState({ status: 'failed', provider });
     }
-    isActive.current = false;
+    isSigningIn.current = false;
   }
 
   return { state, signIn };

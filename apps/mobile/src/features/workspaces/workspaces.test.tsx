@@ -78,11 +78,18 @@ test('renames a workspace', async () => {
   expect([app.getPathname(), getNames(app)]).toEqual(['/workspaces', ['Personal', 'Harbor']]);
 });
 
-test("moves a deleted workspace's items to Personal", async () => {
-  const app = await renderWorkspaces();
+test('counts the items of a workspace before deleting it', async () => {
+  await renderWorkspaces();
 
   await selectAction('Delete workspace');
+
   expect(screen.getByText('Its 3 items move to Personal.')).toBeVisible();
+});
+
+test("moves a deleted workspace's items to Personal", async () => {
+  const app = await renderWorkspaces();
+  await selectAction('Delete workspace');
+
   await pressControl('Delete');
 
   expect(getWorkspaceItems(app.getDataset(), USER_ID)).toHaveLength(4);

@@ -69,7 +69,7 @@ export function createNativeServices(): Services {
     reportError: console.error,
     secureStorage: expoSecureStorage,
     shareInbox: createExpoShareInbox(),
-    shareSheet: createNativeShareSheet(),
+    shareSheet: createNativeShareSheet(console.error),
     sheetPresenter: nativeSheetPresenter,
     speechRecognizer: createExpoSpeechRecognizer(),
     storage: asyncStorage,

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform, Share } from 'react-native';
 import { createNativeShareSheet, nativeUrlOpener } from './nativeSharing';
@@ -6,7 +6,7 @@ import { createNativeShareSheet, nativeUrlOpener } from './nativeSharing';
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 async function shareExport() {
-  await createNativeShareSheet().shareFile({
+  await createNativeShareSheet(jest.fn()).shareFile({
     name: 'items.csv',
     mimeType: 'text/csv',
     content: 'title',
@@ -18,7 +18,7 @@ async function shareExport() {
 test('reports a completed share only where the platform can tell', async () => {
   jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
 
-  expect(await createNativeShareSheet().shareText('Hi')).toBe(
+  expect(await createNativeShareSheet(jest.fn()).shareText('Hi')).toBe(
     Platform.OS === 'ios' ? 'shared' : 'unknown',
   );
 });
@@ -36,9 +36,22 @@ test('shares a file with its name, content and media type', async () => {
 test('deletes a shared file at the next launch', async () => {
   const { file } = await shareExport();
 
-  createNativeShareSheet();
+  createNativeShareSheet(jest.fn());
 
   expect(file.exists).toBe(false);
+});
+
+test('reports a failed deletion instead of stopping the launch', async () => {
+  await shareExport();
+  const error = new Error('Permission denied');
+  jest.spyOn(Directory.prototype, 'delete').mockImplementationOnce(() => {
+    throw error;
+  });
+  const reportError = jest.fn();
+
+  createNativeShareSheet(reportError);
+
+  expect(reportError).toHaveBeenCalledWith(error);
 });
 
 test('reports a URL that no app handles', async () => {

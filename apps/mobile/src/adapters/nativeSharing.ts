@@ -5,9 +5,13 @@ import { Linking, Platform, Share } from 'react-native';
 import type { Clipboard, ShareSheet, UrlOpener } from '../services/sharing';
 
 /** Deletes the files of earlier launches, because an export holds all of the user's records. */
-export function createNativeShareSheet(): ShareSheet {
+export function createNativeShareSheet(reportError: (error: unknown) => void): ShareSheet {
   const exportDirectory = new Directory(Paths.cache, 'exports');
-  if (exportDirectory.exists) exportDirectory.delete();
+  try {
+    if (exportDirectory.exists) exportDirectory.delete();
+  } catch (error) {
+    reportError(error);
+  }
 
   return {
     async shareText(message) {

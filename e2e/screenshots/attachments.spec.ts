@@ -28,7 +28,8 @@ test('attachment states', async ({ page }) => {
 
   await setOffline(page, true);
   await addPhoto(page);
-  await captureState(page, 'attachments-offline');
+  const uploadNotice = page.locator('[aria-live]:visible').last();
+  await captureState(page, 'attachments-offline', uploadNotice);
 
   const error = { code: 'storage_full', message: '' };
   const headers = { 'Access-Control-Allow-Origin': '*' };
@@ -36,8 +37,8 @@ test('attachment states', async ({ page }) => {
     route.fulfill({ status: 507, headers, json: { error } }),
   );
   await setOffline(page, false);
-  await page.getByText('out of space').scrollIntoViewIfNeeded();
-  await captureState(page, 'attachments-failed');
+  await page.getByText('out of space').waitFor();
+  await captureState(page, 'attachments-failed', uploadNotice);
   await expectAccessible(page);
 
   await page.evaluate(() =>

@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { setFontScale, setLocale } from './previewApp';
 
 const LAYOUT_DELAY_MS = 400;
@@ -17,25 +17,26 @@ export const VARIANTS = [
   { name: 'es', locale: 'es', use: { locale: 'es-MX' } },
 ] as const;
 
-/** Writes `screenshots/<name>.png`. */
-export async function captureScreen(page: Page, name: string) {
+/** Writes `screenshots/<name>.png`, after scrolling to `target`. */
+export async function captureScreen(page: Page, name: string, target?: Locator) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await target?.scrollIntoViewIfNeeded();
   await page.screenshot({ path: `screenshots/${name}.png`, animations: 'disabled' });
 }
 
 /** Captures a signed-in English screen as it is, with large text, and narrow in Spanish and Arabic. */
-export async function captureState(page: Page, name: string) {
+export async function captureState(page: Page, name: string, target?: Locator) {
   const viewport = page.viewportSize()!;
-  await captureScreen(page, name);
+  await captureScreen(page, name, target);
 
   await setFontScale(page, 2);
-  await captureScreen(page, `${name}-large`);
+  await captureScreen(page, `${name}-large`, target);
   await setFontScale(page, 1);
 
   await page.setViewportSize(NARROW_VIEWPORT);
   for (const locale of ['es', 'ar']) {
     await setLocale(page, locale);
-    await captureScreen(page, `${name}-narrow-${locale}`);
+    await captureScreen(page, `${name}-narrow-${locale}`, target);
   }
   await setLocale(page, 'en');
   await page.setViewportSize(viewport);

@@ -52,7 +52,13 @@ export function Chip({
       <View style={[styles.pill, { backgroundColor: colors[background] }]}>
         {isPending && <ActivityIndicator aria-hidden size={16} color={colors[foreground]} />}
         {!isPending && icon && <Icon icon={icon} color={foreground} size={16} />}
-        <Text variant="label" color={foreground} numberOfLines={2} style={styles.label}>
+        <Text
+          variant="label"
+          color={foreground}
+          align="center"
+          numberOfLines={2}
+          style={styles.label}
+        >
           {label}
         </Text>
         {opensPicker && <Icon icon={ChevronDown} color={foreground} size={14} />}

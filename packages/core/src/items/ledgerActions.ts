@@ -10,14 +10,25 @@ export interface LedgerInput extends Money {
   note: string | null;
 }
 
-export function addPayment(item: Item, input: LedgerInput, context: ActionContext): Mutation[] {
-  const payment: Payment = {
+/** The fields that a payment and an increase share. */
+function buildLedgerFields(
+  item: Item,
+  { amountMinorUnits, currency, note }: LedgerInput,
+  context: ActionContext,
+): Omit<AmountIncrease, 'increasedAt'> {
+  return {
     id: context.createId(),
     itemId: item.id,
-    amountMinorUnits: input.amountMinorUnits,
-    currency: input.currency,
-    note: input.note,
+    amountMinorUnits,
+    currency,
+    note,
     voidedAt: null,
+  };
+}
+
+export function addPayment(item: Item, input: LedgerInput, context: ActionContext): Mutation[] {
+  const payment: Payment = {
+    ...buildLedgerFields(item, input, context),
     paidAt: input.date,
     source: 'owner',
   };
@@ -47,12 +58,7 @@ export function addAmountIncrease(
   context: ActionContext,
 ): Mutation[] {
   const amountIncrease: AmountIncrease = {
-    id: context.createId(),
-    itemId: item.id,
-    amountMinorUnits: input.amountMinorUnits,
-    currency: input.currency,
-    note: input.note,
-    voidedAt: null,
+    ...buildLedgerFields(item, input, context),
     increasedAt: input.date,
   };
   const payload = { amountIncreaseId: amountIncrease.id };

@@ -44,11 +44,13 @@ export function MonthChart({ totals, selectedMonth, onSelect }: MonthChartProps)
             onPress={() => selectMonth(month)}
             style={styles.column}
           >
-            <Bar
-              fraction={money.amountMinorUnits / maxMinorUnits}
-              maxHeight={CHART_HEIGHT}
-              isHighlighted={isSelected}
-            />
+            <View style={styles.bar}>
+              <Bar
+                fraction={money.amountMinorUnits / maxMinorUnits}
+                maxHeight={CHART_HEIGHT}
+                isHighlighted={isSelected}
+              />
+            </View>
             <Text
               variant="caption"
               align="center"
@@ -56,7 +58,6 @@ export function MonthChart({ totals, selectedMonth, onSelect }: MonthChartProps)
               color={isSelected ? 'text' : 'textSecondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
-              style={styles.label}
             >
               {formatter.formatDateAs(getFirstDate(month), 'shortMonth')}
             </Text>
@@ -70,6 +71,6 @@ export function MonthChart({ totals, selectedMonth, onSelect }: MonthChartProps)
 const styles = StyleSheet.create({
   // The gaps belong to the columns, which keeps each one 44 points wide on a 320-point screen.
   chart: { flexDirection: 'row', marginTop: SPACING.lg, marginHorizontal: -SPACING.xs },
-  column: { flex: 1, gap: SPACING.xs, paddingHorizontal: SPACING.xs },
-  label: { marginHorizontal: -SPACING.xs },
+  column: { flex: 1, gap: SPACING.xs },
+  bar: { paddingHorizontal: SPACING.xs },
 });

@@ -24,7 +24,7 @@ const SELECT_STORED_PARENTS_SQL = `
   where coalesce(
     (select true from items where user_id = $1 and id = parent),
     (select true from workspaces where user_id = $1 and id = parent),
-    (select true from tombstones where user_id = $1 and id = parent)
+    (select true from tombstones where user_id = $1 and parent_id = parent limit 1)
   )`;
 
 /** `offset 0` keeps one index lookup per id, where a join could scan all rows of the account. */

@@ -36,14 +36,6 @@ const RESULTS_CLAUSE = `saved_results as (
 
 const FIXED_PARAMETER_COUNT = 8;
 
-/** Foreign keys cascade the deletion of an item to the records that belong to it. */
-const DELETE_CLAUSES = (['item', 'workspace', 'attachment'] as const).map(
-  (type) => `deleted_${RECORD_TABLES[type].name} as (
-    delete from ${RECORD_TABLES[type].name} where user_id = $1
-    and id = any(array(select id from saved_tombstones where record_type = '${type}'))
-  )`,
-);
-
 function buildUpsertClause(type: RecordType, typeIndex: number): string {
   const table: RecordTable = RECORD_TABLES[type];
   const fieldTypes = Object.entries(table.fieldTypes);
@@ -60,7 +52,6 @@ function buildUpsertClause(type: RecordType, typeIndex: number): string {
       json_to_recordset(${recordsParameter}) as (${definitions.join(', ')})
     ) with ordinality as records
     on conflict (user_id, id) do update set ${assignments.join(', ')}
-    ${type === 'tombstone' ? 'returning id, record_type' : ''}
   )`;
 }
 
@@ -76,7 +67,6 @@ export function buildSaveSql(types: readonly RecordType[]): string {
   if (cachedSql) return cachedSql;
 
   const clauses = [WRITER_CLAUSE, RESULTS_CLAUSE, ...types.map(buildUpsertClause)];
-  if (types.includes('tombstone')) clauses.push(...DELETE_CLAUSES);
   const saveSql = `
     with ${clauses.join(', ')}
     insert into checkpoints (user_id, version, id) select id, version, $4 from writer

@@ -186,6 +186,20 @@ export const accountsAndRecordsSql = `
     primary key (user_id, id)
   );
 
+  -- Foreign keys cascade the deletion of an item to the records that belong to it.
+  create function delete_tombstoned_record() returns trigger language plpgsql as $$
+  begin
+    case new.record_type
+      when 'item' then delete from items where user_id = new.user_id and id = new.id;
+      when 'workspace' then delete from workspaces where user_id = new.user_id and id = new.id;
+      when 'attachment' then delete from attachments where user_id = new.user_id and id = new.id;
+    end case;
+    return null;
+  end $$;
+
+  create trigger delete_tombstoned_record after insert or update on tombstones
+    for each row execute function delete_tombstoned_record();
+
   -- The deletions replace two foreign keys, whose check per row would take a third of a bulk
   -- write. No row outlives its user, because every write locks the user's row.
   create function finish_user_deletion() returns trigger language plpgsql as $$

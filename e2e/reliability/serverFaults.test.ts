@@ -54,10 +54,10 @@ test('stores a payment once when the database connection is cut in mid-push', as
   await phone.commit(buildPaymentAction(item));
   await writes.waitForWrite();
 
-  proxy.cut();
+  proxy.cutConnections();
   await pollUntil(() => phone.getAccount().sync.state.getState().failureCount).toBeGreaterThan(1);
   await writes.resume();
-  proxy.restore();
+  proxy.acceptConnections();
 
   await pollUntil(() => phone.getState().outbox).toEqual([]);
   await pollUntil(() => tablet.getItem(item.id)?.payments).toHaveLength(1);
@@ -70,10 +70,10 @@ test('delivers a change that was made while the LISTEN connection was cut', asyn
   const { phone, tablet, item } = await startDevicePair(server.services, server.url, cut.url);
   await tablet.syncNow();
 
-  proxy.cut();
+  proxy.cutConnections();
   await phone.commit(buildPaymentAction(item));
   await phone.syncNow();
-  proxy.restore();
+  proxy.acceptConnections();
 
   await pollUntil(() => tablet.getItem(item.id)?.payments).toHaveLength(1);
 });
@@ -84,10 +84,10 @@ test('runs jobs again after the database connection is restored', async () => {
   const { request } = await createTestUser(server);
   const recipients: string[] = [];
   server.services.mailer.sendMail = async ({ to }) => void recipients.push(to);
-  proxy.cut();
+  proxy.cutConnections();
   await request.get('/health').expect(503);
 
-  proxy.restore();
+  proxy.acceptConnections();
   await request.post('/auth/email/code').send({ email: 'a@example.com', locale: 'en' }).expect(204);
 
   await pollUntil(() => recipients).toEqual(['a@example.com']);
@@ -99,12 +99,12 @@ test('keeps running jobs after the database connection is cut during one', async
   const { request } = await createTestUser(server);
   const recipients: string[] = [];
   server.services.mailer.sendMail = async ({ to }) => {
-    if (recipients.push(to) === 1) proxy.cut();
+    if (recipients.push(to) === 1) proxy.cutConnections();
   };
   await request.post('/auth/email/code').send({ email: 'a@example.com', locale: 'en' });
   await pollUntil(async () => (await request.get('/health')).status).toBe(503);
 
-  proxy.restore();
+  proxy.acceptConnections();
   await request.post('/auth/email/code').send({ email: 'b@example.com', locale: 'en' }).expect(204);
 
   await pollUntil(() => recipients).toContain('b@example.com');

@@ -40,7 +40,7 @@ export async function signIn(
   await openPreview(page);
   await page.evaluate(
     async ({ credentials, isPro, locale }) => {
-      await preview.session.restore();
+      await preview.session.restoreAccount();
       await preview.session.signIn(credentials);
       const { api, store, sync } = preview.session.state.getState().account!;
       if (isPro) await api.request('PUT', '/dev/tier', { body: { tier: 'pro' } });

@@ -77,7 +77,7 @@ export function AppProviders({
   const isSessionLoading = useStore(session.state, ({ status }) => status === 'loading');
   const isReady = (areFontsLoaded || fontError !== null) && !isSessionLoading;
 
-  useEffect(() => void session.restore(), [session]);
+  useEffect(() => void session.restoreAccount(), [session]);
   useEffect(() => {
     if (isReady) services.systemUi.hideSplashScreen();
   }, [isReady, services]);

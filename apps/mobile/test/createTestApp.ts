@@ -66,7 +66,7 @@ export async function createTestApp(options: TestAppOptions = {}) {
     },
   });
   const session = createSession(services);
-  await session.restore();
+  await session.restoreAccount();
   if (isSignedIn) await session.signIn(CREDENTIALS);
 
   const getAccount = () => session.state.getState().account!;

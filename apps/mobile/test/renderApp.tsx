@@ -11,14 +11,14 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Renders the real routes at `url`. `prepare` runs before the first render. */
+/** Renders the real routes at `url`. `prepareApp` runs before the first render. */
 export async function renderApp(
   url: string,
-  options: TestAppOptions & { prepare?: (app: TestApp) => unknown } = {},
+  options: TestAppOptions & { prepareApp?: (app: TestApp) => unknown } = {},
 ) {
   jest.useFakeTimers();
   const app = await createTestApp(options);
-  await options.prepare?.(app);
+  await options.prepareApp?.(app);
   const overlay = <FakeOverlayHost overlays={app.services.overlays} />;
   const { getPathname, getPathnameWithParams } = renderRouter('./src/app', {
     initialUrl: url,

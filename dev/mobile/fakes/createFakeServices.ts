@@ -62,7 +62,7 @@ export function createFakeServices(
     dateTimePickers: fakeDateTimePickers,
     dialogs: overlays,
     documentPicker: createFakeDocumentPicker(),
-    haptics: { play: doNothing },
+    haptics: { playEffect: doNothing },
     imagePicker: createFakeImagePicker(environment),
     imageSharer: createFakeImageSharer(environment),
     launcherShortcuts: createFakeLauncherShortcuts(),

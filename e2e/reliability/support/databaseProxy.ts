@@ -22,11 +22,11 @@ export async function startDatabaseProxy(databaseUrl: string) {
   url.host = `127.0.0.1:${(proxy.address() as AddressInfo).port}`;
   return {
     url: url.href,
-    cut() {
+    cutConnections() {
       isCut = true;
       for (const socket of sockets) socket.destroy();
     },
-    restore() {
+    acceptConnections() {
       isCut = false;
     },
   };

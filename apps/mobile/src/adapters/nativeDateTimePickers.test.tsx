@@ -21,7 +21,7 @@ async function selectInNativePicker(date: Date) {
 
 test('returns the local date that the native picker selects', async () => {
   await renderApp('/quick-add', {
-    prepare: (app) => (app.services.dateTimePickers = nativeDateTimePickers),
+    prepareApp: (app) => (app.services.dateTimePickers = nativeDateTimePickers),
   });
   await pressControl('Promised');
 

@@ -17,7 +17,7 @@ export const nativeToaster: Toaster = {
 };
 
 export const expoHaptics: Haptics = {
-  play(effect) {
+  playEffect(effect) {
     if (effect === 'selection') void selectionAsync();
     if (effect === 'success') void notificationAsync(NotificationFeedbackType.Success);
     if (effect === 'error') void notificationAsync(NotificationFeedbackType.Error);

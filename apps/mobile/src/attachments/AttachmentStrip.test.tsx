@@ -120,7 +120,7 @@ test('has no add button at the photo limit', async () => {
 });
 
 test('uploads a photo from the form of a new item once the item is saved', async () => {
-  const app = await renderApp('/items/new', { prepare: acceptUploads });
+  const app = await renderApp('/items/new', { prepareApp: acceptUploads });
   await typeText('Person', 'Sam');
   await typeText('For', 'Dinner');
   await typeText('Amount', '50');

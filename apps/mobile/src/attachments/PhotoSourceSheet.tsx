@@ -35,7 +35,7 @@ export function PhotoSourceSheet({
   async function savePhoto(uri: string): Promise<void> {
     try {
       await addPhoto(itemId, uri);
-      haptics.play('success');
+      haptics.playEffect('success');
       onDismiss();
     } catch (error) {
       reportError(error);

@@ -33,7 +33,7 @@ export function OptionRow<Value>({
       isSelected={isSelected}
       trailing={isSelected ? <Icon icon={Check} color="primary" /> : null}
       onPress={() => {
-        haptics.play('selection');
+        haptics.playEffect('selection');
         onSelect(value);
       }}
     />

@@ -39,7 +39,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => {
-              haptics.play('selection');
+              haptics.playEffect('selection');
               onChange(option.value);
             }}
             style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}

@@ -19,7 +19,7 @@ export function DictationButton({ onText }: { onText: (text: string) => void }):
 
   function openSheet(): void {
     Keyboard.dismiss();
-    haptics.play('selection');
+    haptics.playEffect('selection');
     startDictation();
   }
 

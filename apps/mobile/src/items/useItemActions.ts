@@ -17,11 +17,11 @@ import { useToday } from '../state/useLocalState';
 
 /** Each resolves to whether it was saved. */
 interface ItemActions {
-  snooze: (dayCount: number) => Promise<boolean>;
+  snoozeItem: (dayCount: number) => Promise<boolean>;
   markAsResponded: () => Promise<boolean>;
   logNewPromise: (date: CalendarDate) => Promise<boolean>;
-  resolve: (resolution: Resolution) => Promise<boolean>;
-  reopen: () => Promise<boolean>;
+  resolveItem: (resolution: Resolution) => Promise<boolean>;
+  reopenItem: () => Promise<boolean>;
 }
 
 /** Resolving an item with a balance asks what became of it. */
@@ -36,7 +36,7 @@ export function useItemActions(item: Item): ItemActions {
   const today = useToday();
   const commit = useCommit();
   return {
-    snooze(dayCount) {
+    snoozeItem(dayCount) {
       const date = formatDate(addDays(today, dayCount), today);
       return commit((context) => snoozeItem(item, dayCount, context), {
         undoMessage: t`Snoozed until ${date}`,
@@ -50,10 +50,10 @@ export function useItemActions(item: Item): ItemActions {
         undoMessage: t`Promised for ${date}`,
       });
     },
-    resolve: (resolution) =>
+    resolveItem: (resolution) =>
       commit((context) => resolveItem(item, { resolution, source: 'owner' }, context), {
         undoMessage: t`Resolved`,
       }),
-    reopen: () => commit((context) => reopenItem(item, context), { confirmation: t`Reopened` }),
+    reopenItem: () => commit((context) => reopenItem(item, context), { confirmation: t`Reopened` }),
   };
 }

@@ -29,7 +29,7 @@ test('explains that reminders are off when the permission is denied', async () =
 test('opens the system settings while the permission is denied', async () => {
   const app = await renderApp('/', {
     items: [buildItem()],
-    prepare: ({ services }) => services.notifications.permission.setState('denied'),
+    prepareApp: ({ services }) => services.notifications.permission.setState('denied'),
   });
 
   await pressControl('Open Settings');

@@ -4,7 +4,7 @@ export interface Toaster {
 }
 
 export interface Haptics {
-  play: (effect: 'selection' | 'success' | 'error') => void;
+  playEffect: (effect: 'selection' | 'success' | 'error') => void;
 }
 
 export interface ConfirmationRequest {

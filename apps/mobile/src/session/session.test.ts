@@ -20,7 +20,7 @@ async function startExpiredSession() {
 test('opens the stored account once for concurrent callers', async () => {
   const session = createSession((await startStubbedSession()).services);
 
-  const [first, second] = await Promise.all([session.restore(), session.restore()]);
+  const [first, second] = await Promise.all([session.restoreAccount(), session.restoreAccount()]);
 
   expect(first?.userId).toBe(CREDENTIALS.userId);
   expect(second).toBe(first);
@@ -30,10 +30,10 @@ test('opens the account at the next attempt after a storage failure', async () =
   const { services } = await startStubbedSession();
   const session = createSession(services);
   jest.spyOn(services.storage, 'getKeys').mockRejectedValueOnce(new Error('Locked'));
-  await session.restore();
+  await session.restoreAccount();
   expect(session.state.getState().status).toBe('unreadable');
 
-  await session.restore();
+  await session.restoreAccount();
 
   expect(session.state.getState().status).toBe('signedIn');
 });
@@ -46,7 +46,7 @@ test('removes the local data at an offline sign-out', async () => {
   await session.signOut();
 
   expect(services.storage.values.size).toBe(0);
-  expect(await createSession(services).restore()).toBeNull();
+  expect(await createSession(services).restoreAccount()).toBeNull();
 });
 
 test('revokes the token of an offline sign-out once, at the next connection', async () => {
@@ -69,7 +69,7 @@ test('finishes an interrupted sign-out at the next start', async () => {
   jest.spyOn(services.storage, 'removeValues').mockRejectedValueOnce(new Error('Killed'));
   await session.signOut();
 
-  await createSession(services).restore();
+  await createSession(services).restoreAccount();
 
   expect(services.storage.values.size).toBe(0);
 });
@@ -89,7 +89,7 @@ test('stores nothing of a pull that completes after the sign-out', async () => {
 test('stays expired after a restart', async () => {
   const session = createSession((await startExpiredSession()).services);
 
-  await session.restore();
+  await session.restoreAccount();
 
   expect(session.state.getState().status).toBe('expired');
 });

@@ -29,7 +29,7 @@ export type SessionState =
 export interface Session {
   state: StoreApi<SessionState>;
   /** Opens the stored account unless that is done, and resolves to it or to `null`. */
-  restore: () => Promise<Account | null>;
+  restoreAccount: () => Promise<Account | null>;
   signIn: (credentials: SignInResponse) => Promise<void>;
   /** Removes the account's local data, unsynced changes included. */
   signOut: () => Promise<void>;
@@ -86,7 +86,7 @@ export function createSession(services: SyncServices): Session {
     await finishSignOut(account.userId).catch(reportError);
   }
 
-  async function restore(): Promise<Account | null> {
+  async function restoreAccount(): Promise<Account | null> {
     const { status, account } = state.getState();
     if (status !== 'loading' && status !== 'unreadable') return account;
     try {
@@ -134,7 +134,7 @@ export function createSession(services: SyncServices): Session {
   // One transition runs at a time, so two stores never write the keys of the same account.
   return {
     state,
-    restore: () => enqueue(restore),
+    restoreAccount: () => enqueue(restoreAccount),
     signIn: (credentials) => enqueue(() => signIn(credentials)),
     signOut: () => enqueue(signOut),
     deleteAccount: () => enqueue(deleteAccount),

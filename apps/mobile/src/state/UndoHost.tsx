@@ -28,7 +28,7 @@ function UndoSnackbar(): ReactNode {
   if (!offer || isCoveredBySheet) return null;
   const acceptOffer = async (): Promise<void> => {
     store.setState({ offer: null });
-    await offer.undo();
+    await offer.runUndo();
   };
   return <Snackbar message={offer.message} actionLabel={t`Undo`} onAction={acceptOffer} />;
 }

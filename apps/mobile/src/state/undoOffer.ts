@@ -3,7 +3,7 @@ import { createRequiredContext } from '../services/createRequiredContext';
 
 export interface UndoOffer {
   message: string;
-  undo: () => Promise<unknown>;
+  runUndo: () => Promise<unknown>;
 }
 
 export const [UndoOfferProvider, useUndoOfferStore] =

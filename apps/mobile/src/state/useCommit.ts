@@ -37,18 +37,18 @@ export function useCommit(): Commit {
     async function commit(buildMutations, { confirmation, undoMessage } = {}): Promise<boolean> {
       const result = await store.commit(buildMutations);
       if (!result.isSaved) {
-        haptics.play('error');
+        haptics.playEffect('error');
         toaster.showError(i18n._(FAILURE_MESSAGES[result.reason] ?? INVALID_INPUT_MESSAGE));
         return false;
       }
 
       const { action } = result;
-      const undo = (): Promise<boolean> =>
+      const runUndo = (): Promise<boolean> =>
         commit((context, dataset) => undoAction(action, dataset, context));
-      if (confirmation ?? undoMessage) haptics.play('success');
+      if (confirmation ?? undoMessage) haptics.playEffect('success');
       if (confirmation) toaster.showSuccess(confirmation);
       // An earlier offer is withdrawn, because its Undo could overwrite this change.
-      undoOfferStore.setState({ offer: undoMessage ? { message: undoMessage, undo } : null });
+      undoOfferStore.setState({ offer: undoMessage ? { message: undoMessage, runUndo } : null });
       return true;
     },
     [store, toaster, haptics, undoOfferStore, i18n],

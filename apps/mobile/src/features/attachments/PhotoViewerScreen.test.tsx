@@ -14,12 +14,12 @@ function acceptDownloads({ services: { attachmentFiles } }: TestApp) {
 }
 
 /** The user's subscription has lapsed, which must not restrict existing photos. */
-function openFirstPhoto(prepare: (app: TestApp) => unknown = acceptDownloads) {
+function openFirstPhoto(prepareApp: (app: TestApp) => unknown = acceptDownloads) {
   const items = [{ ...ITEM, attachments: ATTACHMENTS }];
   return renderApp(`/photo?itemId=${ITEM.id}&id=${ATTACHMENTS[0].id}`, {
     items,
     tier: 'lapsed',
-    prepare,
+    prepareApp,
   });
 }
 

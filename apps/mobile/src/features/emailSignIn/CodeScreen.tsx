@@ -39,7 +39,7 @@ function CodeForm({ email }: { email: string }): ReactNode {
     const result = await submitCode(email, completeCode);
     setIsSubmitting(false);
     setFailure(result);
-    haptics.play(result ? 'error' : 'success');
+    haptics.playEffect(result ? 'error' : 'success');
     if (result?.code === 'code_expired') setIsResendDelayed(false);
   }
 

@@ -27,7 +27,7 @@ interface SwipeAction {
   icon: LucideIcon;
   label: string;
   tint: Tint;
-  run: () => unknown;
+  runAction: () => unknown;
 }
 
 function SwipeButton({ action, onPress }: { action: SwipeAction; onPress: () => void }): ReactNode {
@@ -59,31 +59,31 @@ function useSwipeActions(item: Item): Record<'start' | 'end', SwipeAction[]> {
     icon: Send,
     label: t`Nudge`,
     tint: 'primary',
-    run: buildRouteOpener(`/nudge?itemIds=${item.id}`),
+    runAction: buildRouteOpener(`/nudge?itemIds=${item.id}`),
   };
   return {
     start: [
       ...(canNudge(item) ? [nudge] : []),
-      { icon: MessageCircle, label: t`Responded`, tint: 'payable', run: markAsResponded },
+      { icon: MessageCircle, label: t`Responded`, tint: 'payable', runAction: markAsResponded },
     ],
     end: [
       {
         icon: AlarmClock,
         label: t`Snooze`,
         tint: 'neutral',
-        run: buildRouteOpener(`/items/${item.id}/snooze`),
+        runAction: buildRouteOpener(`/items/${item.id}/snooze`),
       },
       {
         icon: CalendarClock,
         label: t`New promise`,
         tint: 'warning',
-        run: buildRouteOpener(`/items/${item.id}/promise`),
+        runAction: buildRouteOpener(`/items/${item.id}/promise`),
       },
       {
         icon: Check,
         label: t`Resolve`,
         tint: 'primary',
-        run: buildRouteOpener(`/items/${item.id}/resolve`),
+        runAction: buildRouteOpener(`/items/${item.id}/resolve`),
       },
     ],
   };
@@ -104,7 +104,7 @@ export const SwipeableCard = memo(function SwipeableCard({ item }: { item: Item 
   function renderButtons(edge: 'start' | 'end'): ReactNode {
     const runAction = (action: SwipeAction): void => {
       swipeable.current?.close();
-      action.run();
+      action.runAction();
     };
     return (
       <View style={{ width: actions[edge].length * (BUTTON_WIDTH + SPACING.xs) + SPACING.xs }}>

@@ -37,7 +37,7 @@ export function useImportRun(): ImportRunState {
         chunk.flatMap(({ id, item }) => createImportedItem(id, item, workspaceId, context)),
       { onProgress: showProgress },
     );
-    if (savedCount === totalCount) haptics.play('success');
+    if (savedCount === totalCount) haptics.playEffect('success');
     const itemIds = ids.slice(0, savedCount);
     setRun(savedCount > 0 ? { phase: 'saved', itemIds, totalCount } : null);
   }

@@ -25,7 +25,7 @@ export function MonthChart({ totals, selectedMonth, onSelect }: MonthChartProps)
   const maxMinorUnits = Math.max(1, ...totals.map(({ money }) => money.amountMinorUnits));
 
   function selectMonth(month: CalendarMonth): void {
-    haptics.play('selection');
+    haptics.playEffect('selection');
     onSelect(month);
   }
 

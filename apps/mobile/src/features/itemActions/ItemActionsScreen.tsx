@@ -59,7 +59,7 @@ function FollowUpRows({ item }: { item: Item }): ReactNode {
 
 function ItemActionsMenu({ item }: { item: Item }): ReactNode {
   const { t } = useLingui();
-  const { reopen } = useItemActions(item);
+  const { reopenItem } = useItemActions(item);
   const runWithinLimit = useOpenItemLimit();
   const deleteItem = useDeleteItem(item);
   const itemPath = `/items/${item.id}`;
@@ -87,7 +87,7 @@ function ItemActionsMenu({ item }: { item: Item }): ReactNode {
             icon={RotateCcw}
             label={t`Reopen`}
             trailing={null}
-            onPress={() => runWithinLimit(1, () => closeIfSaved(reopen()))}
+            onPress={() => runWithinLimit(1, () => closeIfSaved(reopenItem()))}
           />
         )}
         <Row icon={Trash2} label={t`Delete`} color="danger" trailing={null} onPress={deleteItem} />

@@ -92,14 +92,14 @@ function OutcomeMenu({ item, onResolve }: MenuProps & { item: Item }): ReactNode
 }
 
 function ResolveMenu({ item }: { item: Item }): ReactNode {
-  const { resolve } = useItemActions(item);
+  const { resolveItem } = useItemActions(item);
   const [chosenBalance, setChosenBalance] = useState<Money | null>(null);
   // "Paid in full" empties the balance, and the menu must not change while it closes.
   const remainingMoney = chosenBalance ?? getRemainingMoney(item);
 
   async function resolveAndClose(resolution: Resolution): Promise<void> {
     setChosenBalance(remainingMoney);
-    await closeIfSaved(resolve(resolution));
+    await closeIfSaved(resolveItem(resolution));
   }
   if (!remainingMoney) return <OutcomeMenu item={item} onResolve={resolveAndClose} />;
   if (remainingMoney.amountMinorUnits === 0) return <PaidMenu onResolve={resolveAndClose} />;

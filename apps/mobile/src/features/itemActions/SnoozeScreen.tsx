@@ -19,7 +19,7 @@ function SnoozeMenu({ item }: { item: Item }): ReactNode {
   const { formatRelativeDate } = useFormatter();
   const today = useToday();
   const hasLargeText = useHasLargeText();
-  const { snooze } = useItemActions(item);
+  const { snoozeItem } = useItemActions(item);
   return (
     <MenuSheet title={t`Snooze`}>
       <RowGroup>
@@ -38,7 +38,7 @@ function SnoozeMenu({ item }: { item: Item }): ReactNode {
                   </Text>
                 )
               }
-              onPress={() => closeIfSaved(snooze(dayCount))}
+              onPress={() => closeIfSaved(snoozeItem(dayCount))}
             />
           );
         })}

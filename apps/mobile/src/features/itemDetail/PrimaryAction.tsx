@@ -13,7 +13,7 @@ import { useOpenItemLimit } from '../../state/useOpenItemLimit';
 /** The most likely next step for the item. */
 export function PrimaryAction({ item }: { item: Item }): ReactNode {
   const { t } = useLingui();
-  const { resolve, reopen } = useItemActions(item);
+  const { resolveItem, reopenItem } = useItemActions(item);
   const runWithinLimit = useOpenItemLimit();
   const name = useFormatter().isolateText(getFirstName(item.personName));
 
@@ -23,12 +23,12 @@ export function PrimaryAction({ item }: { item: Item }): ReactNode {
         label={t`Reopen`}
         variant="surface"
         icon={RotateCcw}
-        onPress={() => runWithinLimit(1, reopen)}
+        onPress={() => runWithinLimit(1, reopenItem)}
       />
     );
   }
   if (isPaidInFull(item)) {
-    return <Button label={t`Resolve as paid`} icon={Check} onPress={() => resolve('settled')} />;
+    return <Button label={t`Resolve as paid`} icon={Check} onPress={() => resolveItem('settled')} />;
   }
   if (item.direction === 'payable') {
     return (

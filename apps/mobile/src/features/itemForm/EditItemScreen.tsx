@@ -30,7 +30,7 @@ function EditItemForm({ item }: { item: Item }): ReactNode {
   const deleteItem = useDeleteItem(item);
 
   async function saveItem(): Promise<void> {
-    if (!form.validate()) return;
+    if (!form.validateFields()) return;
     const isSaved = await commit((context) => editItem(item, form.draft, context), {
       confirmation: t`Saved`,
     });

@@ -45,7 +45,7 @@ test.each([
 ])('follows the tap that launched the app (%#)', async (data, expectedPath) => {
   const app = await renderApp('/', {
     items: [item],
-    prepare: ({ services }) => services.notifications.tapNotification(data),
+    prepareApp: ({ services }) => services.notifications.tapNotification(data),
   });
 
   expect(app.getPathnameWithParams()).toBe(expectedPath);
@@ -63,7 +63,7 @@ test('shows the due items of every workspace', async () => {
   const app = await renderApp('/', {
     items: [{ ...item, workspaceId: workspace.id }],
     changes: [{ type: 'workspace', record: workspace }],
-    prepare: ({ services }) =>
+    prepareApp: ({ services }) =>
       services.storage.writeValues([[`${DEVICE_KEY_PREFIX}preferences`, preferences]]),
   });
 

@@ -24,7 +24,7 @@ export function startNotifications(services: Services, session: Session): void {
   }
 
   async function pullAndRebuild(): Promise<void> {
-    const account = await session.restore();
+    const account = await session.restoreAccount();
     await account?.sync.syncNow();
     await scheduler?.rebuildNow();
   }

@@ -79,7 +79,7 @@ export function useNudgeDelivery(nudge: Nudge, onLogged: () => void): NudgeDeliv
     copyMessage: () =>
       deliverText(async (text) => {
         await clipboard.copyText(text);
-        haptics.play('success');
+        haptics.playEffect('success');
         setCopiedNudge(nudge);
       }),
     logCopiedMessage: copiedNudge && (() => commitNudge(copiedNudge)),

@@ -35,7 +35,7 @@ export function ActiveLink({ item, link, url, onRevoke }: ActiveLinkProps): Reac
 
   async function copyLink(): Promise<void> {
     await clipboard.copyText(url);
-    haptics.play('success');
+    haptics.playEffect('success');
     toaster.showSuccess(t`Link copied`);
   }
 

@@ -55,7 +55,7 @@ test('shows the expiry date', async () => {
 test('pushes an unsynced item before it requests the link', async () => {
   const app = await renderSheet({
     items: [],
-    prepare: (app) =>
+    prepareApp: (app) =>
       app.getAccount().store.commit((context) => createItem(item.id, buildItemDraft(), context)),
   });
 
@@ -134,13 +134,13 @@ test('notices a revocation from another device', async () => {
 });
 
 test('says that the device is offline', async () => {
-  await renderSheet({ prepare: disconnectDevice });
+  await renderSheet({ prepareApp: disconnectDevice });
 
   expect(screen.getByText('You’re offline')).toBeVisible();
 });
 
 test('gets the link on reconnection', async () => {
-  const app = await renderSheet({ prepare: disconnectDevice });
+  const app = await renderSheet({ prepareApp: disconnectDevice });
 
   act(() => app.device.connectivity.setValue(true));
   await advanceTime();

@@ -12,7 +12,7 @@ import {
 
 /** Opens the Paywall over Home, for a free user whose purchases the server grants. */
 async function openPaywall(
-  options: TestAppOptions & { query?: string; prepare?: (app: TestApp) => unknown } = {},
+  options: TestAppOptions & { query?: string; prepareApp?: (app: TestApp) => unknown } = {},
 ) {
   const app = await renderApp('/', { tier: 'free', ...options });
   if (!options.handlers) grantPurchases(app);
@@ -112,7 +112,7 @@ test('closes when a deferred purchase is approved', async () => {
 
 test('shows progress until the store returns its prices', async () => {
   await openPaywall({
-    prepare: ({ services }) =>
+    prepareApp: ({ services }) =>
       jest.spyOn(services.billing, 'getOffers').mockReturnValue(new Promise(() => undefined)),
   });
 
@@ -121,7 +121,7 @@ test('shows progress until the store returns its prices', async () => {
 
 test('loads the plans on retry after the store was unavailable', async () => {
   const app = await openPaywall({
-    prepare: ({ services }) => services.billing.state.setState({ behavior: 'unavailable' }),
+    prepareApp: ({ services }) => services.billing.state.setState({ behavior: 'unavailable' }),
   });
   app.services.billing.state.setState({ behavior: 'grant' });
 
@@ -131,7 +131,7 @@ test('loads the plans on retry after the store was unavailable', async () => {
 });
 
 test('disables the purchase while offline', async () => {
-  await openPaywall({ prepare: ({ device }) => device.connectivity.setValue(false) });
+  await openPaywall({ prepareApp: ({ device }) => device.connectivity.setValue(false) });
 
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });

@@ -26,7 +26,7 @@ export function PaywallScreen(): ReactNode {
   // Follows the synced entitlement, so a restored or late purchase closes the sheet as well.
   const hasUpgraded = initialTier === 'free' && tier === 'pro';
   const closeAfterUpgrade = useEffectEvent(() => {
-    haptics.play('success');
+    haptics.playEffect('success');
     toaster.showSuccess(t`Welcome to IOU Pro`);
     goBack();
   });

@@ -33,7 +33,7 @@ export function PlanChooser(): ReactNode {
   const hasOpenPayment = outcome?.status === 'pending' || outcome?.status === 'unconfirmed';
 
   function selectProduct(product: Product): void {
-    haptics.play('selection');
+    haptics.playEffect('selection');
     setChosenProduct(product);
   }
 

@@ -8,7 +8,7 @@ const SENTENCE = 'Sam owes me 50 Friday';
 
 async function addItemAfter(openItemCount: number, tier: 'free' | 'lapsed' = 'free') {
   const items = Array.from({ length: openItemCount }, () => buildItem());
-  const app = await renderApp('/quick-add', { items, tier, prepare: grantPurchases });
+  const app = await renderApp('/quick-add', { items, tier, prepareApp: grantPurchases });
   await typeText(FIELD_LABEL, SENTENCE);
   await pressControl('Save');
   return app;

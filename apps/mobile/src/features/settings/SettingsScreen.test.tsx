@@ -59,7 +59,7 @@ test('opens the Paywall from the plan', async () => {
 
 test("opens the system's settings when notifications are denied", async () => {
   const app = await renderApp('/settings', {
-    prepare: ({ services }) => services.notifications.permission.setState('denied', true),
+    prepareApp: ({ services }) => services.notifications.permission.setState('denied', true),
   });
 
   await pressControl('Off');

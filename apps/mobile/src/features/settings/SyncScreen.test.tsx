@@ -25,7 +25,7 @@ test('shows the time of the last sync', async () => {
 test('counts the changes that wait while offline', async () => {
   await renderApp('/settings/sync', {
     items: [ITEM],
-    async prepare(app) {
+    async prepareApp(app) {
       delete app.network.handlers['POST /sync/push'];
       app.device.connectivity.setValue(false);
       await commitPayment(app);
@@ -46,7 +46,7 @@ test('reports an unreachable server', async () => {
 });
 
 test('leads from Settings to a rejected change and its cause', async () => {
-  await renderApp('/settings', { items: [ITEM], prepare: commitRejectedPayment });
+  await renderApp('/settings', { items: [ITEM], prepareApp: commitRejectedPayment });
 
   await pressControl(/1 change not saved/);
 
@@ -55,7 +55,7 @@ test('leads from Settings to a rejected change and its cause', async () => {
 });
 
 test('removes a dismissed rejection', async () => {
-  await renderApp('/settings/sync', { items: [ITEM], prepare: commitRejectedPayment });
+  await renderApp('/settings/sync', { items: [ITEM], prepareApp: commitRejectedPayment });
 
   await pressControl('Dismiss');
 

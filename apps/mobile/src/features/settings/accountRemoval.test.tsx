@@ -37,7 +37,7 @@ describe('sign-out', () => {
   });
 
   test('counts the unsynced changes before asking', async () => {
-    await renderApp('/settings', { items: [ITEM], prepare: commitOffline });
+    await renderApp('/settings', { items: [ITEM], prepareApp: commitOffline });
 
     await pressControl('Sign out');
 
@@ -45,7 +45,7 @@ describe('sign-out', () => {
   });
 
   test('counts a photo that is not uploaded as an unsynced change', async () => {
-    await renderApp('/settings', { items: [ITEM], prepare: addPendingPhoto });
+    await renderApp('/settings', { items: [ITEM], prepareApp: addPendingPhoto });
 
     await pressControl('Sign out');
 
@@ -108,7 +108,7 @@ describe('account deletion', () => {
 
   test('is disabled while offline', async () => {
     await renderApp('/settings/delete-account', {
-      prepare: (app) => app.device.connectivity.setValue(false),
+      prepareApp: (app) => app.device.connectivity.setValue(false),
     });
 
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();

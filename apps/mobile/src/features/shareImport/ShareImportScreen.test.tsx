@@ -11,7 +11,7 @@ const SCREENSHOT = { type: 'image', imageUri: SAMPLE_IMAGE_URIS.chat };
 
 /** Starts the app as the share sheet does. */
 const startWithContent = (content, options = {}) =>
-  renderApp('/', { ...options, prepare: (app) => app.services.shareInbox.receiveContent(content) });
+  renderApp('/', { ...options, prepareApp: (app) => app.services.shareInbox.receiveContent(content) });
 
 async function startWithScreenshot(content = SCREENSHOT, options = {}) {
   const app = await startWithContent(content, options);
@@ -113,7 +113,7 @@ test.each([
 
 test('explains an image that cannot be decoded', async () => {
   const app = await renderApp('/', {
-    prepare: ({ services }) => (services.reportError = jest.fn()),
+    prepareApp: ({ services }) => (services.reportError = jest.fn()),
   });
 
   act(() =>

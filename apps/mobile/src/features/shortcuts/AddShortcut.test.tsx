@@ -12,13 +12,13 @@ test('offers Add in the launcher menu', async () => {
 });
 
 test('opens Quick Add when the shortcut starts the app', async () => {
-  const app = await renderApp('/', { prepare: pressShortcut });
+  const app = await renderApp('/', { prepareApp: pressShortcut });
 
   expect(app.getPathname()).toBe('/quick-add');
 });
 
 test('opens Quick Add after the sign-in that the shortcut required', async () => {
-  const app = await renderApp('/', { isSignedIn: false, prepare: pressShortcut });
+  const app = await renderApp('/', { isSignedIn: false, prepareApp: pressShortcut });
 
   await act(() => app.session.signIn(CREDENTIALS));
   await advanceTime();

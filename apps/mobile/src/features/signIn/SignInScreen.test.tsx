@@ -24,7 +24,7 @@ test('opens Home after a sign-in', async () => {
 test('asks for a connection while offline', async () => {
   await renderApp('/', {
     isSignedIn: false,
-    prepare: (app) => app.device.connectivity.setValue(false),
+    prepareApp: (app) => app.device.connectivity.setValue(false),
   });
 
   expect(screen.getByText('Connect to sign in.')).toBeVisible();

@@ -32,7 +32,7 @@ function SessionNotice(): ReactNode {
     );
   }
   if (status !== 'unreadable') return null;
-  const action = { label: t`Try again`, onPress: session.restore };
+  const action = { label: t`Try again`, onPress: session.restoreAccount };
   return (
     <Banner
       icon={CircleAlert}

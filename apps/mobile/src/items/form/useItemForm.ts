@@ -13,7 +13,7 @@ export interface ItemForm {
   hasEdits: boolean;
   setValues: (edits: Partial<ItemFormValues>) => void;
   /** Shows the errors, and returns whether there are none. */
-  validate: () => boolean;
+  validateFields: () => boolean;
 }
 
 /**
@@ -34,9 +34,9 @@ export function useItemForm(baseValues: ItemFormValues, item?: Item): ItemForm {
     errors: areErrorsShown ? getItemFormErrors(values, item, language) : {},
     hasEdits: editedFields.some((field) => edits[field] !== baseValues[field]),
     setValues: (newEdits) => setEdits((previousEdits) => ({ ...previousEdits, ...newEdits })),
-    validate() {
+    validateFields() {
       const isValid = Object.keys(getItemFormErrors(values, item, language)).length === 0;
-      if (!isValid) haptics.play('error');
+      if (!isValid) haptics.playEffect('error');
       setAreErrorsShown(true);
       return isValid;
     },

@@ -53,6 +53,6 @@ export function useSaveNewItem(
   }
 
   return async () => {
-    if (!isSaved && form.validate()) await runWithinLimit(1, storeItem);
+    if (!isSaved && form.validateFields()) await runWithinLimit(1, storeItem);
   };
 }

@@ -17,11 +17,15 @@ const DEBT_AMOUNT_FIELDS: readonly ImportField[] = ['amount', 'remaining', 'paya
 /** Ranks a header that only contains a known phrase below every header that equals one. */
 const PARTIAL_MATCH_RANK = 1000;
 
+function matchColumnHeader(header: string): ReturnType<typeof matchHeader> {
+  return matchHeader(toWordKey(header.split('(')[0] ?? ''));
+}
+
 /** Each field goes to the column with its best header. */
 export function mapHeaders(headers: readonly string[]): (ImportField | null)[] {
   const bestColumns = new Map<ImportField, { index: number; rank: number }>();
   headers.forEach((header, index) => {
-    const match = matchHeader(toWordKey(header.split('(')[0] ?? ''));
+    const match = matchColumnHeader(header);
     if (!match || match.value === 'ignored') return;
     const rank = match.rank + (match.isExact ? 0 : PARTIAL_MATCH_RANK);
     if (rank < (bestColumns.get(match.value)?.rank ?? Infinity)) {
@@ -31,6 +35,14 @@ export function mapHeaders(headers: readonly string[]): (ImportField | null)[] {
   const mapping = headers.map((): ImportField | null => null);
   for (const [field, { index }] of bestColumns) mapping[index] = field;
   return mapping;
+}
+
+/** The amount columns beside the mapped one. */
+export function findOtherAmountColumns({ headers }: Layout, mapping: ColumnMapping): number[] {
+  if (!mapping.includes('amount')) return [];
+  return headers.flatMap((header, index) =>
+    !mapping[index] && matchColumnHeader(header)?.value === 'amount' ? [index] : [],
+  );
 }
 
 /** The first filled cells of a column. */

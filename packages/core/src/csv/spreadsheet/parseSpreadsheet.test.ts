@@ -23,6 +23,25 @@ describe('headers', () => {
     expect(readItem('Invoice #,Client,Description,Amount', '42,Sam,Logo,5')?.title).toBe('Logo');
   });
 
+  test('reads each amount from the column of its currency', () => {
+    const { items } = parseImportLines([
+      'Name,What,Amount (USD),Amount (EUR)',
+      'Sam,Logo,5,',
+      'Priya,Taxi,-,7',
+    ]);
+
+    expect(items).toMatchObject([
+      { amountMinorUnits: 5_00, currency: 'USD' },
+      { amountMinorUnits: 7_00, currency: 'EUR' },
+    ]);
+  });
+
+  test('does not read a running total where the amount is blank', () => {
+    const item = readItem('Name,What,Amount (EUR),Running total (EUR)', 'Sam,Drill,,450');
+
+    expect(item?.amountMinorUnits).toBeNull();
+  });
+
   test('names a bare number after its column', () => {
     expect(readItem('Invoice #,Client,Amount', '42,Sam,5')?.title).toBe('Invoice #42');
   });

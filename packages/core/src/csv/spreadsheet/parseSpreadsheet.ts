@@ -36,7 +36,7 @@ function readRow(
 ): ImportedItem | RowFailure | null {
   if (tableRow.hasMalformedQuotes) return buildFailure('malformed_quotes');
   if (tableRow.cells.length > layout.width) return buildFailure('too_many_cells');
-  const row = buildSheetRow(tableRow, context.format.mapping);
+  const row = buildSheetRow(tableRow, context.format);
   if (isUnusedRow(row) || isRepeatedHeader(tableRow, layout)) return null;
   if (isSummaryRow(tableRow, row, previousName, context)) return null;
   return readRowItem(row, context);

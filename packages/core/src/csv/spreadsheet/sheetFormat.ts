@@ -12,16 +12,23 @@ import {
   type ImportField,
 } from '../importResult';
 import type { TableRow } from '../readTable';
-import type { Layout } from './columnMapping';
+import { findOtherAmountColumns, type Layout } from './columnMapping';
 
 /** A row's cells by field. A field without a column, or with a placeholder, is empty. */
 export type SheetRow = Record<ImportField, string>;
+
+interface CurrencyColumn {
+  index: number;
+  currency: CurrencyCode;
+}
 
 /** What the whole file shows about how to read one row. */
 export interface SheetFormat extends NumberFormat {
   dateOrder: DateOrder;
   /** The currencies that the amount's header can mean, as in "Amount (€)". */
   headerCurrencies: CurrencyCode[];
+  /** Read only for a row that has no amount in the mapped columns. */
+  otherCurrencyColumns: CurrencyColumn[];
   titleHeader: string;
   /** The app's own export, which has no summary rows and may name nobody. */
   isOwnExport: boolean;
@@ -49,7 +56,10 @@ function isOwnExport({ headers }: Layout): boolean {
   return EXPORT_COLUMNS.every((column) => headers.includes(column));
 }
 
-export function buildSheetRow({ cells }: TableRow, mapping: ColumnMapping): SheetRow {
+export function buildSheetRow(
+  { cells }: TableRow,
+  { mapping, otherCurrencyColumns }: SheetFormat,
+): SheetRow {
   const row = { ...EMPTY_ROW };
   mapping.forEach((field, index) => {
     const cell = cells[index];
@@ -57,6 +67,12 @@ export function buildSheetRow({ cells }: TableRow, mapping: ColumnMapping): Shee
     const isText = field === 'personName' || field === 'title';
     if (isText || !PLACEHOLDER.test(cell)) row[field] = cell;
   });
+  if (row.amount || row.payableAmount || row.remaining) return row;
+
+  for (const { index, currency } of otherCurrencyColumns) {
+    const amount = cells[index];
+    if (amount && !PLACEHOLDER.test(amount)) return { ...row, amount, currency };
+  }
   return row;
 }
 
@@ -113,11 +129,17 @@ export function detectSheetFormat(
   const getHeader = (field: ImportField): string => layout.headers[mapping.indexOf(field)] ?? '';
   const amounts = getDistinctCells(layout, mapping, AMOUNT_FIELDS).map(readers.readAmount);
   const ownSeparator = isOwnExport(layout) ? '.' : null;
+  const headerCurrencies = AMOUNT_FIELDS.flatMap((name) =>
+    findHeaderCurrencies(getHeader(name), readers),
+  );
+  const otherCurrencyColumns = findOtherAmountColumns(layout, mapping).flatMap((index) => {
+    const [currency] = findHeaderCurrencies(layout.headers[index] ?? '', readers);
+    return currency && !headerCurrencies.includes(currency) ? [{ index, currency }] : [];
+  });
   return {
     decimalSeparator: detectDecimalSeparator(amounts) ?? ownSeparator,
-    headerCurrencies: AMOUNT_FIELDS.flatMap((name) =>
-      findHeaderCurrencies(getHeader(name), readers),
-    ),
+    headerCurrencies,
+    otherCurrencyColumns,
     titleHeader: getHeader('title'),
     isOwnExport: isOwnExport(layout),
     mapping,

@@ -1,12 +1,4 @@
-// Hermes lacks Intl.Locale and Intl.PluralRules, which Lingui's plurals need. `polyfill-force`
-// skips the feature detection, whose locale matching delays the start on Hermes.
-import '@formatjs/intl-locale/polyfill';
-import '@formatjs/intl-pluralrules/polyfill-force';
-import '@formatjs/intl-pluralrules/locale-data/ar';
-import '@formatjs/intl-pluralrules/locale-data/en';
-import '@formatjs/intl-pluralrules/locale-data/es';
-import '@formatjs/intl-pluralrules/locale-data/hi';
-import '@formatjs/intl-pluralrules/locale-data/ur';
+import './pluralRules';
 
 import type { Locale } from '@iou/core';
 import { setupI18n, type I18n, type Messages } from '@lingui/core';

@@ -1,10 +1,10 @@
 import { getItemWorkspaceId, type Item } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from './contexts';
 import { usePreferences } from './preferences';
-import { useDataset, useLocalState } from './useLocalState';
+import { useDataset, useItems, useLocalState } from './useLocalState';
 
 export interface WorkspaceOption {
   /** The workspace id. */
@@ -31,12 +31,18 @@ export function useSelectedWorkspaceId(): string | null {
   return isKnown ? selectedWorkspaceId : null;
 }
 
-export function useSelectedWorkspaceItems(): Item[] {
+/** The function changes with the data and with the selection. */
+export function useIsInSelectedWorkspace(): (item: Item) => boolean {
   const dataset = useDataset();
   const workspaceId = useSelectedWorkspaceId();
-  return useMemo(() => {
-    const items = [...dataset.items.values()];
-    if (workspaceId === null) return items;
-    return items.filter((item) => getItemWorkspaceId(dataset, item) === workspaceId);
-  }, [dataset, workspaceId]);
+  return useCallback(
+    (item) => workspaceId === null || getItemWorkspaceId(dataset, item) === workspaceId,
+    [dataset, workspaceId],
+  );
+}
+
+export function useSelectedWorkspaceItems(): Item[] {
+  const items = useItems();
+  const isSelected = useIsInSelectedWorkspace();
+  return useMemo(() => items.filter(isSelected), [items, isSelected]);
 }

@@ -1,6 +1,5 @@
 import {
   AGENDA_FILTERS,
-  createAgendaBuilder,
   getAgendaTotals,
   matchesAgendaFilter,
   type AgendaEntry,
@@ -22,7 +21,6 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useFormatter } from '../../i18n/language';
 import { NotificationBanner } from '../../notifications/NotificationBanner';
-import { useReminderContext } from '../../state/contexts';
 import { useProfile } from '../../state/useLocalState';
 import { useSyncRefreshControl } from '../../state/useSyncRefreshControl';
 import { useSelectedWorkspaceItems } from '../../state/useWorkspaces';
@@ -31,6 +29,7 @@ import { EmptyHome } from './EmptyHome';
 import { FilterChips } from './FilterChips';
 import { SyncNotice } from './SyncNotice';
 import { Totals } from './Totals';
+import { useAgenda } from './useAgenda';
 import { WorkspaceSwitcher } from './WorkspaceSwitcher';
 
 /** The filter is a route parameter, so that a digest notification can select it. */
@@ -105,10 +104,8 @@ function Agenda({ entries, notices, resolvedRow }: AgendaProps): ReactNode {
 export function HomeScreen(): ReactNode {
   const { t } = useLingui();
   const items = useSelectedWorkspaceItems();
-  const reminderContext = useReminderContext();
+  const entries = useAgenda();
   const refreshControl = useSyncRefreshControl();
-  const buildAgenda = useMemo(() => createAgendaBuilder(reminderContext), [reminderContext]);
-  const entries = useMemo(() => buildAgenda(items), [buildAgenda, items]);
   const resolvedRow = <ResolvedRow itemCount={items.length - entries.length} />;
   const notices = (
     <>

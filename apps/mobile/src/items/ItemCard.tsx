@@ -10,6 +10,7 @@ import { useFormatter, useLanguage } from '../i18n/language';
 import { LinkResponsePrompt } from '../paybackLinks/LinkResponsePrompt';
 import { useReminderContext } from '../state/contexts';
 import { SPACING } from '../theme/metrics';
+import { useHasLargeText } from '../theme/useHasLargeText';
 import { CardButtons } from './CardButtons';
 import { describeNextStep, describeWaitingTime, getWaitingTimeColor } from './itemDescriptions';
 import { ItemIdentity } from './ItemIdentity';
@@ -48,6 +49,7 @@ interface ItemCardProps {
 export const ItemCard = memo(function ItemCard({ item, isDisabled }: ItemCardProps): ReactNode {
   const language = useLanguage();
   const reminderContext = useReminderContext();
+  const hasLargeText = useHasLargeText();
   const { today } = reminderContext;
   const { reminderState } = getAgendaEntry(item, reminderContext);
   const openDetail = (): void => router.navigate(`/items/${item.id}`);
@@ -58,8 +60,8 @@ export const ItemCard = memo(function ItemCard({ item, isDisabled }: ItemCardPro
         onPress={openDetail}
         style={[styles.wrappingRow, styles.summary]}
       >
-        <View style={styles.identity}>
-          <ItemIdentity item={item} maxLineCount={1} />
+        <View style={[styles.identity, hasLargeText && styles.fullWidth]}>
+          <ItemIdentity item={item} maxLineCount={hasLargeText ? 2 : 1} />
         </View>
         <CardAmount item={item} balance={getBalance(item)} />
       </Touchable>
@@ -90,6 +92,7 @@ const styles = StyleSheet.create({
   },
   summary: { padding: SPACING.lg, paddingTop: 14, paddingBottom: 10 },
   identity: { flexGrow: 1, flexBasis: 150 },
+  fullWidth: { flexBasis: '100%' },
   prompt: { marginTop: SPACING.md, marginHorizontal: SPACING.md },
   amount: { maxWidth: '100%' },
   status: { paddingStart: SPACING.lg, paddingEnd: SPACING.md },

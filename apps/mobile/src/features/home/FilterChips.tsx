@@ -1,9 +1,9 @@
 import { AGENDA_FILTERS, type AgendaFilter } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { SCREEN_MARGIN } from '../../theme/metrics';
+import { ChipRow } from '../../components/ChipRow';
 
 interface FilterChipsProps {
   value: AgendaFilter;
@@ -20,27 +20,17 @@ export function FilterChips({ value, onChange }: FilterChipsProps): ReactNode {
     due: t`Due today`,
   };
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t`Filter`}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      {AGENDA_FILTERS.map((filter) => (
-        <Chip
-          key={filter}
-          label={labels[filter]}
-          isSelected={filter === value}
-          onPress={() => onChange(filter)}
-        />
-      ))}
-    </ScrollView>
+    <View role="radiogroup" aria-label={t`Filter`}>
+      <ChipRow>
+        {AGENDA_FILTERS.map((filter) => (
+          <Chip
+            key={filter}
+            label={labels[filter]}
+            isSelected={filter === value}
+            onPress={() => onChange(filter)}
+          />
+        ))}
+      </ChipRow>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
-  content: { gap: 6, paddingHorizontal: SCREEN_MARGIN },
-});

@@ -58,6 +58,7 @@ export function MonthChart({ totals, selectedMonth, onSelect }: MonthChartProps)
               color={isSelected ? 'text' : 'textSecondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
             >
               {formatter.formatDateAs(getFirstDate(month), 'shortMonth')}
             </Text>

@@ -1,12 +1,9 @@
-import { canNudge, type Person } from '@iou/core';
-import { plural } from '@lingui/core/macro';
+import type { Person } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Send from 'lucide-react-native/icons/send';
 import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { goBack } from '../../components/goBack';
@@ -16,55 +13,21 @@ import { IconButton } from '../../components/IconButton';
 import { ListFooter } from '../../components/ListFooter';
 import { Screen } from '../../components/Screen';
 import { useSyncRefreshControl } from '../../state/useSyncRefreshControl';
+import { SPACING } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
+import { PersonActions } from './PersonActions';
 import { PersonItemRow } from './PersonItemRow';
 import { PersonSummary } from './PersonSummary';
 import { RenameSheet } from './RenameSheet';
-import { buildPersonParams, useRoutePerson } from './useRoutePerson';
-
-/** Each item of a nudge gets its own line and link, so a message covers only the oldest ones. */
-const MAX_NUDGE_ITEM_COUNT = 50;
-
-function PersonActions({ person }: { person: Person }): ReactNode {
-  const { t } = useLingui();
-  const itemIds = person.openItems
-    .filter(canNudge)
-    .slice(0, MAX_NUDGE_ITEM_COUNT)
-    .map((item) => item.id);
-  const itemCount = itemIds.length;
-  return (
-    <ListFooter>
-      {itemCount > 0 && (
-        <Button
-          label={
-            itemCount === 1
-              ? t`Nudge`
-              : t({
-                  message: plural(itemCount, {
-                    one: 'Nudge about # item',
-                    other: 'Nudge about # items',
-                  }),
-                })
-          }
-          icon={Send}
-          onPress={() => router.navigate(`/nudge?itemIds=${itemIds.join(',')}`)}
-        />
-      )}
-      <Button
-        label={t`Add for this person`}
-        icon={Plus}
-        variant={itemCount > 0 ? 'surface' : 'primary'}
-        onPress={() =>
-          router.navigate({ pathname: '/quick-add', params: buildPersonParams(person.name) })
-        }
-      />
-    </ListFooter>
-  );
-}
+import { useRoutePerson } from './useRoutePerson';
 
 function PersonDetail({ person }: { person: Person }): ReactNode {
   const { t } = useLingui();
   const [isRenaming, setIsRenaming] = useState(false);
   const refreshControl = useSyncRefreshControl();
+  // Large buttons in a footer would leave little room for the list.
+  const areActionsInList = useHasLargeText();
+  const actions = <PersonActions person={person} />;
   const sections = useMemo(
     () => [
       { title: t({ message: 'Open', context: 'unresolved items' }), values: person.openItems },
@@ -81,10 +44,15 @@ function PersonDetail({ person }: { person: Person }): ReactNode {
         sections={sections}
         getKey={(item) => item.id}
         renderRow={(item) => <PersonItemRow item={item} />}
-        ListHeaderComponent={<PersonSummary person={person} />}
+        ListHeaderComponent={
+          <>
+            <PersonSummary person={person} />
+            {areActionsInList && <View style={styles.actions}>{actions}</View>}
+          </>
+        }
         refreshControl={refreshControl}
       />
-      <PersonActions person={person} />
+      {!areActionsInList && <ListFooter>{actions}</ListFooter>}
       {isRenaming && <RenameSheet person={person} onDismiss={() => setIsRenaming(false)} />}
     </Screen>
   );
@@ -108,3 +76,7 @@ export function PersonScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.sm, marginTop: SPACING.md },
+});

@@ -7,9 +7,8 @@ const CALENDAR_DATE_PATTERN = /^(19|2\d)\d\d-\d\d-\d\d$/;
 
 /** Accepts existing dates from 1900 to 2999. */
 export function isCalendarDate(text: string): boolean {
-  if (!CALENDAR_DATE_PATTERN.test(text)) return false;
-  const dayNumber = toDayNumber(text);
-  return !Number.isNaN(dayNumber) && fromDayNumber(dayNumber) === text;
+  // A day past the end of its month gives an invalid date or a day of the next month.
+  return CALENDAR_DATE_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 /** Does not validate. `month` is 1-12. */

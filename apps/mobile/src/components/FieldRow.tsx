@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import { useHasLargeText } from '../theme/useHasLargeText';
 import { FieldError } from './FieldError';
@@ -9,6 +9,10 @@ import { InlineInput, type InlineInputProps } from './InlineInput';
 import { ROW_MIN_HEIGHT } from './Row';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
+
+/** In points. `RESERVED_WIDTH` is taken by the margins, the label and a trailing control. */
+const DIGIT_WIDTH = 9;
+const RESERVED_WIDTH = 220;
 
 export interface FieldRowProps extends Omit<InlineInputProps, 'aria-label'> {
   label: string;
@@ -19,7 +23,7 @@ export interface FieldRowProps extends Omit<InlineInputProps, 'aria-label'> {
   trailing?: ReactNode;
 }
 
-/** A labelled text input in a `RowGroup`: beside its label, or under it when multiline or large. */
+/** A labelled text input in a `RowGroup`: beside its label, or under it when it needs the width. */
 export function FieldRow({
   label,
   icon,
@@ -28,9 +32,12 @@ export function FieldRow({
   trailing,
   ...inputProps
 }: FieldRowProps): ReactNode {
-  const { multiline } = inputProps;
+  const { multiline, formattedValue = '' } = inputProps;
+  const { width, fontScale } = useWindowDimensions();
   const hasLargeText = useHasLargeText();
-  const isStacked = hasLargeText || multiline;
+  // A formatted amount has no space at which it could wrap.
+  const isTooWide = formattedValue.length * DIGIT_WIDTH * fontScale > width - RESERVED_WIDTH;
+  const isStacked = hasLargeText || isTooWide || multiline;
   const align = isStacked ? 'start' : 'end';
   return (
     <View>

@@ -1,9 +1,10 @@
 import { AGENDA_FILTERS, type AgendaFilter } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
+import { useLanguage } from '../../i18n/language';
+import { SCREEN_MARGIN } from '../../theme/metrics';
 
 interface FilterChipsProps {
   value: AgendaFilter;
@@ -12,6 +13,7 @@ interface FilterChipsProps {
 
 export function FilterChips({ value, onChange }: FilterChipsProps): ReactNode {
   const { t } = useLingui();
+  const { direction } = useLanguage();
   const labels: Record<AgendaFilter, string> = {
     all: t`All`,
     money: t`Money`,
@@ -19,18 +21,39 @@ export function FilterChips({ value, onChange }: FilterChipsProps): ReactNode {
     other: t`Other`,
     due: t`Due today`,
   };
+  const scrollView = useRef<ScrollView>(null);
+  const [contentWidth, setContentWidth] = useState(0);
+
+  // A digest notification selects the last chip, which a narrow screen hides. Android's
+  // `scrollToEnd` always scrolls to the right.
+  useEffect(() => {
+    if (value === AGENDA_FILTERS.at(-1) && direction === 'ltr') scrollView.current?.scrollToEnd();
+  }, [value, direction, contentWidth]);
+
   return (
-    <View role="radiogroup" aria-label={t`Filter`}>
-      <ChipRow>
-        {AGENDA_FILTERS.map((filter) => (
-          <Chip
-            key={filter}
-            label={labels[filter]}
-            isSelected={filter === value}
-            onPress={() => onChange(filter)}
-          />
-        ))}
-      </ChipRow>
-    </View>
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      role="radiogroup"
+      aria-label={t`Filter`}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+      onContentSizeChange={setContentWidth}
+    >
+      {AGENDA_FILTERS.map((filter) => (
+        <Chip
+          key={filter}
+          label={labels[filter]}
+          isSelected={filter === value}
+          onPress={() => onChange(filter)}
+        />
+      ))}
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
+  content: { gap: 6, paddingHorizontal: SCREEN_MARGIN },
+});

@@ -55,7 +55,7 @@ test('counts one payment when two offline devices settle the same item', async (
   const { phone, tablet, item } = await startDevicePair(server.services, server.url);
   for (const device of [phone, tablet]) {
     device.goOffline();
-    await device.commit((context) => resolveItem(item, SETTLEMENT, context));
+    await device.commitAction((context) => resolveItem(item, SETTLEMENT, context));
   }
 
   for (const device of [phone, tablet]) {
@@ -69,9 +69,9 @@ test('counts one payment when two offline devices settle the same item', async (
 test('shows a rejected mutation and pushes the ones after it', async () => {
   const { phone, tablet, item } = await startDevicePair(server.services, server.url);
   tablet.goOffline();
-  await tablet.commit((context) => editItem(item, { currency: 'EUR' }, context));
-  await tablet.commit((context) => editItem(item, { title: 'Renamed' }, context));
-  await phone.commit(buildPaymentAction(item));
+  await tablet.commitAction((context) => editItem(item, { currency: 'EUR' }, context));
+  await tablet.commitAction((context) => editItem(item, { title: 'Renamed' }, context));
+  await phone.commitAction(buildPaymentAction(item));
   await phone.syncNow();
 
   tablet.goOnline();

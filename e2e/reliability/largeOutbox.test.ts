@@ -19,10 +19,10 @@ async function fillOutbox() {
   const { phone, tablet } = await startDevicePair(server.services, server.url);
   phone.goOffline();
   const itemIds = Array.from({ length: ITEM_COUNT }, () => randomUUID());
-  await phone.commit((context) =>
+  await phone.commitAction((context) =>
     itemIds.flatMap((itemId) => createItem(itemId, buildItemDraft(), context)),
   );
-  await phone.commit((context, dataset) =>
+  await phone.commitAction((context, dataset) =>
     itemIds.flatMap((itemId) => buildPaymentAction(dataset.items.get(itemId)!)(context, dataset)),
   );
   const expectedLedgers = getLedgers(phone.getState().dataset);

@@ -42,7 +42,7 @@ async function backUpDatabase() {
 
 test('writes back the records that the backup lacks', async () => {
   const { phone, tablet, item, restoreBackup } = await backUpDatabase();
-  await phone.commit(buildPaymentAction(item));
+  await phone.commitAction(buildPaymentAction(item));
   const newItem = await phone.addItem();
 
   await restoreBackup();
@@ -53,7 +53,7 @@ test('writes back the records that the backup lacks', async () => {
 
 test('deletes again an item that the backup still holds', async () => {
   const { phone, tablet, item, restoreBackup } = await backUpDatabase();
-  await phone.commit(() => deleteItem(item));
+  await phone.commitAction(() => deleteItem(item));
 
   await restoreBackup();
 
@@ -62,8 +62,8 @@ test('deletes again an item that the backup still holds', async () => {
 
 test('detects the restore after the version counter has caught up', async () => {
   const { phone, tablet, item, restoreBackup } = await backUpDatabase();
-  await phone.commit((context) => editItem(item, { title: 'From the phone' }, context));
-  await tablet.commit((context) => editItem(item, { notes: 'From the tablet' }, context));
+  await phone.commitAction((context) => editItem(item, { title: 'From the phone' }, context));
+  await tablet.commitAction((context) => editItem(item, { notes: 'From the tablet' }, context));
 
   await restoreBackup();
 
@@ -78,8 +78,8 @@ test('detects the restore after the version counter has caught up', async () => 
 
 test('shows a payment that the restored database rejects', async () => {
   const { phone, tablet, item, restoreBackup } = await backUpDatabase();
-  await phone.commit(buildPaymentAction(item));
-  await tablet.commit((context) => editItem(item, { currency: 'EUR' }, context));
+  await phone.commitAction(buildPaymentAction(item));
+  await tablet.commitAction((context) => editItem(item, { currency: 'EUR' }, context));
 
   await restoreBackup();
 
@@ -92,7 +92,7 @@ test('writes back an account that was created after the backup, at its next sign
   const firstServer = await startLocalServer(await cloneDatabase());
   const { phone, item, subject } = await startDevicePair(firstServer.services, firstServer.url);
   await firstServer.close();
-  await phone.commit(buildPaymentAction(item));
+  await phone.commitAction(buildPaymentAction(item));
   const server = await startLocalServer(await cloneDatabase(), firstServer.port);
   await pollUntil(() => phone.session.state.getState().status).toBe('expired');
 

@@ -21,7 +21,7 @@ test('stores a payment once when the server is killed in mid-push', async () => 
   const killed = await startProcess(databaseUrl);
   const { phone, tablet, item } = await startDevicePair(server.services, killed.url, server.url);
   const writes = await suspendWrites(databaseUrl);
-  await phone.commit(buildPaymentAction(item));
+  await phone.commitAction(buildPaymentAction(item));
   await writes.waitForWrite();
 
   await killed.kill();
@@ -38,8 +38,8 @@ test('streams a change to a device on another server process', async () => {
   const other = await startProcess(databaseUrl);
   const { phone, tablet, item } = await startDevicePair(server.services, server.url, other.url);
 
-  await phone.commit(buildPaymentAction(item));
-  await tablet.commit(buildPaymentAction(item));
+  await phone.commitAction(buildPaymentAction(item));
+  await tablet.commitAction(buildPaymentAction(item));
 
   await pollUntil(() => tablet.getItem(item.id)?.payments).toHaveLength(2);
   await pollUntil(() => phone.getItem(item.id)?.payments).toHaveLength(2);
@@ -51,7 +51,7 @@ test('stores a payment once when the database connection is cut in mid-push', as
   const server = await startLocalServer(proxy.url);
   const { phone, tablet, item } = await startDevicePair(server.services, server.url);
   const writes = await suspendWrites(databaseUrl);
-  await phone.commit(buildPaymentAction(item));
+  await phone.commitAction(buildPaymentAction(item));
   await writes.waitForWrite();
 
   proxy.cutConnections();
@@ -71,7 +71,7 @@ test('delivers a change that was made while the LISTEN connection was cut', asyn
   await tablet.syncNow();
 
   proxy.cutConnections();
-  await phone.commit(buildPaymentAction(item));
+  await phone.commitAction(buildPaymentAction(item));
   await phone.syncNow();
   proxy.acceptConnections();
 

@@ -44,7 +44,7 @@ export async function signIn(
       await preview.session.signIn(credentials);
       const { api, store, sync } = preview.session.state.getState().account!;
       if (isPro) await api.request('PUT', '/dev/tier', { body: { tier: 'pro' } });
-      await store.commit(({ now }) => [
+      await store.commitAction(({ now }) => [
         { type: 'updateProfile', fields: { locale }, updatedAt: now },
       ]);
       await sync.syncNow();
@@ -70,7 +70,7 @@ export function findItemId(page: Page, title: string): Promise<string> {
 /** Stores mutations built with the actions of `@iou/core`. */
 export async function commitMutations(page: Page, mutations: object[]) {
   const result = await page.evaluate(
-    (mutations) => preview.session.state.getState().account!.store.commit(() => mutations),
+    (mutations) => preview.session.state.getState().account!.store.commitAction(() => mutations),
     mutations,
   );
   expect(result.isSaved).toBe(true);

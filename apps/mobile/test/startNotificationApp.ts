@@ -19,15 +19,15 @@ export async function startNotificationApp(
   startNotifications(app.services, app.session);
   await waitForRebuild();
 
-  async function commit(buildMutations: BuildMutations) {
-    await app.getAccount().store.commit(buildMutations);
+  async function commitAction(buildMutations: BuildMutations) {
+    await app.getAccount().store.commitAction(buildMutations);
     await waitForRebuild();
   }
 
   return {
     ...app,
     notifications,
-    commit,
+    commitAction,
     getPending: () => notifications.state.getState().pending,
     getDelivered: () => notifications.state.getState().delivered,
     /** Moves the clock without running the app, as if it were closed. */
@@ -36,6 +36,8 @@ export async function startNotificationApp(
       notifications.deliverDueNotifications();
     },
     setDigestTime: (digestTime: string) =>
-      commit(({ now }) => [{ type: 'updateProfile', fields: { digestTime }, updatedAt: now }]),
+      commitAction(({ now }) => [
+        { type: 'updateProfile', fields: { digestTime }, updatedAt: now },
+      ]),
   };
 }

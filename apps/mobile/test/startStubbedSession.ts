@@ -26,7 +26,9 @@ export async function startStubbedSession() {
 
   /** Also lets the sync cycle that the commit starts finish. */
   async function addItem() {
-    await account.store.commit((context) => createItem(randomUUID(), buildItemDraft(), context));
+    await account.store.commitAction((context) =>
+      createItem(randomUUID(), buildItemDraft(), context),
+    );
     await jest.advanceTimersByTimeAsync(0);
   }
 

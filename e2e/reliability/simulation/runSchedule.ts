@@ -46,7 +46,7 @@ export async function runSchedule(server: TestServer, steps: Step[]) {
   const getItemId = (itemIndex: number) => itemIds[itemIndex % itemIds.length]!;
 
   async function commitAction(device: SimulatedDevice, step: Extract<Step, { type: 'act' }>) {
-    const result = await device.getStore().commit((context, dataset) => {
+    const result = await device.getStore().commitAction((context, dataset) => {
       const item = dataset.items.get(getItemId(step.itemIndex));
       return item ? ACTIONS[step.action](item, context) : [];
     });

@@ -25,13 +25,13 @@ export async function startDevice(apiUrl: string, credentials: SignInResponse) {
   const getAccount = () => session.state.getState().account!;
   const getState = () => getAccount().store.state.getState();
 
-  async function commit(buildMutations: BuildMutations) {
-    expect(await getAccount().store.commit(buildMutations)).toMatchObject({ isSaved: true });
+  async function commitAction(buildMutations: BuildMutations) {
+    expect(await getAccount().store.commitAction(buildMutations)).toMatchObject({ isSaved: true });
   }
 
   async function addItem(overrides: Partial<ItemDraft> = {}): Promise<Item> {
     const itemId = randomUUID();
-    await commit((context) => createItem(itemId, buildItemDraft(overrides), context));
+    await commitAction((context) => createItem(itemId, buildItemDraft(overrides), context));
     return getState().dataset.items.get(itemId)!;
   }
 
@@ -51,7 +51,7 @@ export async function startDevice(apiUrl: string, credentials: SignInResponse) {
     session,
     getAccount,
     getState,
-    commit,
+    commitAction,
     addItem,
     goOffline,
     goOnline,

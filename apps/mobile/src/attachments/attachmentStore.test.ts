@@ -74,7 +74,9 @@ describe('a photo is uploaded', () => {
     await app.addPhoto(itemId);
     expect(app.uploadFile).not.toHaveBeenCalled();
 
-    await app.getAccount().store.commit((context) => createItem(itemId, buildItemDraft(), context));
+    await app
+      .getAccount()
+      .store.commitAction((context) => createItem(itemId, buildItemDraft(), context));
 
     expect(await app.countUploadedPhotos({ itemId })).toBe(1);
   });
@@ -123,7 +125,7 @@ describe('a local file', () => {
     const app = await startApp();
     await app.addPhoto();
 
-    await app.getAccount().store.commit(() => deleteItem(ITEM));
+    await app.getAccount().store.commitAction(() => deleteItem(ITEM));
 
     expect(app.listFiles()).toEqual([]);
   });

@@ -3,13 +3,13 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useNavigation } from 'expo-router';
 import { useFormatter } from '../i18n/language';
 import { useServices } from '../services/useServices';
-import { useCommit } from '../state/useCommit';
+import { useCommitAction } from '../state/useCommitAction';
 
 /** Asks first, and afterwards closes the screens that showed the item. */
 export function useDeleteItem(item: Item): () => Promise<void> {
   const { t } = useLingui();
   const { dialogs } = useServices();
-  const commit = useCommit();
+  const commitAction = useCommitAction();
   const navigation = useNavigation();
   const title = useFormatter().isolateText(item.title);
 
@@ -32,7 +32,7 @@ export function useDeleteItem(item: Item): () => Promise<void> {
     });
     if (!isConfirmed) return;
     const screenCount = countItemScreens();
-    const isDeleted = await commit(() => deleteItem(item), { confirmation: t`Deleted` });
+    const isDeleted = await commitAction(() => deleteItem(item), { confirmation: t`Deleted` });
     if (isDeleted) router.dismiss(screenCount);
   };
 }

@@ -12,7 +12,7 @@ import {
 } from '@iou/core';
 import { useLingui } from '@lingui/react/macro';
 import { useFormatter } from '../i18n/language';
-import { useCommit } from '../state/useCommit';
+import { useCommitAction } from '../state/useCommitAction';
 import { useToday } from '../state/useLocalState';
 
 /** Each resolves to whether it was saved. */
@@ -34,26 +34,29 @@ export function useItemActions(item: Item): ItemActions {
   const { t } = useLingui();
   const { formatDate } = useFormatter();
   const today = useToday();
-  const commit = useCommit();
+  const commitAction = useCommitAction();
   return {
     snoozeItem(dayCount) {
       const date = formatDate(addDays(today, dayCount), today);
-      return commit((context) => snoozeItem(item, dayCount, context), {
+      return commitAction((context) => snoozeItem(item, dayCount, context), {
         undoMessage: t`Snoozed until ${date}`,
       });
     },
     markAsResponded: () =>
-      commit((context) => markResponded(item, context), { undoMessage: t`Marked as responded` }),
+      commitAction((context) => markResponded(item, context), {
+        undoMessage: t`Marked as responded`,
+      }),
     logNewPromise(promisedDate) {
       const date = formatDate(promisedDate, today);
-      return commit((context) => logPromise(item, promisedDate, context), {
+      return commitAction((context) => logPromise(item, promisedDate, context), {
         undoMessage: t`Promised for ${date}`,
       });
     },
     resolveItem: (resolution) =>
-      commit((context) => resolveItem(item, { resolution, source: 'owner' }, context), {
+      commitAction((context) => resolveItem(item, { resolution, source: 'owner' }, context), {
         undoMessage: t`Resolved`,
       }),
-    reopenItem: () => commit((context) => reopenItem(item, context), { confirmation: t`Reopened` }),
+    reopenItem: () =>
+      commitAction((context) => reopenItem(item, context), { confirmation: t`Reopened` }),
   };
 }

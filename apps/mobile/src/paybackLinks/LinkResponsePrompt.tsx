@@ -12,7 +12,7 @@ import { Card } from '../components/Card';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useFormatter, useLanguage } from '../i18n/language';
-import { useCommit } from '../state/useCommit';
+import { useCommitAction } from '../state/useCommitAction';
 import { useToday } from '../state/useLocalState';
 import { TINTS, type Tint } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
@@ -57,14 +57,14 @@ interface ChoiceButtonProps {
 }
 
 function ChoiceButton({ item, choice, variant }: ChoiceButtonProps): ReactNode {
-  const commit = useCommit();
+  const commitAction = useCommitAction();
   const { label, undoMessage, buildMutations } = choice;
   return (
     <Button
       label={label}
       variant={variant}
       style={styles.button}
-      onPress={() => commit((context) => buildMutations(item, context), { undoMessage })}
+      onPress={() => commitAction((context) => buildMutations(item, context), { undoMessage })}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { ActionContext, Mutation } from '@iou/core';
-import { useCommit, type CommitFeedback } from './useCommit';
+import { useCommitAction, type CommitFeedback } from './useCommitAction';
 
 /** One commit is one storage value, and Android limits a value to 2 MB. */
 const MAX_CHUNK_LENGTH = 100;
@@ -17,7 +17,7 @@ type ChunkedCommit = <Value>(
 
 /** Stores an action on any number of items. Undo is offered only when it fits one commit. */
 export function useChunkedCommit(): ChunkedCommit {
-  const commit = useCommit();
+  const commitAction = useCommitAction();
 
   return async (values, buildMutations, { onProgress, ...feedback } = {}) => {
     const finalFeedback =
@@ -28,7 +28,7 @@ export function useChunkedCommit(): ChunkedCommit {
     while (savedCount < values.length) {
       const chunk = values.slice(savedCount, savedCount + MAX_CHUNK_LENGTH);
       const isLastChunk = savedCount + chunk.length === values.length;
-      const isSaved = await commit(
+      const isSaved = await commitAction(
         (context) => buildMutations(chunk, context),
         isLastChunk ? finalFeedback : {},
       );

@@ -42,7 +42,7 @@ function buildPull(
 test('keeps a commit across a restart', async () => {
   const { store, readStoredState } = await openStore();
 
-  await store.commit(buildItemAction());
+  await store.commitAction(buildItemAction());
 
   expect((await readStoredState()).dataset).toEqual(store.state.getState().dataset);
   expect(store.state.getState().dataset.items.size).toBe(1);
@@ -52,7 +52,7 @@ test('shows nothing of a commit whose write fails', async () => {
   const { store, failWritesOf } = await openStore();
   failWritesOf('outbox/');
 
-  const result = await store.commit(buildItemAction());
+  const result = await store.commitAction(buildItemAction());
 
   expect(result).toEqual({ isSaved: false, reason: 'storage_failure' });
   expect(store.state.getState().dataset.items.size).toBe(0);
@@ -62,7 +62,7 @@ test('refuses a commit that is too large to read back', async () => {
   const { store } = await openStore();
   const buildLargeItem = buildItemAction({ notes: 'a'.repeat(2000) });
 
-  const result = await store.commit((context, dataset) =>
+  const result = await store.commitAction((context, dataset) =>
     Array.from({ length: 400 }, () => buildLargeItem(context, dataset)).flat(),
   );
 
@@ -71,16 +71,16 @@ test('refuses a commit that is too large to read back', async () => {
 
 test('runs a commit after one that throws', async () => {
   const { store } = await openStore();
-  await expect(store.commit(() => JSON.parse('{'))).rejects.toThrow();
+  await expect(store.commitAction(() => JSON.parse('{'))).rejects.toThrow();
 
-  expect((await store.commit(buildItemAction())).isSaved).toBe(true);
+  expect((await store.commitAction(buildItemAction())).isSaved).toBe(true);
 });
 
 test('writes nothing after it is closed', async () => {
   const { store, values } = await openStore();
   await store.close();
 
-  await store.commit(buildItemAction());
+  await store.commitAction(buildItemAction());
   await store.saveSyncResult(buildPull(1, [buildItem()]));
 
   expect(values.size).toBe(0);
@@ -88,10 +88,10 @@ test('writes nothing after it is closed', async () => {
 
 test('keeps and counts an unreadable outbox entry, and appends after it', async () => {
   const { store, values, findKey, reopenStore, readStoredState } = await openStore();
-  await store.commit(buildItemAction());
+  await store.commitAction(buildItemAction());
   values.set(findKey('outbox/'), '[{"id');
 
-  await (await reopenStore()).commit(buildItemAction());
+  await (await reopenStore()).commitAction(buildItemAction());
 
   const { unreadableEntryCount, outbox } = await readStoredState();
   expect([unreadableEntryCount, outbox.length]).toEqual([1, 1]);
@@ -113,7 +113,7 @@ test.each(['checkpoint', 'bucket/', 'cursor'])(
   'keeps a pushed outbox entry when the write of %s fails',
   async (keyPart) => {
     const { store, failWritesOf, readStoredState } = await openStore();
-    await store.commit(buildItemAction());
+    await store.commitAction(buildItemAction());
     const { outbox, dataset } = store.state.getState();
     failWritesOf(keyPart);
 
@@ -159,7 +159,7 @@ test('applies a pending edit on top of a pull', async () => {
   const { store } = await openStore();
   const item = buildItem();
   await store.saveSyncResult(buildPull(1, [item]));
-  await store.commit((context) => editItem(item, { title: 'Local' }, context));
+  await store.commitAction((context) => editItem(item, { title: 'Local' }, context));
 
   await store.saveSyncResult(buildPull(2, [{ ...item, notes: 'Remote' }]));
 

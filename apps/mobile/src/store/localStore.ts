@@ -48,7 +48,7 @@ export interface SyncResult extends PulledChanges {
 export interface LocalStore {
   state: StoreApi<LocalState>;
   /** Stores one user action as one outbox entry. */
-  commit: (buildMutations: BuildMutations) => Promise<CommitResult>;
+  commitAction: (buildMutations: BuildMutations) => Promise<CommitResult>;
   saveSyncResult: (result: SyncResult) => Promise<void>;
   dismissRejection: (mutationId: string) => Promise<void>;
   /** Finishes the pending writes. Later commits fail, and later sync results are dropped. */
@@ -148,7 +148,7 @@ export async function openLocalStore(
 
   return {
     state,
-    commit: (buildMutations) => enqueue(() => runCommit(buildMutations)),
+    commitAction: (buildMutations) => enqueue(() => runCommit(buildMutations)),
     saveSyncResult: (result) => enqueue(() => runSave(result)),
     dismissRejection: (mutationId) => enqueue(() => removeRejection(mutationId)),
     close: () =>

@@ -3,7 +3,7 @@ import { useAttachmentStore } from '../../attachments/AttachmentProvider';
 import type { Photo } from '../../attachments/attachmentState';
 import { useServices } from '../../services/useServices';
 import { useAccount } from '../../state/contexts';
-import { useCommit } from '../../state/useCommit';
+import { useCommitAction } from '../../state/useCommitAction';
 
 /** The returned function asks first, and resolves to true when the photo is deleted. */
 export function useDeletePhoto(): (photo: Photo) => Promise<boolean> {
@@ -11,7 +11,7 @@ export function useDeletePhoto(): (photo: Photo) => Promise<boolean> {
   const { dialogs } = useServices();
   const { store } = useAccount();
   const { discardPhoto } = useAttachmentStore();
-  const commit = useCommit();
+  const commitAction = useCommitAction();
 
   return async ({ id, itemId }) => {
     const isConfirmed = await dialogs.requestConfirmation({
@@ -27,7 +27,7 @@ export function useDeletePhoto(): (photo: Photo) => Promise<boolean> {
       return true;
     }
     // A pending photo gets a tombstone too, because its upload may be in progress.
-    return commit(() => [{ type: 'deleteAttachment', itemId, attachmentId: id }], {
+    return commitAction(() => [{ type: 'deleteAttachment', itemId, attachmentId: id }], {
       confirmation: t`Photo deleted`,
     });
   };

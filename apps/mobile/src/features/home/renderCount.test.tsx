@@ -12,7 +12,7 @@ test('an action re-renders only the card that it changed', async () => {
   const previousProps = { changed: getCardProps('Changed'), unchanged: getCardProps('Unchanged') };
 
   await act(async () => {
-    await app.getAccount().store.commit((context) => snoozeItem(changedItem, 7, context));
+    await app.getAccount().store.commitAction((context) => snoozeItem(changedItem, 7, context));
     await app.getAccount().sync.syncNow();
   });
 

@@ -141,11 +141,11 @@ describe('rejected files', () => {
 describe('large imports', () => {
   test('are stored in commits of 100 items', async () => {
     const app = await chooseFile(buildLines(250));
-    const commit = jest.spyOn(app.getAccount().store, 'commit');
+    const commitSpy = jest.spyOn(app.getAccount().store, 'commitAction');
 
     await pressControl('Import 250 items');
 
-    const results = await Promise.all(commit.mock.results.map(({ value }) => value));
+    const results = await Promise.all(commitSpy.mock.results.map(({ value }) => value));
     const itemCounts = results.map(
       ({ action }) => action.mutations.filter(({ type }) => type === 'putItem').length,
     );

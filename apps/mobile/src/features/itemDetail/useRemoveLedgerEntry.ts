@@ -9,7 +9,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useFormatter } from '../../i18n/language';
 import { useServices } from '../../services/useServices';
 import type { BuildMutations } from '../../store/localStore';
-import { useCommit } from '../../state/useCommit';
+import { useCommitAction } from '../../state/useCommitAction';
 
 /** Returns the action that voids the entry's payment or increase, if it has one. */
 export function useRemoveLedgerEntry(
@@ -19,7 +19,7 @@ export function useRemoveLedgerEntry(
   const { t } = useLingui();
   const { formatMoney } = useFormatter();
   const { dialogs, toaster } = useServices();
-  const commit = useCommit();
+  const commitAction = useCommitAction();
 
   async function confirmAndCommit(title: string, buildMutations: BuildMutations): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
@@ -29,7 +29,7 @@ export function useRemoveLedgerEntry(
       cancelLabel: t`Cancel`,
       isDestructive: true,
     });
-    if (isConfirmed) await commit(buildMutations, { confirmation: t`Removed` });
+    if (isConfirmed) await commitAction(buildMutations, { confirmation: t`Removed` });
   }
 
   if (entry.type === 'payment') {

@@ -12,7 +12,7 @@ import { toFormValues } from '../../items/form/itemFormValues';
 import { useItemForm } from '../../items/form/useItemForm';
 import { RouteItem } from '../../items/RouteItem';
 import { useDeleteItem } from '../../items/useDeleteItem';
-import { useCommit } from '../../state/useCommit';
+import { useCommitAction } from '../../state/useCommitAction';
 import { useLocalState, useProfile } from '../../state/useLocalState';
 import { ItemFormFields } from './ItemFormFields';
 
@@ -26,12 +26,12 @@ function EditItemForm({ item }: { item: Item }): ReactNode {
     item,
   );
   const disableDiscardGuard = useDiscardGuard(form.hasEdits);
-  const commit = useCommit();
+  const commitAction = useCommitAction();
   const deleteItem = useDeleteItem(item);
 
   async function saveItem(): Promise<void> {
     if (!form.validateFields()) return;
-    const isSaved = await commit((context) => editItem(item, form.draft, context), {
+    const isSaved = await commitAction((context) => editItem(item, form.draft, context), {
       confirmation: t`Saved`,
     });
     if (!isSaved) return;

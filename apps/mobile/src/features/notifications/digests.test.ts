@@ -50,7 +50,7 @@ test('reschedules after a snooze', async () => {
   const item = buildDueItem();
   const app = await startNotificationApp({ items: [item], tier: 'free' });
 
-  await app.commit((context) => snoozeItem(item, 7, context));
+  await app.commitAction((context) => snoozeItem(item, 7, context));
 
   expect(listDates(app.getPending())).toEqual([addDays(TODAY, 7)]);
 });
@@ -69,7 +69,7 @@ test('rewrites the digests after a change of language', async () => {
   const app = await startNotificationApp({ items: [buildDueItem()], tier: 'free' });
   const englishBody = app.getPending()[0].body;
 
-  await app.commit(({ now }) => [
+  await app.commitAction(({ now }) => [
     { type: 'updateProfile', fields: { locale: 'ar' }, updatedAt: now },
   ]);
 
@@ -98,7 +98,7 @@ test('completes a failed rebuild at the next change', async () => {
 test('rebuilds at once when the app leaves the foreground', async () => {
   const item = buildDueItem();
   const app = await startNotificationApp({ items: [item], tier: 'free' });
-  await app.getAccount().store.commit((context) => snoozeItem(item, 1, context));
+  await app.getAccount().store.commitAction((context) => snoozeItem(item, 1, context));
 
   app.device.foreground.setValue(false);
   await jest.advanceTimersByTimeAsync(0);

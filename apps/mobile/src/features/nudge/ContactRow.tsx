@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { useFormatter } from '../../i18n/language';
 import { useContactPicker } from '../../items/useContactPicker';
 import { useServices } from '../../services/useServices';
-import { useCommit } from '../../state/useCommit';
+import { useCommitAction } from '../../state/useCommitAction';
 
 interface ContactRowProps {
   items: NudgedItems;
@@ -21,7 +21,7 @@ export function ContactRow({ items, contact, onChange }: ContactRowProps): React
   const formatter = useFormatter();
   const { toaster } = useServices();
   const pickContact = useContactPicker();
-  const commit = useCommit();
+  const commitAction = useCommitAction();
 
   async function changeContact(): Promise<void> {
     const picked = await pickContact();
@@ -30,7 +30,7 @@ export function ContactRow({ items, contact, onChange }: ContactRowProps): React
       toaster.showError(t`That contact has no phone number or email.`);
       return;
     }
-    const isSaved = await commit((context) =>
+    const isSaved = await commitAction((context) =>
       items.flatMap((item) =>
         editItem(
           item,

@@ -89,7 +89,7 @@ test('requests no message while an edit of the item cannot be pushed', async () 
     },
   });
   await act(() =>
-    app.getAccount().store.commit((context) => editItem(item, { title: 'Rent' }, context)),
+    app.getAccount().store.commitAction((context) => editItem(item, { title: 'Rent' }, context)),
   );
 
   await pressControl('Write');

@@ -12,7 +12,7 @@ import { useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useServices } from '../../services/useServices';
-import { useCommit } from '../../state/useCommit';
+import { useCommitAction } from '../../state/useCommitAction';
 import { usePaybackUrls } from './usePaybackUrls';
 
 /**
@@ -38,13 +38,13 @@ export function useNudgeDelivery(nudge: Nudge, onLogged: () => void): NudgeDeliv
   const { t } = useLingui();
   const { shareSheet, urlOpener, clipboard, toaster, haptics } = useServices();
   const navigation = useNavigation();
-  const commit = useCommit();
+  const commitAction = useCommitAction();
   const getPaybackUrls = usePaybackUrls();
   const isDelivering = useRef(false);
   const [copiedNudge, setCopiedNudge] = useState<Nudge | null>(null);
 
   async function commitNudge({ items, style: { tone, locale } }: Nudge): Promise<void> {
-    const isSaved = await commit(
+    const isSaved = await commitAction(
       (context) => items.flatMap((item) => logNudge(item, { tone, locale }, context)),
       { undoMessage: t`Nudge logged` },
     );

@@ -56,7 +56,9 @@ test('pushes an unsynced item before it requests the link', async () => {
   const app = await renderSheet({
     items: [],
     prepareApp: (app) =>
-      app.getAccount().store.commit((context) => createItem(item.id, buildItemDraft(), context)),
+      app
+        .getAccount()
+        .store.commitAction((context) => createItem(item.id, buildItemDraft(), context)),
   });
 
   const routes = app.network.requests.map(({ route }) => route);

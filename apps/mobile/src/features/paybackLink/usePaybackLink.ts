@@ -10,7 +10,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { getPaybackUrl, type PaybackUrlFailureReason } from '../../paybackLinks/getPaybackUrl';
 import { useServices } from '../../services/useServices';
 import { useAccount } from '../../state/contexts';
-import { useCommit } from '../../state/useCommit';
+import { useCommitAction } from '../../state/useCommitAction';
 import { useIsOnline } from '../../state/useIsOnline';
 
 type PaybackLinkState =
@@ -45,7 +45,7 @@ export function usePaybackLink(item: Item): PaybackLinkController {
   const { t } = useLingui();
   const services = useServices();
   const account = useAccount();
-  const commit = useCommit();
+  const commitAction = useCommitAction();
   const isOnline = useIsOnline();
   const [state, setState] = useState(() => getInitialState(item, services.clock.getTime()));
   const loadLink = useCallback(() => setState({ status: 'loading' }), []);
@@ -73,7 +73,7 @@ export function usePaybackLink(item: Item): PaybackLinkController {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const isSaved = await commit(() => [{ type: 'revokePaybackLink', itemId, linkId }]);
+    const isSaved = await commitAction(() => [{ type: 'revokePaybackLink', itemId, linkId }]);
     if (isSaved) setState({ status: 'revoked' });
   }
 

@@ -12,18 +12,18 @@ import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../i18n/language';
 import { ItemNotFound } from '../../items/ItemNotFound';
 import { OpenRouteItem } from '../../items/OpenRouteItem';
-import { useCommit } from '../../state/useCommit';
+import { useCommitAction } from '../../state/useCommitAction';
 import { LedgerEntryForm } from './LedgerEntryForm';
 
 function AmountIncreaseSheet({ item }: { item: Item }): ReactNode {
   const { t } = useLingui();
   const { formatMoney } = useFormatter();
-  const commit = useCommit();
+  const commitAction = useCommitAction();
   const balance = getBalance(item);
 
   function saveIncrease(input: LedgerInput): Promise<boolean> {
     const amount = formatMoney(input);
-    return commit((context) => addAmountIncrease(item, input, context), {
+    return commitAction((context) => addAmountIncrease(item, input, context), {
       undoMessage: t`${amount} added to the total`,
     });
   }

@@ -17,7 +17,7 @@ import { ItemNotFound } from '../../items/ItemNotFound';
 import { OpenRouteItem } from '../../items/OpenRouteItem';
 import { hasRemainingBalance } from '../../items/useItemActions';
 import { useAccount } from '../../state/contexts';
-import { useCommit } from '../../state/useCommit';
+import { useCommitAction } from '../../state/useCommitAction';
 import { LedgerEntryForm, type AmountShortcut } from './LedgerEntryForm';
 
 function useAmountShortcuts({ remainingMinorUnits, currency }: Balance): AmountShortcut[] {
@@ -36,11 +36,11 @@ function PaymentForm({ item, balance }: { item: Item; balance: Balance }): React
   const { t } = useLingui();
   const { formatMoney } = useFormatter();
   const { store } = useAccount();
-  const commit = useCommit();
+  const commitAction = useCommitAction();
 
   function savePayment(input: LedgerInput): Promise<boolean> {
     const amount = formatMoney(input);
-    return commit((context) => addPayment(item, input, context), {
+    return commitAction((context) => addPayment(item, input, context), {
       undoMessage: t`Payment of ${amount} added`,
     });
   }

@@ -6,7 +6,7 @@ const ITEM = buildItem({ personName: 'Sam', title: 'Dinner' });
 
 function commitPayment(app: TestApp) {
   const payment = buildPayment({ itemId: ITEM.id, amountMinorUnits: 40_00 });
-  return app.getAccount().store.commit(() => [{ type: 'putPayment', payment }]);
+  return app.getAccount().store.commitAction(() => [{ type: 'putPayment', payment }]);
 }
 
 /** Another device has changed the item's currency, so the server rejects the payment. */

@@ -13,7 +13,7 @@ async function getUserKeys(app: TestApp) {
 
 async function commitOffline(app: TestApp) {
   delete app.network.handlers['POST /sync/push'];
-  await app.getAccount().store.commit(() => [{ type: 'deleteItem', itemId: ITEM.id }]);
+  await app.getAccount().store.commitAction(() => [{ type: 'deleteItem', itemId: ITEM.id }]);
 }
 
 function addPendingPhoto({ services }: TestApp) {

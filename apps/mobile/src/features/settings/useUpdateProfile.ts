@@ -1,5 +1,5 @@
 import { updateProfile, type ProfileFields } from '@iou/core';
-import { useCommit, type CommitFeedback } from '../../state/useCommit';
+import { useCommitAction, type CommitFeedback } from '../../state/useCommitAction';
 import { useProfile } from '../../state/useLocalState';
 
 /** The returned function resolves to false when nothing was stored. */
@@ -7,8 +7,8 @@ export function useUpdateProfile(): (
   fields: Partial<ProfileFields>,
   feedback?: CommitFeedback,
 ) => Promise<boolean> {
-  const commit = useCommit();
+  const commitAction = useCommitAction();
   const profile = useProfile();
   return (fields, feedback) =>
-    commit((context) => updateProfile(profile, fields, context), feedback);
+    commitAction((context) => updateProfile(profile, fields, context), feedback);
 }

@@ -16,7 +16,7 @@ export function TimeZoneUpdater(): null {
       if (!foreground.getValue()) return;
       const { timeZone } = localization.getDeviceSettings();
       store
-        .commit((context, { profile }) =>
+        .commitAction((context, { profile }) =>
           profile && profile.timeZone !== timeZone
             ? updateProfile(profile, { timeZone }, context)
             : [],

@@ -6,7 +6,7 @@ import { PUBLISH_DELAY_MS, startWidgets } from './startWidgets';
 const getEntries = ({ services }) => services.widgets.state.getState().entries;
 
 const snoozeDueItem = (app) =>
-  app.getAccount().store.commit((context) => snoozeItem(app.getItems()[0], 3, context));
+  app.getAccount().store.commitAction((context) => snoozeItem(app.getItems()[0], 3, context));
 
 async function startWithDueItem() {
   jest.useFakeTimers();

@@ -3,14 +3,14 @@ import { useLingui } from '@lingui/react/macro';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../services/useServices';
-import { useCommit } from '../../state/useCommit';
+import { useCommitAction } from '../../state/useCommitAction';
 import { useHasPaidFeature } from '../../state/useLocalState';
 import { WORKSPACES_PAYWALL_PATH } from './paywallPath';
 import { WorkspaceNameSheet } from './WorkspaceNameSheet';
 
 export function NewWorkspaceSheet(): ReactNode {
   const { t } = useLingui();
-  const commit = useCommit();
+  const commitAction = useCommitAction();
   const { idGenerator } = useServices();
   // One id per sheet, so that a repeated submission writes the same workspace.
   const [workspaceId] = useState(() => idGenerator.createId());
@@ -22,7 +22,7 @@ export function NewWorkspaceSheet(): ReactNode {
       title={t`New workspace`}
       workspace={null}
       onSave={(name) =>
-        commit((context) => createWorkspace(workspaceId, name, context), {
+        commitAction((context) => createWorkspace(workspaceId, name, context), {
           confirmation: t`Workspace created`,
         })
       }

@@ -3,14 +3,14 @@ import { useLingui } from '@lingui/react/macro';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Sheet } from '../../components/Sheet';
-import { useCommit } from '../../state/useCommit';
+import { useCommitAction } from '../../state/useCommitAction';
 import { DeletedWorkspaceNotice } from './DeletedWorkspaceNotice';
 import { useRouteWorkspace } from './useRouteWorkspace';
 import { WorkspaceNameSheet } from './WorkspaceNameSheet';
 
 export function RenameWorkspaceSheet(): ReactNode {
   const { t } = useLingui();
-  const commit = useCommit();
+  const commitAction = useCommitAction();
   const workspace = useRouteWorkspace();
 
   if (!workspace) {
@@ -25,7 +25,7 @@ export function RenameWorkspaceSheet(): ReactNode {
     <WorkspaceNameSheet
       title={t`Rename workspace`}
       workspace={workspace}
-      onSave={(name) => commit((context) => renameWorkspace(workspace, name, context))}
+      onSave={(name) => commitAction((context) => renameWorkspace(workspace, name, context))}
     />
   );
 }

@@ -14,7 +14,7 @@ import { MenuSheet } from '../../components/Sheet';
 import { useFormatter } from '../../i18n/language';
 import { useServices } from '../../services/useServices';
 import { usePreferences } from '../../state/preferences';
-import { useCommit } from '../../state/useCommit';
+import { useCommitAction } from '../../state/useCommitAction';
 import { useDataset, useToday } from '../../state/useLocalState';
 import { useShareFile } from '../../state/useShareFile';
 import { DeletedWorkspaceNotice } from './DeletedWorkspaceNotice';
@@ -27,7 +27,7 @@ function WorkspaceActions({ workspace }: { workspace: Workspace }): ReactNode {
   const { dialogs } = useServices();
   const { isolateText } = useFormatter();
   const { updatePreferences } = usePreferences();
-  const commit = useCommit();
+  const commitAction = useCommitAction();
   const shareFile = useShareFile();
   const today = useToday();
   const items = getWorkspaceItems(useDataset(), workspace.id);
@@ -62,7 +62,7 @@ function WorkspaceActions({ workspace }: { workspace: Workspace }): ReactNode {
     });
     if (!isConfirmed) return;
     goBack();
-    await commit(() => deleteWorkspace(workspace), { confirmation: t`Workspace deleted` });
+    await commitAction(() => deleteWorkspace(workspace), { confirmation: t`Workspace deleted` });
   }
 
   return (

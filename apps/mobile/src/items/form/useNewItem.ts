@@ -5,7 +5,7 @@ import { goBack } from '../../components/goBack';
 import { useServices } from '../../services/useServices';
 import { useAccount } from '../../state/contexts';
 import { usePreferences } from '../../state/preferences';
-import { useCommit } from '../../state/useCommit';
+import { useCommitAction } from '../../state/useCommitAction';
 import { useProfile, useToday } from '../../state/useLocalState';
 import { useOpenItemLimit } from '../../state/useOpenItemLimit';
 import { useSelectedWorkspaceId } from '../../state/useWorkspaces';
@@ -35,13 +35,13 @@ export function useSaveNewItem(
   const { t } = useLingui();
   const { updatePreferences } = usePreferences();
   const selectedWorkspaceId = useSelectedWorkspaceId();
-  const commit = useCommit();
+  const commitAction = useCommitAction();
   const runWithinLimit = useOpenItemLimit();
   const [isSaved, setIsSaved] = useState(false);
   const { draft } = form;
 
   async function storeItem(): Promise<void> {
-    const isStored = await commit((context) => createItem(itemId, draft, context), {
+    const isStored = await commitAction((context) => createItem(itemId, draft, context), {
       confirmation: t`Added`,
     });
     if (!isStored) return;

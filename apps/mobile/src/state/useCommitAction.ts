@@ -22,20 +22,23 @@ export interface CommitFeedback {
 }
 
 /** Resolves to false, after showing the failure, when nothing was stored. */
-export type Commit = (
+export type CommitAction = (
   buildMutations: BuildMutations,
   feedback?: CommitFeedback,
 ) => Promise<boolean>;
 
-export function useCommit(): Commit {
+export function useCommitAction(): CommitAction {
   const { i18n } = useLingui();
   const { store } = useAccount();
   const { toaster, haptics } = useServices();
   const undoOfferStore = useUndoOfferStore();
 
   return useCallback(
-    async function commit(buildMutations, { confirmation, undoMessage } = {}): Promise<boolean> {
-      const result = await store.commit(buildMutations);
+    async function commitAction(
+      buildMutations,
+      { confirmation, undoMessage } = {},
+    ): Promise<boolean> {
+      const result = await store.commitAction(buildMutations);
       if (!result.isSaved) {
         haptics.playEffect('error');
         toaster.showError(i18n._(FAILURE_MESSAGES[result.reason] ?? INVALID_INPUT_MESSAGE));
@@ -44,7 +47,7 @@ export function useCommit(): Commit {
 
       const { action } = result;
       const runUndo = (): Promise<boolean> =>
-        commit((context, dataset) => undoAction(action, dataset, context));
+        commitAction((context, dataset) => undoAction(action, dataset, context));
       if (confirmation ?? undoMessage) haptics.playEffect('success');
       if (confirmation) toaster.showSuccess(confirmation);
       // An earlier offer is withdrawn, because its Undo could overwrite this change.

@@ -28,7 +28,9 @@ export function PrimaryAction({ item }: { item: Item }): ReactNode {
     );
   }
   if (isPaidInFull(item)) {
-    return <Button label={t`Resolve as paid`} icon={Check} onPress={() => resolveItem('settled')} />;
+    return (
+      <Button label={t`Resolve as paid`} icon={Check} onPress={() => resolveItem('settled')} />
+    );
   }
   if (item.direction === 'payable') {
     return (

@@ -11,7 +11,10 @@ const SCREENSHOT = { type: 'image', imageUri: SAMPLE_IMAGE_URIS.chat };
 
 /** Starts the app as the share sheet does. */
 const startWithContent = (content, options = {}) =>
-  renderApp('/', { ...options, prepareApp: (app) => app.services.shareInbox.receiveContent(content) });
+  renderApp('/', {
+    ...options,
+    prepareApp: (app) => app.services.shareInbox.receiveContent(content),
+  });
 
 async function startWithScreenshot(content = SCREENSHOT, options = {}) {
   const app = await startWithContent(content, options);

@@ -1,4 +1,6 @@
-import type { PushRequest } from '@iou/core';
+import { randomUUID } from 'node:crypto';
+import { createItem, type PushRequest } from '@iou/core';
+import { buildItemDraft } from '@iou/core/test';
 import { buildErrorResponse } from '../../test/fakes/stubNetwork';
 import { startStubbedSession } from '../../test/startStubbedSession';
 
@@ -56,11 +58,14 @@ test('opens no event stream in the background', async () => {
 });
 
 test('splits a batch that a reverse proxy refuses as too large', async () => {
-  const { network, serverHandlers, account, addItem } = await startStubbedSession();
+  const { network, serverHandlers, account } = await startStubbedSession();
   network.handlers[PUSH_ROUTE] = (body: PushRequest) =>
     body.mutations.length > 1 ? { status: 413 } : serverHandlers[PUSH_ROUTE]!(body as never);
 
-  await addItem();
+  await account.store.commitAction((context) =>
+    [randomUUID(), randomUUID()].flatMap((itemId) => createItem(itemId, buildItemDraft(), context)),
+  );
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(account.store.state.getState().outbox).toEqual([]);
 });

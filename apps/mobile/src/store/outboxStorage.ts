@@ -2,7 +2,7 @@ import { idSchema, mutationSchema, type QueuedMutation, type RejectionReason } f
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../services/storage';
 import { parseStoredJson } from './parseStoredJson';
-import { getUserKeyPrefix } from './storageKeys';
+import { getUserKeyPrefix, listKeys } from './storageKeys';
 
 /** The mutations of one user action, stored under one key. */
 export interface OutboxEntry {
@@ -47,7 +47,7 @@ async function readByPrefix(
   storage: KeyValueStorage,
   prefix: string,
 ): Promise<(readonly [string, string | null])[]> {
-  const keys = (await storage.getKeys()).filter((key) => key.startsWith(prefix));
+  const keys = await listKeys(storage, prefix);
   const values = [...(await storage.readValues(keys))];
   return values.sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1));
 }

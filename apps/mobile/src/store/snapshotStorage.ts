@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { KeyValueStorage } from '../services/storage';
 import { addBucket, bucketSchema, buildBuckets, getBucketName } from './buckets';
 import { parseStoredJson } from './parseStoredJson';
-import { getUserKeyPrefix } from './storageKeys';
+import { getUserKeyPrefix, listKeys } from './storageKeys';
 
 const cursorSchema = v.object({
   version: v.number(),
@@ -37,15 +37,10 @@ function getKeys(userId: string): Record<'cursorKey' | 'checkpointKey' | 'bucket
   };
 }
 
-async function listBucketKeys(storage: KeyValueStorage, userId: string): Promise<string[]> {
-  const { bucketPrefix } = getKeys(userId);
-  return (await storage.getKeys()).filter((key) => key.startsWith(bucketPrefix));
-}
-
 /** An unreadable bucket gives a `null` cursor, so that the next pull replaces the snapshot. */
 export async function readSnapshot(storage: KeyValueStorage, userId: string): Promise<Snapshot> {
-  const bucketKeys = await listBucketKeys(storage, userId);
-  const { cursorKey, checkpointKey } = getKeys(userId);
+  const { cursorKey, checkpointKey, bucketPrefix } = getKeys(userId);
+  const bucketKeys = await listKeys(storage, bucketPrefix);
   const values = new Map(await storage.readValues([cursorKey, checkpointKey, ...bucketKeys]));
   const dataset = createDataset(userId);
   let cursor = parseStoredJson(cursorSchema, values.get(cursorKey));
@@ -83,7 +78,7 @@ export async function writeSnapshot(
     buckets.map(([name, bucket]) => [bucketPrefix + name, JSON.stringify(bucket)]),
   );
   if (isFullPull) {
-    const storedKeys = await listBucketKeys(storage, dataset.userId);
+    const storedKeys = await listKeys(storage, bucketPrefix);
     await storage.removeValues(
       storedKeys.filter((key) => !bucketNames.has(key.slice(bucketPrefix.length))),
     );

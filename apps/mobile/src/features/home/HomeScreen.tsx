@@ -23,7 +23,6 @@ import { useFormatter } from '../../i18n/language';
 import { NotificationBanner } from '../../notifications/NotificationBanner';
 import { useProfile } from '../../state/useLocalState';
 import { useSyncRefreshControl } from '../../state/useSyncRefreshControl';
-import { useSelectedWorkspaceItems } from '../../state/useWorkspaces';
 import { AgendaList } from './AgendaList';
 import { EmptyHome } from './EmptyHome';
 import { FilterChips } from './FilterChips';
@@ -103,10 +102,9 @@ function Agenda({ entries, notices, resolvedRow }: AgendaProps): ReactNode {
 
 export function HomeScreen(): ReactNode {
   const { t } = useLingui();
-  const items = useSelectedWorkspaceItems();
-  const entries = useAgenda();
+  const { entries, resolvedItemCount } = useAgenda();
   const refreshControl = useSyncRefreshControl();
-  const resolvedRow = <ResolvedRow itemCount={items.length - entries.length} />;
+  const resolvedRow = <ResolvedRow itemCount={resolvedItemCount} />;
   const notices = (
     <>
       <SyncNotice />
